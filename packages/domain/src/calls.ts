@@ -1,0 +1,79 @@
+import { z } from "zod";
+import { accountSchema, newAccountSchema } from "./account";
+import { campSchema } from "./camp";
+import { campFormSchema } from "./campForm";
+import { idSchema } from "./ids";
+import { LIMITS } from "./limits";
+import { reasonField, targetSchema } from "./moderation";
+import { albumPhotoSchema, campPhotoSchema, captionField, uploadStateSchema } from "./photo";
+import { replyField, reviewFormSchema, reviewSchema } from "./review";
+
+export const FUNCTIONS_REGION = "me-central1";
+
+const nothing = z.strictObject({});
+const oneCamp = z.strictObject({ campId: idSchema });
+const oneReview = z.strictObject({ reviewId: idSchema });
+const oneCampPhoto = oneCamp.extend({ photoId: idSchema });
+const oneAlbumPhoto = z.strictObject({ photoId: idSchema });
+const edge = z.int().min(1).max(LIMITS.photoLongEdge);
+
+const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSchema) });
+
+/**
+ * The callable functions: what each takes and what it answers. An answer is the final state, so
+ * the phone shows it without reading again. Every call is safe to repeat.
+ */
+export const CALLS = {
+  createAccount: { takes: newAccountSchema, gives: accountSchema },
+  becomeManager: { takes: nothing, gives: accountSchema },
+  deleteAccount: { takes: nothing, gives: z.null() },
+
+  saveCamp: {
+    takes: oneCamp.extend({ isNew: z.boolean(), form: campFormSchema }),
+    gives: campSchema,
+  },
+  confirmCamp: { takes: oneCamp, gives: campSchema },
+  deleteCamp: { takes: oneCamp, gives: z.null() },
+
+  saveReview: {
+    takes: oneCamp.extend(reviewFormSchema.shape),
+    gives: z.object({ camp: campSchema, review: reviewSchema }),
+  },
+  /** Answers with the camp, or with null when the caller may no longer read it. */
+  deleteReview: { takes: oneCamp, gives: campSchema.nullable() },
+  saveReply: { takes: oneReview.extend({ reply: replyField }), gives: reviewSchema },
+  deleteReply: { takes: oneReview, gives: reviewSchema },
+
+  reserveCampPhoto: {
+    takes: oneCampPhoto.extend({ width: edge, height: edge }),
+    gives: campPhotoSchema,
+  },
+  settleCampPhoto: {
+    takes: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]) }),
+    gives: campAndPhotos,
+  },
+  reorderCampPhotos: {
+    takes: oneCamp.extend({ photoIds: z.array(idSchema).max(LIMITS.photosPerCamp) }),
+    gives: campAndPhotos,
+  },
+  deleteCampPhoto: { takes: oneCampPhoto, gives: campAndPhotos },
+
+  reserveAlbumPhoto: { takes: oneAlbumPhoto, gives: z.object({ storageKey: z.string() }) },
+  addAlbumPhoto: {
+    takes: oneAlbumPhoto.extend({ caption: captionField }),
+    gives: albumPhotoSchema,
+  },
+  deleteAlbumPhoto: { takes: oneAlbumPhoto, gives: z.null() },
+
+  reportTarget: { takes: targetSchema.extend({ reason: reasonField }), gives: z.null() },
+  hideTarget: { takes: targetSchema.extend({ reason: reasonField }), gives: z.null() },
+  unhideTarget: { takes: targetSchema, gives: z.null() },
+  dismissReports: { takes: targetSchema, gives: z.null() },
+};
+
+export type CallName = keyof typeof CALLS;
+/** What the phone sends. */
+export type CallInput<Name extends CallName> = z.input<(typeof CALLS)[Name]["takes"]>;
+/** What the function works with, after parsing. */
+export type CallData<Name extends CallName> = z.output<(typeof CALLS)[Name]["takes"]>;
+export type CallResult<Name extends CallName> = z.output<(typeof CALLS)[Name]["gives"]>;

@@ -1,0 +1,37 @@
+/** Every stated limit. Forms, functions and the messages that name a limit all read it here. */
+export const LIMITS = {
+  passwordMin: 8,
+  passwordMax: 128,
+  displayNameMin: 2,
+  displayNameMax: 50,
+  blockedUsers: 500,
+
+  campNameMin: 3,
+  campNameMax: 80,
+  priceMax: 100_000,
+  capacityMax: 5_000,
+  addressMax: 200,
+  cityMax: 60,
+  facilitiesMax: 40,
+  featuresMax: 20,
+  tagMax: 60,
+  descriptionMax: 3_000,
+  campsPerManager: 100,
+
+  commentMax: 1_000,
+  replyMax: 1_000,
+  reasonMax: 300,
+
+  photosPerCamp: 20,
+  captionMax: 200,
+  photoMegabytes: 10,
+  photoMegapixels: 50,
+  photoLongEdge: 1_600,
+
+  reviewsPerDay: 50,
+  reportsPerDay: 50,
+  photosPerDay: 500,
+} as const;
+
+/** How long the phone waits for the network before it counts a request as failed. */
+export const DEADLINE_MS = { read: 15_000, call: 30_000, upload: 120_000 } as const;

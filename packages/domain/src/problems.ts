@@ -1,0 +1,80 @@
+import { z } from "zod";
+
+/** Every reason for which a form or the server says no. The app translates each one. */
+export const problemCodeSchema = z.enum([
+  // What was typed
+  "invalidInput",
+  "emailInvalid",
+  "passwordRequired",
+  "passwordLength",
+  "displayNameLength",
+  "campNameLength",
+  "priceInvalid",
+  "priceAmbiguous",
+  "priceOutOfRange",
+  "capacityInvalid",
+  "phoneInvalid",
+  "addressTooLong",
+  "cityTooLong",
+  "tooManyFacilities",
+  "tooManyFeatures",
+  "tagLength",
+  "descriptionTooLong",
+  "starsRequired",
+  "commentTooLong",
+  "replyLength",
+  "reasonLength",
+  "captionTooLong",
+  "mapLinkShort",
+  "mapLinkUnreadable",
+
+  // Who is asking
+  "signInRequired",
+  "notAllowed",
+  "emailInUse",
+  "wrongCredentials",
+  "tooManyAttempts",
+  "ownCamp",
+  "ownContent",
+
+  // What it is about
+  "campGone",
+  "reviewGone",
+  "photoGone",
+
+  // Limits
+  "tooManyCamps",
+  "tooManyPhotos",
+  "tooManyBlocked",
+  "dailyReviews",
+  "dailyReports",
+  "dailyPhotos",
+
+  // Image files
+  "imageTooLarge",
+  "imageTooManyPixels",
+  "imageCutShort",
+  "notAnImage",
+
+  // The network
+  "offline",
+  "timedOut",
+  "unexpected",
+]);
+export type ProblemCode = z.infer<typeof problemCodeSchema>;
+
+/** A refusal with a known cause. A callable function sends it as `details: { problem: code }`. */
+export class Problem extends Error {
+  readonly code: ProblemCode;
+
+  constructor(code: ProblemCode, options?: ErrorOptions) {
+    super(code, options);
+    this.name = "Problem";
+    this.code = code;
+  }
+}
+
+/** Our schemas use problem codes as their messages. Any other message is zod's own. */
+export function problemOfMessage(message: string | undefined): ProblemCode {
+  return problemCodeSchema.catch("invalidInput").parse(message);
+}

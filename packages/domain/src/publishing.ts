@@ -1,0 +1,22 @@
+import type { Camp } from "./camp";
+
+export const REQUIREMENTS = ["name", "price", "phone", "city", "location"] as const;
+export type Requirement = (typeof REQUIREMENTS)[number];
+
+type RequiredFields = Pick<Camp, "name" | "priceSar" | "phone" | "city" | "lat" | "lng">;
+
+export function missingToPublish(camp: RequiredFields): Requirement[] {
+  const isMet: Record<Requirement, boolean> = {
+    name: camp.name !== "",
+    price: camp.priceSar !== null,
+    phone: camp.phone !== "",
+    city: camp.city !== "",
+    location: camp.lat !== null && camp.lng !== null,
+  };
+  return REQUIREMENTS.filter((requirement) => !isMet[requirement]);
+}
+
+/** The status of a camp that no supervisor has hidden. */
+export function earnedStatus(camp: RequiredFields): "draft" | "published" {
+  return missingToPublish(camp).length === 0 ? "published" : "draft";
+}
