@@ -1,0 +1,52 @@
+import { latinNumerals } from "./amount";
+import { spotSchema, type Spot } from "./spot";
+
+const NUMBER = String.raw`\d{1,3}(?:\.\d{1,20})?`;
+const UNDER_SIXTY = String.raw`[0-5]?\d(?:\.\d{1,20})?`;
+const ANGLE = `[-+]?${NUMBER}(?: ?°(?: ?${UNDER_SIXTY}'(?: ?${UNDER_SIXTY}")?)?)?`;
+const LATITUDE = `[NS] ?${ANGLE}|${ANGLE}(?: ?[NS])?`;
+const LONGITUDE = `[EW] ?${ANGLE}|${ANGLE}(?: ?[EW])?`;
+const PAIR = `(${LATITUDE})(?: ?[,;] ?| |(?<=[NS]))(${LONGITUDE})`;
+
+const PAIR_ALONE = new RegExp(`^[([]?${PAIR}[\\]).,]{0,2}$`, "i");
+/** Matches by looking ahead, so that a number before the pair does not use up its latitude. */
+const PAIRS_IN_TEXT = new RegExp(`(?:^|[ :(])(?=${PAIR}(?![\\w°']|\\.\\d))`, "gi");
+/** No price or camp number has a degree sign or a third decimal. */
+const SURELY_AN_ANGLE = /°|\.\d{3}/;
+
+function plainNotation(text: string): string {
+  return latinNumerals(text)
+    .replace(/\u2212/g, "-")
+    .replace(/[º˚]/g, "°")
+    .replace(/[′‘’]/g, "'")
+    .replace(/[″“”]|''/g, '"')
+    .replace(/شمال[ا\u064B]{0,2}/g, "N")
+    .replace(/شرق[ا\u064B]{0,2}/g, "E");
+}
+
+function degreesOf(angle: string): number {
+  const [degrees = 0, minutes = 0, seconds = 0] = (angle.match(/[\d.]+/g) ?? []).map(Number);
+  const size = degrees + minutes / 60 + seconds / 3600;
+  // Six decimals are a tenth of a metre.
+  return Number((/[-SW]/i.test(angle) ? -size : size).toFixed(6));
+}
+
+function spotAt(latitude: string, longitude: string): Spot | null {
+  return spotSchema.safeParse({ lat: degreesOf(latitude), lng: degreesOf(longitude) }).data ?? null;
+}
+
+/** Text that is only a latitude and a longitude, as decimals or as degrees, minutes and seconds. */
+export function parseCoordinates(text: string): Spot | null {
+  const [, latitude, longitude] = PAIR_ALONE.exec(plainNotation(text)) ?? [];
+  return latitude && longitude ? spotAt(latitude, longitude) : null;
+}
+
+/** The first pair of numbers in a message that can be nothing but coordinates. */
+export function findCoordinates(message: string): Spot | null {
+  for (const [, latitude = "", longitude = ""] of plainNotation(message).matchAll(PAIRS_IN_TEXT)) {
+    if (SURELY_AN_ANGLE.test(latitude) && SURELY_AN_ANGLE.test(longitude)) {
+      return spotAt(latitude, longitude);
+    }
+  }
+  return null;
+}

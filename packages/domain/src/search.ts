@@ -1,0 +1,23 @@
+import type { Card } from "./card";
+import { normalizeName } from "./normalizeName";
+
+/** What people write around a camp's number. */
+const NUMBER_LABELS = /camp|number|no|المخيم|مخيم|رقم|[#.:]/g;
+
+function campNumberIn(normalizedQuery: string): number | null {
+  const rest = normalizedQuery.replace(NUMBER_LABELS, " ").trim();
+  return /^\d+$/.test(rest) ? Number(rest) : null;
+}
+
+/** The camps with every typed word in their name, and the camp with the typed number. */
+export function searchCamps(cards: Card[], query: string): Card[] {
+  const normalizedQuery = normalizeName(query);
+  if (normalizedQuery === "") return cards;
+
+  const words = [...new Set(normalizedQuery.split(" "))];
+  const campNumber = campNumberIn(normalizedQuery);
+  return cards.filter(
+    (card) =>
+      card.campNumber === campNumber || words.every((word) => card.nameNormalized.includes(word)),
+  );
+}
