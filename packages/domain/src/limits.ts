@@ -5,6 +5,7 @@ export const LIMITS = {
   displayNameMin: 2,
   displayNameMax: 50,
   blockedUsers: 500,
+  savedCamps: 100,
 
   campNameMin: 3,
   campNameMax: 80,

@@ -46,6 +46,7 @@ export const problemCodeSchema = z.enum([
   "tooManyCamps",
   "tooManyPhotos",
   "tooManyBlocked",
+  "tooManySaved",
   "dailyReviews",
   "dailyReports",
   "dailyPhotos",
@@ -55,6 +56,13 @@ export const problemCodeSchema = z.enum([
   "imageTooManyPixels",
   "imageCutShort",
   "notAnImage",
+
+  // The phone
+  "cameraDenied",
+  "libraryDenied",
+  "locationDenied",
+  "locationUnknown",
+  "noAppForLink",
 
   // The network
   "offline",
@@ -77,4 +85,8 @@ export class Problem extends Error {
 /** Our schemas use problem codes as their messages. Any other message is zod's own. */
 export function problemOfMessage(message: string | undefined): ProblemCode {
   return problemCodeSchema.catch("invalidInput").parse(message);
+}
+
+export function problemOf(error: unknown): ProblemCode {
+  return error instanceof Problem ? error.code : "unexpected";
 }

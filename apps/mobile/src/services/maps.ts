@@ -13,7 +13,7 @@ export type PickerMapProps = {
   focus: MapArea;
   pin: Spot | null;
   showsUser: boolean;
-  onPick(spot: Spot): void;
+  onPick: (spot: Spot) => void;
 };
 
 export type SmallMapProps = { label: string; pin: Spot };
@@ -21,8 +21,8 @@ export type SmallMapProps = { label: string; pin: Spot };
 export type ResultsMapProps = {
   focus: MapArea;
   pins: MapPin[];
-  onPinPress(pin: MapPin): void;
-  onAreaChange(area: MapArea): void;
+  onPinPress: (pin: MapPin) => void;
+  onAreaChange: (area: MapArea) => void;
 };
 
 /** The three maps that the app draws. Each fills its parent. */

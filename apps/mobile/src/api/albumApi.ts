@@ -1,0 +1,25 @@
+import { albumPhotoSchema } from "@mashta/domain";
+import { collection, doc } from "firebase/firestore/lite";
+import type { FirebaseHandles } from "../services/firebase";
+import { call } from "./call";
+import { readPage, writeField, type Cursor } from "./documents";
+
+export function fetchAlbum({ db }: FirebaseHandles, after: Cursor | null) {
+  return readPage(collection(db, "albumPhotos"), albumPhotoSchema, after);
+}
+
+export function reserveAlbumPhoto(firebase: FirebaseHandles, photoId: string) {
+  return call(firebase, "reserveAlbumPhoto", { photoId });
+}
+
+export function addAlbumPhoto(firebase: FirebaseHandles, photoId: string, caption: string) {
+  return call(firebase, "addAlbumPhoto", { photoId, caption });
+}
+
+export function changeCaption(firebase: FirebaseHandles, photoId: string, caption: string) {
+  return writeField(firebase, doc(firebase.db, "albumPhotos", photoId), "caption", caption);
+}
+
+export function deleteAlbumPhoto(firebase: FirebaseHandles, photoId: string) {
+  return call(firebase, "deleteAlbumPhoto", { photoId });
+}

@@ -1,0 +1,19 @@
+import { CALLS, type CallInput, type CallName, type CallResult } from "@mashta/domain";
+import { httpsCallable } from "firebase/functions";
+import type { z } from "zod";
+import type { FirebaseHandles } from "../services/firebase";
+import { freshToken, request } from "../services/network";
+
+const ANSWERS: { [Name in CallName]: { gives: z.ZodType<CallResult<Name>> } } = CALLS;
+
+export async function call<Name extends CallName>(
+  { auth, functions }: FirebaseHandles,
+  name: Name,
+  input: CallInput<Name>,
+): Promise<CallResult<Name>> {
+  await freshToken(auth);
+  return request("call", async () => {
+    const { data } = await httpsCallable(functions, name)(input);
+    return ANSWERS[name].gives.parse(data);
+  });
+}

@@ -1,0 +1,59 @@
+import {
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  updateDoc,
+  type DocumentReference,
+  type FieldPath,
+  type Query,
+} from "firebase/firestore/lite";
+import type { z } from "zod";
+import type { FirebaseHandles } from "../services/firebase";
+import { freshToken, request } from "../services/network";
+
+const ITEMS_PER_PAGE = 20;
+
+/** The last item of a page. The next page starts after it. */
+export type Cursor = { id: string; createdAt: number };
+export type Page<Item> = { items: Item[]; next: Cursor | null };
+
+export function readOne<Item>(reference: DocumentReference, schema: z.ZodType<Item>) {
+  return request("read", async () => {
+    const snapshot = await getDoc(reference);
+    return snapshot.exists() ? schema.parse(snapshot.data()) : null;
+  });
+}
+
+export function readAll<Item>(documents: Query, schema: z.ZodType<Item>) {
+  return request("read", async () => {
+    const { docs } = await getDocs(documents);
+    return docs.map((snapshot) => schema.parse(snapshot.data()));
+  });
+}
+
+/** Newest first. */
+export async function readPage<Item extends Cursor>(
+  documents: Query,
+  schema: z.ZodType<Item>,
+  after: Cursor | null,
+): Promise<Page<Item>> {
+  const ordered = query(documents, orderBy("createdAt", "desc"), orderBy(documentId(), "desc"));
+  const rest = after ? query(ordered, startAfter(after.createdAt, after.id)) : ordered;
+  const items = await readAll(query(rest, limit(ITEMS_PER_PAGE)), schema);
+  const last = items[ITEMS_PER_PAGE - 1];
+  return { items, next: last ? { id: last.id, createdAt: last.createdAt } : null };
+}
+
+export async function writeField(
+  { auth }: FirebaseHandles,
+  reference: DocumentReference,
+  field: string | FieldPath,
+  value: unknown,
+) {
+  await freshToken(auth);
+  await request("call", () => updateDoc(reference, field, value));
+}

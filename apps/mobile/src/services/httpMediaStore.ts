@@ -1,0 +1,43 @@
+import { DEADLINE_MS, Problem } from "@mashta/domain";
+import type { Auth } from "firebase/auth";
+import type { MediaStore } from "./mediaStore";
+import { freshToken, refusalSchema, request } from "./network";
+
+/** The client of the `media` function, whose address is `baseUrl`. */
+export function createHttpMediaStore({
+  baseUrl,
+  auth,
+}: {
+  baseUrl: string;
+  auth: Auth;
+}): MediaStore {
+  const urlOf = (key: string) => `${baseUrl}/${encodeURIComponent(key)}`;
+
+  async function send(kind: "upload" | "call", key: string, init: RequestInit) {
+    const headers = {
+      Authorization: `Bearer ${await freshToken(auth)}`,
+      "Content-Type": "application/octet-stream",
+    };
+    await request(kind, async () => {
+      const signal = AbortSignal.timeout(DEADLINE_MS[kind]);
+      const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(unreachable);
+      if (response.ok) return;
+      // An error that names no problem comes from a gateway or a busy server, not from the store.
+      const body: unknown = await response.json().catch(unreachable);
+      throw new Problem(refusalSchema.safeParse(body).data?.problem ?? "offline");
+    });
+  }
+
+  return {
+    async put(file, key) {
+      await send("upload", key, { method: "PUT", body: file });
+      return key;
+    },
+    urlFor: (storageKey, size = "large") => `${urlOf(storageKey)}?size=${size}`,
+    remove: (storageKey) => send("call", storageKey, { method: "DELETE" }),
+  };
+}
+
+function unreachable(cause: unknown): never {
+  throw new Problem("offline", { cause });
+}

@@ -1,0 +1,15 @@
+import type { Geocoder } from "./geocoder";
+import { openPickerMap } from "./nativeMaps";
+
+/** Asks through the map, because expo-location's geocoder needs location permission on Android. */
+export const phoneGeocoder: Geocoder = {
+  async addressOf({ lat, lng }) {
+    const found = await openPickerMap.current?.addressForCoordinate({
+      latitude: lat,
+      longitude: lng,
+    });
+    const parts = [found?.thoroughfare, found?.subLocality, found?.locality].filter(Boolean);
+    if (parts.length === 0) throw new Error("The phone knows no address for this spot");
+    return [...new Set(parts)].join(" - ");
+  },
+};

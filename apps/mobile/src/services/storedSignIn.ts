@@ -1,0 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getReactNativePersistence, type Persistence } from "firebase/auth";
+
+// Firebase's React Native build exports this function, but its default types leave it out.
+declare module "firebase/auth" {
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
+
+export function storedSignIn(): Persistence {
+  return getReactNativePersistence(AsyncStorage);
+}
