@@ -1,0 +1,31 @@
+import { FUNCTIONS_REGION } from "@mashta/domain";
+import firebaseJson from "../../firebase.json";
+
+/** Firebase's tools never look for a real project whose id starts with "demo-". */
+export const PROJECT_ID = "demo-mashta";
+
+export const LOOPBACK = "127.0.0.1";
+
+export type EmulatorPorts = { auth: number; firestore: number; functions: number };
+export type EmulatorAddress = { host: string; ports: EmulatorPorts };
+
+export const DEV_PORTS: EmulatorPorts = {
+  auth: firebaseJson.emulators.auth.port,
+  firestore: firebaseJson.emulators.firestore.port,
+  functions: firebaseJson.emulators.functions.port,
+};
+
+export function functionUrl({ host, ports }: EmulatorAddress, name: string): string {
+  return `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+}
+
+/** The variables that lead the Admin SDK and the tests to the emulators. */
+export function environmentFor({ host, ports }: EmulatorAddress) {
+  return {
+    GCLOUD_PROJECT: PROJECT_ID,
+    FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
+    FUNCTIONS_EMULATOR_HOST: `${host}:${ports.functions}`,
+    METADATA_SERVER_DETECTION: "none",
+  };
+}

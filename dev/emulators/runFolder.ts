@@ -1,0 +1,65 @@
+import { buildBackend } from "@mashta/backend/build";
+import getPort from "get-port";
+import { mkdir, symlink, writeFile } from "node:fs/promises";
+import path from "node:path";
+import firebaseJson from "../../firebase.json";
+import { fromRoot } from "../paths";
+import { beforeExit, makeTempFolder } from "../runCommand";
+import { LOOPBACK, type EmulatorAddress } from "./address";
+
+/**
+ * Gives one run of the Firebase CLI a folder, a config and a backend build of its own, so that
+ * any number of runs can go at once. Answers with the folder and the CLI's environment.
+ */
+export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: boolean) {
+  const folder = await makeTempFolder();
+  const config = await configFor(listenOn);
+  await writeJson(path.join(folder, "firebase.json"), config);
+  // The CLI has no switch for its message of the day: it fetches one unless it has a fresh one.
+  await writeJson(path.join(folder, "configstore/firebase-tools.json"), {
+    motd: { fetched: Date.now() },
+  });
+
+  await symlink(fromRoot("node_modules"), path.join(folder, "node_modules"));
+  const outDir = path.join(folder, config.functions.source);
+  beforeExit(await buildBackend({ outDir, watch: watchBackend }));
+
+  const env = {
+    TMPDIR: folder,
+    // This also keeps the developer's own Firebase login away from the emulated functions.
+    XDG_CONFIG_HOME: folder,
+    NO_UPDATE_NOTIFIER: "1",
+    METADATA_SERVER_DETECTION: "none",
+    // Or the CLI tells whatever listens on port 40001 of each start and stop.
+    VSCODE_WEBHOOK_PORT: String(config.emulators.hub.port),
+    // Finds the functions through a file, where it would take a port that another run may want.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+    FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+    // The emulator starts and keeps a Node process for each simultaneous call. The rest queue.
+    FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? "10",
+  };
+  return { folder, env };
+}
+
+async function configFor({ host, ports }: EmulatorAddress) {
+  const anyFreePort = async () => ({ host: LOOPBACK, port: await getPort() });
+  return {
+    firestore: { rules: fromRoot(firebaseJson.firestore.rules) },
+    functions: firebaseJson.functions,
+    emulators: {
+      ...firebaseJson.emulators,
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: await getPort() },
+      functions: { host, port: ports.functions },
+      // The CLI starts these three unasked.
+      hub: await anyFreePort(),
+      eventarc: await anyFreePort(),
+      tasks: await anyFreePort(),
+    },
+  };
+}
+
+async function writeJson(file: string, value: unknown): Promise<void> {
+  await mkdir(path.dirname(file), { recursive: true });
+  await writeFile(file, JSON.stringify(value));
+}

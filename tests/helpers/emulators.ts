@@ -1,0 +1,41 @@
+import { inMemoryPersistence } from "firebase/auth";
+import { randomUUID } from "node:crypto";
+import { LOOPBACK, PROJECT_ID, type EmulatorAddress } from "../../dev/emulators/address";
+import { connectToEmulators } from "../../dev/emulators/connect";
+
+function portIn(variable: string) {
+  const hostAndPort = process.env[variable];
+  if (!hostAndPort) throw new Error("This test needs the emulators. Run it with `npm test`.");
+  return Number(hostAndPort.split(":")[1]);
+}
+
+/** Where `npm test` started this run's emulators. */
+export function emulatorAddress(): EmulatorAddress {
+  return {
+    host: LOOPBACK,
+    ports: {
+      auth: portIn("FIREBASE_AUTH_EMULATOR_HOST"),
+      firestore: portIn("FIRESTORE_EMULATOR_HOST"),
+      functions: portIn("FUNCTIONS_EMULATOR_HOST"),
+    },
+  };
+}
+
+/** Deletes every document and every sign-in. */
+export async function clearEmulators() {
+  const { host, ports } = emulatorAddress();
+  async function clear(port: number, what: string) {
+    const url = `http://${host}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
+    const response = await fetch(url, { method: "DELETE" });
+    if (!response.ok) throw new Error(`Could not clear ${what}: ${await response.text()}`);
+  }
+  await Promise.all([
+    clear(ports.firestore, "databases/(default)/documents"),
+    clear(ports.auth, "accounts"),
+  ]);
+}
+
+/** A client of its own, signed out, as on one more phone. */
+export function connectClient() {
+  return connectToEmulators(emulatorAddress(), inMemoryPersistence, randomUUID());
+}
