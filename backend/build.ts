@@ -1,0 +1,47 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { context } from "esbuild";
+import manifest from "./package.json";
+
+const DEPLOYED_MANIFEST = {
+  name: "mashta-backend",
+  version: manifest.version,
+  private: true,
+  main: "index.js",
+  engines: { node: "22" },
+  dependencies: manifest.dependencies,
+};
+
+/**
+ * Fills `outDir` with a package that installs by itself. A deploy cannot install a workspace, so
+ * all but `dependencies` is bundled in. Answers with a function that stops the watching.
+ */
+export async function buildBackend({
+  outDir,
+  watch = false,
+}: {
+  outDir: string;
+  watch?: boolean;
+}): Promise<() => Promise<void>> {
+  await mkdir(outDir, { recursive: true });
+  await writeFile(path.join(outDir, "package.json"), JSON.stringify(DEPLOYED_MANIFEST, null, 2));
+
+  const bundler = await context({
+    entryPoints: [path.join(__dirname, "src/index.ts")],
+    outfile: path.join(outDir, DEPLOYED_MANIFEST.main),
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    external: Object.keys(manifest.dependencies),
+  });
+  const stop = () => bundler.dispose();
+
+  try {
+    await bundler.rebuild();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  await (watch ? bundler.watch() : stop());
+  return stop;
+}

@@ -1,0 +1,3 @@
+import { buildBackend } from "../build";
+
+void buildBackend({ outDir: "dist" });

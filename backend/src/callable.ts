@@ -1,0 +1,39 @@
+import {
+  CALLS,
+  Problem,
+  problemOfMessage,
+  type CallData,
+  type CallName,
+  type CallResult,
+} from "@mashta/domain";
+import type { DecodedIdToken } from "firebase-admin/auth";
+import { onCall, type CallableOptions } from "firebase-functions/https";
+import type { z } from "zod";
+import { refusalOf } from "./refusal";
+
+type Handler<Name extends CallName> = (
+  uid: string,
+  data: CallData<Name>,
+  token: DecodedIdToken,
+) => Promise<CallResult<Name>>;
+
+// Seen through this type, a call's name tells TypeScript what its schema gives.
+const CONTRACT: { [Name in CallName]: { takes: z.ZodType<CallData<Name>> } } = CALLS;
+
+/** A function for signed-in users that takes what `CALLS[name]` says, and refuses with a code. */
+export function callable<Name extends CallName>(
+  name: Name,
+  handler: Handler<Name>,
+  options: CallableOptions<unknown> = {},
+) {
+  return onCall(options, async ({ auth, data }) => {
+    try {
+      if (!auth) throw new Problem("signInRequired");
+      const parsed = CONTRACT[name].takes.safeParse(data);
+      if (!parsed.success) throw new Problem(problemOfMessage(parsed.error.issues[0]?.message));
+      return await handler(auth.uid, parsed.data, auth.token);
+    } catch (error) {
+      throw error instanceof Problem ? refusalOf(error) : error;
+    }
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  earnedStatus,
+  isCampIdOf,
+  LIMITS,
+  NO_RATING,
+  normalizeName,
+  Problem,
+  type Account,
+  type CallData,
+  type Camp,
+  type ParsedCampForm,
+} from "@mashta/domain";
+import type { Transaction } from "firebase-admin/firestore";
+import { readCaller } from "../accounts/caller";
+import { camps, counters } from "../collections";
+import { readOne, transact } from "../database";
+import { countCampsOf, readOwnCamp, requireOwnCamp } from "./campAccess";
+import { addCamp, changeCamp } from "./campStore";
+
+export function saveCamp(uid: string, { campId, isNew, form }: CallData<"saveCamp">) {
+  return transact(async (tx) => {
+    const caller = await readCaller(tx, uid);
+    const existing = await readOne(tx, camps.doc(campId));
+    if (isNew && !existing) return createCamp(tx, caller, campId, form);
+
+    const camp = requireOwnCamp(caller, existing);
+    const details = detailsOf(form);
+    return changeCamp(tx, camp, {
+      ...details,
+      status: camp.status === "hidden" ? "hidden" : earnedStatus(details),
+      updatedAt: Date.now(),
+    });
+  });
+}
+
+export function confirmCamp(uid: string, { campId }: CallData<"confirmCamp">) {
+  return transact(async (tx) => {
+    const camp = await readOwnCamp(tx, await readCaller(tx, uid), campId);
+    return changeCamp(tx, camp, { updatedAt: Date.now() });
+  });
+}
+
+async function createCamp(
+  tx: Transaction,
+  owner: Account,
+  campId: string,
+  form: ParsedCampForm,
+): Promise<Camp> {
+  if (owner.role !== "manager" || !isCampIdOf(owner.id, campId)) throw new Problem("notAllowed");
+  const campCount = await countCampsOf(tx, owner.id);
+  if (campCount >= LIMITS.campsPerManager) throw new Problem("tooManyCamps");
+
+  const campNumber = await takeCampNumber(tx);
+  const details = detailsOf(form);
+  const now = Date.now();
+  return addCamp(tx, {
+    ...details,
+    ...NO_RATING,
+    id: campId,
+    campNumber,
+    ownerId: owner.id,
+    photoKeys: [],
+    status: earnedStatus(details),
+    hiddenReason: null,
+    reported: false,
+    deleting: false,
+    createdAt: now,
+    updatedAt: now,
+  });
+}
+
+async function takeCampNumber(tx: Transaction): Promise<number> {
+  const counter = counters.doc("campNumber");
+  const value = ((await readOne(tx, counter))?.value ?? 0) + 1;
+  tx.set(counter, { name: counter.id, value });
+  return value;
+}
+
+function detailsOf({ location, ...fields }: ParsedCampForm) {
+  return {
+    ...fields,
+    nameNormalized: normalizeName(fields.name),
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
+  };
+}

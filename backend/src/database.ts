@@ -1,0 +1,62 @@
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Query,
+  Transaction,
+} from "firebase-admin/firestore";
+import type { z } from "zod";
+import { db } from "./firebase";
+
+/** Keeps a commit far below Firestore's 10 MiB, in which deleted documents count too. */
+export const DOCUMENTS_PER_COMMIT = 300;
+
+/** A collection whose documents are parsed as they are read. */
+export function collectionOf<Stored extends DocumentData>(
+  path: string,
+  schema: z.ZodType<Stored>,
+): CollectionReference<Stored> {
+  return db.collection(path).withConverter<Stored>({
+    toFirestore: (document: DocumentData) => document,
+    fromFirestore: (snapshot) => schema.parse(snapshot.data()),
+  });
+}
+
+export function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+  // With the default of 5 attempts, most of 50 simultaneous writes to one document fail.
+  return db.runTransaction(work, { maxAttempts: 20 });
+}
+
+export async function readOne<Stored>(
+  tx: Transaction,
+  document: DocumentReference<Stored>,
+): Promise<Stored | undefined> {
+  return (await tx.get(document)).data();
+}
+
+export async function readAll<Stored>(tx: Transaction, query: Query<Stored>): Promise<Stored[]> {
+  return (await tx.get(query)).docs.map((snapshot) => snapshot.data());
+}
+
+/** Deletes whatever matches, however much that is. */
+export async function deleteAll(query: Query): Promise<void> {
+  const nextPage = () => query.select().limit(DOCUMENTS_PER_COMMIT).get();
+
+  for (let page = await nextPage(); !page.empty; page = await nextPage()) {
+    const batch = db.batch();
+    page.forEach((snapshot) => batch.delete(snapshot.ref));
+    await batch.commit();
+  }
+}
+
+/** Like `deleteAll`, for documents that take more than a delete. `remove` must delete its one. */
+export async function removeEach<Stored>(
+  query: Query<Stored>,
+  remove: (document: Stored) => Promise<unknown>,
+): Promise<void> {
+  const nextPage = () => query.limit(DOCUMENTS_PER_COMMIT).get();
+
+  for (let page = await nextPage(); !page.empty; page = await nextPage()) {
+    for (const snapshot of page.docs) await remove(snapshot.data());
+  }
+}

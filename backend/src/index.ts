@@ -1,0 +1,54 @@
+import { FUNCTIONS_REGION } from "@mashta/domain";
+import { onRequest } from "firebase-functions/https";
+import { setGlobalOptions } from "firebase-functions/options";
+import * as accountDeletion from "./accounts/accountDeletion";
+import * as registration from "./accounts/registration";
+import * as album from "./album/albumPhotos";
+import { callable } from "./callable";
+import * as campDeletion from "./camps/campDeletion";
+import * as campEditing from "./camps/campEditing";
+import { handleMediaRequest } from "./media/mediaRequest";
+import * as deciding from "./moderation/deciding";
+import * as reporting from "./moderation/reporting";
+import * as campPhotos from "./photos/campPhotos";
+import * as replies from "./reviews/replies";
+import * as reviewDeletion from "./reviews/reviewDeletion";
+import * as reviewWriting from "./reviews/reviewWriting";
+
+setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", maxInstances: 10 });
+
+// A sweep goes on after the phone has stopped waiting for it.
+const SWEEPING = { timeoutSeconds: 540 };
+
+export const createAccount = callable("createAccount", registration.createAccount);
+export const becomeManager = callable("becomeManager", registration.becomeManager);
+export const deleteAccount = callable("deleteAccount", accountDeletion.deleteAccount, SWEEPING);
+
+export const saveCamp = callable("saveCamp", campEditing.saveCamp);
+export const confirmCamp = callable("confirmCamp", campEditing.confirmCamp);
+export const deleteCamp = callable("deleteCamp", campDeletion.deleteCamp, SWEEPING);
+
+export const saveReview = callable("saveReview", reviewWriting.saveReview);
+export const deleteReview = callable("deleteReview", reviewDeletion.deleteReview);
+export const saveReply = callable("saveReply", replies.saveReply);
+export const deleteReply = callable("deleteReply", replies.deleteReply);
+
+export const reserveCampPhoto = callable("reserveCampPhoto", campPhotos.reserveCampPhoto);
+export const settleCampPhoto = callable("settleCampPhoto", campPhotos.settleCampPhoto);
+export const reorderCampPhotos = callable("reorderCampPhotos", campPhotos.reorderCampPhotos);
+export const deleteCampPhoto = callable("deleteCampPhoto", campPhotos.deleteCampPhoto);
+
+export const reserveAlbumPhoto = callable("reserveAlbumPhoto", album.reserveAlbumPhoto);
+export const addAlbumPhoto = callable("addAlbumPhoto", album.addAlbumPhoto);
+export const deleteAlbumPhoto = callable("deleteAlbumPhoto", album.deleteAlbumPhoto);
+
+export const reportTarget = callable("reportTarget", reporting.reportTarget);
+export const hideTarget = callable("hideTarget", deciding.hideTarget);
+export const unhideTarget = callable("unhideTarget", deciding.unhideTarget);
+export const dismissReports = callable("dismissReports", deciding.dismissReports);
+
+// Any origin may ask, since a request proves itself with a bearer token and never with a cookie.
+export const media = onRequest(
+  { cors: true, memory: "2GiB", concurrency: 20, maxInstances: 20, timeoutSeconds: 120 },
+  handleMediaRequest,
+);
