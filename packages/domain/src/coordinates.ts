@@ -8,9 +8,9 @@ const LATITUDE = `[NS] ?${ANGLE}|${ANGLE}(?: ?[NS])?`;
 const LONGITUDE = `[EW] ?${ANGLE}|${ANGLE}(?: ?[EW])?`;
 const PAIR = `(${LATITUDE})(?: ?[,;] ?| |(?<=[NS]))(${LONGITUDE})`;
 
-const PAIR_ALONE = new RegExp(`^[([]?${PAIR}[\\]).,]{0,2}$`, "i");
+const PAIR_ALONE = new RegExp(String.raw`^["'([]?${PAIR}[\p{P}\p{S}]{0,4}$`, "iu");
 /** Matches by looking ahead, so that a number before the pair does not use up its latitude. */
-const PAIRS_IN_TEXT = new RegExp(`(?:^|[ :(])(?=${PAIR}(?![\\w°']|\\.\\d))`, "gi");
+const PAIRS_IN_TEXT = new RegExp(String.raw`(?<![\w.°'-])(?=${PAIR}(?![\w°']|\.\d))`, "gi");
 /** No price or camp number has a degree sign or a third decimal. */
 const SURELY_AN_ANGLE = /°|\.\d{3}/;
 

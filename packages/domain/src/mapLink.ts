@@ -6,7 +6,7 @@ import { cleanLine } from "./text";
 
 const URL_SIGN = /:\/\/|\bgeo:|\.[a-z]{2,6}[/?]/i;
 /** A space ends a link, unless it follows the comma between two coordinates. */
-const WORD_BREAK = /(?<!\d,) | (?!-?\d)/;
+const WORD_BREAK = /(?<!\d,) | (?!-?\d+\.\d)/;
 /** "24,7" is more likely one number with a decimal comma than a spot. */
 const ONE_NUMBER = /^\d+,\d+$/;
 /** Only the map's own server knows where these lead. */

@@ -21,7 +21,7 @@ const SPOT_PATTERNS = [
 ];
 
 /** Google's "/maps/dir/start/end/@view/data=…". */
-const ROUTE_STOPS = /\/maps\/dir\/(?!\?)(.*?)(?:\/@|\/data=|\?|$)/;
+const ROUTE_STOPS = /\/maps\/dir\/(?!\?)(.*?)\/?(?:@|data=|\?|$)/;
 /** Unlike everywhere else, the longitude comes first. */
 const NAMED_STOP = /!1d([-\d.]+)!2d([-\d.]+)/g;
 
@@ -36,7 +36,8 @@ function decodeEscapes(escapes: string): string {
 
 /** A route's view is centred on the road, so only its last stop will do. */
 function endOfRoute(stops: string, url: string): Spot | null {
-  const lastStop = stops.split("/").filter(Boolean).pop() ?? "";
+  const lastStop = stops.split("/").pop();
+  if (!lastStop) return null;
   const named = Array.from(url.matchAll(NAMED_STOP)).pop();
   return parseCoordinates(lastStop) ?? (named ? parseCoordinates(`${named[2]},${named[1]}`) : null);
 }

@@ -1,0 +1,51 @@
+import { sampleCamp } from "../testing/samples";
+import { BLANK_CAMP_FORM, campFormOf, campFormSchema, missingInForm } from "./campForm";
+
+const parse = (typed) => campFormSchema.safeParse({ ...BLANK_CAMP_FORM, name: "السدرة", ...typed });
+const tags = (count) => Array.from({ length: count }, (_, index) => `tag ${index}`);
+
+test("a name alone is enough to save", () => {
+  expect(parse({}).data).toMatchObject({ priceSar: null, capacity: null, phone: "", city: "" });
+});
+
+test.each([
+  ["priceSar", "٠", 0],
+  ["phone", "053 000 7788", "+966530007788"],
+  ["city", " tabuk ", "تبوك"],
+  ["facilities", ["kitchen", "مطبخ", " مسبح "], ["kitchen", "مسبح"]],
+  ["features", ["هادئ", "هادئ\u200F"], ["هادئ"]],
+])("%s typed as %j is stored as %j", (field, typed, stored) => {
+  expect(parse({ [field]: typed }).data[field]).toEqual(stored);
+});
+
+test("a name's length is counted in characters", () => {
+  expect(parse({ name: "🔥".repeat(80) }).success).toBe(true);
+});
+
+test.each([
+  ["campNameLength", { name: "بر\u200B" }],
+  ["campNameLength", { name: "م".repeat(81) }],
+  ["priceAmbiguous", { weekendPriceSar: "7,5" }],
+  ["phoneInvalid", { phone: "0530" }],
+  ["capacityInvalid", { capacity: "0" }],
+  ["cityTooLong", { city: "م".repeat(61) }],
+  ["addressTooLong", { addressText: "م".repeat(201) }],
+  ["descriptionTooLong", { description: "م".repeat(3001) }],
+  ["tooManyFacilities", { facilities: tags(41) }],
+  ["tooManyFeatures", { features: tags(21) }],
+  ["tagLength", { features: [" "] }],
+])("a form is refused with %s (%#)", (problem, typed) => {
+  expect(parse(typed).error.issues.map((issue) => issue.message)).toEqual([problem]);
+});
+
+test("opening a camp in the editor and saving it changes nothing", () => {
+  const camp = sampleCamp({ priceSar: 1250.75, weekendPriceSar: 0, capacity: 1200 });
+
+  const { location, ...fields } = campFormSchema.parse(campFormOf(camp));
+
+  expect(camp).toMatchObject({ ...fields, ...location });
+});
+
+test("a field that is filled in wrongly is still missing for publishing", () => {
+  expect(missingInForm({ ...campFormOf(sampleCamp()), phone: "0530" })).toEqual(["phone"]);
+});
