@@ -28,13 +28,11 @@ export function closeCamp(tx: Transaction, camp: Camp): Camp {
 
 /** Deletes a closed camp. Its own document goes last, so an interrupted sweep can be found. */
 export async function sweepCamp(campId: string): Promise<void> {
-  await Promise.all([
-    sweepMedia(media.where("campId", "==", campId)),
-    deleteAll(photosOf(campId)),
-    deleteAll(reviews.where("campId", "==", campId)),
-    deleteAll(reviewBans.where("campId", "==", campId)),
-    deleteAll(reports.where("campId", "==", campId)),
-    deleteAll(decisions.where("campId", "==", campId)),
-  ]);
+  await sweepMedia(media.where("campId", "==", campId));
+  await deleteAll(photosOf(campId));
+  await deleteAll(reviews.where("campId", "==", campId));
+  await deleteAll(reviewBans.where("campId", "==", campId));
+  await deleteAll(reports.where("campId", "==", campId));
+  await deleteAll(decisions.where("campId", "==", campId));
   await camps.doc(campId).delete();
 }

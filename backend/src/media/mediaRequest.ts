@@ -56,7 +56,7 @@ function sizeOf(request: Request) {
 
 async function fileOf(request: Request): Promise<Buffer> {
   // Cloud Functions reads a body into `rawBody` only if it came with a Content-Type.
-  return request.rawBody ?? buffer(request);
+  return request.rawBody ?? (await buffer(request));
 }
 
 async function uidOf(request: Request): Promise<string | null> {

@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { Problem, photoSizeSchema } from "@mashta/domain";
-import type { Query, Transaction } from "firebase-admin/firestore";
+import type { DocumentReference, Query, Transaction } from "firebase-admin/firestore";
 import { media, sizesOf, type Reservation } from "../collections";
-import { removeEach, transact } from "../database";
+import { removeEach } from "../database";
+import { db } from "../firebase";
 
 export function newStorageKey(): string {
   // An id may not start with "-" or "_", as base64url may.
@@ -33,12 +34,19 @@ export function finishUpload(
   return finished;
 }
 
-/** Deletes a key's reservation and its bytes. */
-export function deleteMedia(tx: Transaction, storageKey: string): void {
-  for (const size of photoSizeSchema.options) tx.delete(sizesOf(storageKey).doc(size));
-  tx.delete(media.doc(storageKey));
+/** Deletes a key's reservation and its bytes, in a transaction or a batch. */
+export function deleteMedia(
+  writes: { delete(document: DocumentReference): unknown },
+  storageKey: string,
+): void {
+  for (const size of photoSizeSchema.options) writes.delete(sizesOf(storageKey).doc(size));
+  writes.delete(media.doc(storageKey));
 }
 
 export function sweepMedia(query: Query<Reservation>): Promise<void> {
-  return removeEach(query, ({ storageKey }) => transact(async (tx) => deleteMedia(tx, storageKey)));
+  return removeEach(query, ({ storageKey }) => {
+    const batch = db.batch();
+    deleteMedia(batch, storageKey);
+    return batch.commit();
+  });
 }

@@ -1,12 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
-import { adjustedRating, cardOf, NO_RATING, type Camp, type Card } from "@mashta/domain";
+import { adjustedRating, cardOf, NO_RATING, type Card, type RatingTotals } from "@mashta/domain";
 import type { Query } from "firebase-admin/firestore";
 import { pageIdOf } from "../camps/campStore";
 import { camps, directory, reviews } from "../collections";
 
 const DOCUMENTS_PER_READ = 2_000;
-
-type Rating = Pick<Camp, "ratingSum" | "ratingCount" | "starCounts">;
 
 /** A page of the directory, with the camps that belong on it. */
 export type WrongPage = { pageId: string; campIds: string[] };
@@ -36,8 +34,8 @@ export async function checkTotals(): Promise<WrongTotals> {
   return { wrongRatings, wrongPages: await pagesThatDiffer(cardsByPage) };
 }
 
-async function ratingsByCamp(): Promise<Map<string, Rating>> {
-  const ratings = new Map<string, Rating>();
+async function ratingsByCamp(): Promise<Map<string, RatingTotals>> {
+  const ratings = new Map<string, RatingTotals>();
   for await (const { campId, stars } of everyDocument(reviews.where("status", "==", "visible"))) {
     ratings.set(campId, adjustedRating(ratings.get(campId) ?? NO_RATING, { add: stars }));
   }

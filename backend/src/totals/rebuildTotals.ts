@@ -1,8 +1,11 @@
 import { adjustedRating, cardOf, NO_RATING, type Card } from "@mashta/domain";
+import { z } from "zod";
 import { changeCamp, pageIdOf } from "../camps/campStore";
 import { camps, directory, reviews } from "../collections";
 import { readAll, readOne, transact } from "../database";
 import { checkTotals, type WrongPage, type WrongTotals } from "./checkTotals";
+
+const pageSchema = z.object({ cards: z.record(z.string(), z.unknown()) });
 
 /**
  * Puts right what `checkTotals` finds, and answers with that. Each repair reads afresh in a
@@ -32,7 +35,7 @@ function rebuildRating(campId: string): Promise<void> {
 function rebuildPage({ pageId, campIds }: WrongPage): Promise<void> {
   return transact(async (tx) => {
     // A camp that was published after the check is known only from the page itself.
-    const page = await readOne(tx, directory.doc(pageId));
+    const page = pageSchema.safeParse(await readOne(tx, directory.doc(pageId))).data;
     const candidateIds = new Set([...campIds, ...Object.keys(page?.cards ?? {})]);
     const candidates = await Promise.all([...candidateIds].map((id) => readOne(tx, camps.doc(id))));
 
