@@ -8,8 +8,10 @@ const DASHES = /\p{Pd}/gu;
 
 /** The form in which names are compared, so that every usual spelling of a name is the same. */
 export function normalizeName(text: string): string {
+  // Decomposing sorts each run of marks, which takes quadratic time, so they go before it too.
+  const unmarked = text.replace(SPACING_MARKS, "").replace(MARKS_AND_TATWEEL, "");
   // Decomposing undoes presentation forms, and splits a hamza or an accent from its letter.
-  const decomposed = text.replace(SPACING_MARKS, "").normalize("NFKD");
+  const decomposed = unmarked.normalize("NFKD");
   const unified = latinDigits(decomposed)
     .toLowerCase()
     .replace(MARKS_AND_TATWEEL, "")
