@@ -1,9 +1,11 @@
 import type { ExpoConfig } from "expo/config";
+import { z } from "zod";
 import english from "./locales/en.json";
 
 const APPLICATION_ID = "com.mashta.app";
 /** The stores refuse a number that they have seen, so raise it for every upload. */
 const BUILD_NUMBER = 1;
+const MAPS_KEY = z.string().optional().parse(process.env.ANDROID_GOOGLE_MAPS_API_KEY);
 const LOGO_BACKGROUND = "#FFFFFF";
 
 const config: ExpoConfig = {
@@ -64,7 +66,7 @@ const config: ExpoConfig = {
         motionUsagePermission: english.ios.NSMotionUsageDescription,
       },
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY }],
     "./plugins/withReleaseSettings",
     "./plugins/withCameraOnOldAndroid",
     "./plugins/withCrashlyticsAndroid",

@@ -5,6 +5,7 @@ import {
   withPodfile,
   withXcodeProject,
   type ConfigPlugin,
+  type ExportedConfigWithProps,
 } from "expo/config-plugins";
 
 /** Firebase's Swift pods can import the other three only as modules. */
@@ -23,6 +24,20 @@ const UPLOAD_INPUTS = [
   "$(TARGET_BUILD_DIR)/$(UNLOCALIZED_RESOURCES_FOLDER_PATH)/GoogleService-Info.plist",
   "$(TARGET_BUILD_DIR)/$(EXECUTABLE_PATH)",
 ];
+
+/** What this plugin uses of the `xcode` package, which has no types of its own. */
+type XcodeProject = {
+  getFirstTarget(): { uuid: string };
+  pbxItemByComment(comment: string, section: string): object | null;
+  addBuildProperty(name: string, value: string, configuration: string): void;
+  addBuildPhase(
+    files: string[],
+    section: string,
+    name: string,
+    target: string,
+    options: object,
+  ): void;
+};
 
 type Insertion = { tag: string; comment: string; newSrc: string; anchor: RegExp };
 
@@ -61,7 +76,7 @@ const withStartAtLaunch: ConfigPlugin = (config) =>
   });
 
 const withSymbolUpload: ConfigPlugin = (config) =>
-  withXcodeProject(config, (mod) => {
+  withXcodeProject(config, (mod: ExportedConfigWithProps<XcodeProject>) => {
     const project = mod.modResults;
     project.addBuildProperty("DEBUG_INFORMATION_FORMAT", '"dwarf-with-dsym"', "Release");
     if (!project.pbxItemByComment(UPLOAD_PHASE, "PBXShellScriptBuildPhase")) {

@@ -15,7 +15,7 @@ const VARIABLES = [
 
 function missingSettings(): string[] {
   const isAbsent = (file: string) => !existsSync(path.join(__dirname, "..", file));
-  const isBlank = (variable: string) => !env[variable]?.trim();
+  const isBlank = (variable: string) => !env[variable];
   return [
     ...[ANDROID_SERVICES_FILE, IOS_SERVICES_FILE].filter(isAbsent),
     ...VARIABLES.filter(isBlank).map((variable) => `${variable} in .env`),
