@@ -1,4 +1,5 @@
 import { FUNCTIONS_REGION } from "@mashta/domain";
+import { z } from "zod";
 import firebaseJson from "../../firebase.json";
 
 /** Firebase's tools never look for a real project whose id starts with "demo-". */
@@ -6,7 +7,12 @@ export const PROJECT_ID = "demo-mashta";
 
 export const LOOPBACK = "127.0.0.1";
 
-export type EmulatorPorts = { auth: number; firestore: number; functions: number };
+export const emulatorPortsSchema = z.object({
+  auth: z.int(),
+  firestore: z.int(),
+  functions: z.int(),
+});
+export type EmulatorPorts = z.infer<typeof emulatorPortsSchema>;
 export type EmulatorAddress = { host: string; ports: EmulatorPorts };
 
 export const DEV_PORTS: EmulatorPorts = {

@@ -46,7 +46,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   // and stop even if we are killed. They are detached, as a second Ctrl-C would cut that short.
   const cli = execa(firebase, ["emulators:exec", "touch ready && cat", ...flags], {
     cwd: folder,
-    env,
+    env: { ...process.env, ...env },
     stdio: ["pipe", log, log],
     detached: true,
     reject: false,

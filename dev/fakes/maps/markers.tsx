@@ -1,0 +1,43 @@
+import type { MapPin } from "@mashta/mobile/src/services/maps";
+import { Image, Pressable, StyleSheet, Text, View } from "react-native";
+import logo from "@mashta/mobile/assets/logo.png";
+import type { Point } from "./projection";
+
+const SIZE = 44;
+
+/** The logo, with its tip on `at`. */
+export function Pin({ at }: { at: Point }) {
+  return (
+    <View testID="map-pin" style={[styles.marker, styles.untouchable, at]}>
+      <Image source={logo} style={styles.logo} />
+    </View>
+  );
+}
+
+export function PinButton({ pin, at, onPress }: { pin: MapPin; at: Point; onPress(): void }) {
+  return (
+    <Pressable role="button" aria-label={pin.label} onPress={onPress} style={[styles.marker, at]}>
+      {pin.count === 1 ? (
+        <Image source={logo} style={styles.logo} />
+      ) : (
+        <Text style={styles.cluster}>{pin.count}</Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: "absolute", marginLeft: -SIZE / 2, marginTop: -SIZE },
+  untouchable: { pointerEvents: "none" },
+  logo: { width: SIZE, height: SIZE },
+  cluster: {
+    width: SIZE,
+    lineHeight: SIZE - 6,
+    borderRadius: SIZE / 2,
+    borderWidth: 3,
+    borderColor: "#FFFFFF",
+    backgroundColor: "#1B7D2C",
+    color: "#FFFFFF",
+    textAlign: "center",
+  },
+});
