@@ -1,3 +1,4 @@
+import getPort from "get-port";
 import which from "which";
 import { CommandError } from "./runCommand";
 
@@ -12,4 +13,11 @@ export function requireProgram(name: keyof typeof WHEN_MISSING): string {
   const found = which.sync(name, { nothrow: true });
   if (!found) throw new CommandError(WHEN_MISSING[name]);
   return found;
+}
+
+export async function requireFreePort(port: number, neededBy: string): Promise<void> {
+  if ((await getPort({ port })) === port) return;
+  throw new CommandError(
+    `Port ${port} is busy, and ${neededBy} needs it. Stop what is using it, perhaps another \`npm run dev\`.`,
+  );
 }

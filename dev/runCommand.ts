@@ -19,8 +19,9 @@ export async function makeTempFolder(): Promise<string> {
 }
 
 /** Runs a script's `main` until it ends or is interrupted, then stops all that it started. */
-export function runCommand(main: () => Promise<number | void>): void {
-  void Promise.race([main(), interruption()]).catch(reportFailure).then(cleanUpAndExit);
+export function runCommand(main: () => Promise<void>): void {
+  const success = main().then(() => 0);
+  void Promise.race([success, interruption()]).catch(reportFailure).then(cleanUpAndExit);
 }
 
 function interruption(): Promise<number> {
@@ -37,9 +38,9 @@ function reportFailure(error: unknown): number {
   return 1;
 }
 
-async function cleanUpAndExit(exitCode: number | void): Promise<never> {
+async function cleanUpAndExit(exitCode: number): Promise<never> {
   for (let cleanUp = cleanUps.pop(); cleanUp; cleanUp = cleanUps.pop()) {
     await Promise.resolve().then(cleanUp).catch(reportFailure);
   }
-  process.exit(exitCode ?? 0);
+  process.exit(exitCode);
 }
