@@ -32,6 +32,8 @@ export default defineConfig(
   expo,
   {
     files: ["**/*.{ts,tsx}"],
+    // Follows "@mashta/…" to its workspace, so the import directions hold for those names too.
+    settings: { "import/resolver": { node: { preserveSymlinks: false } } },
     // The type check covers these, and they spend most of a run parsing node_modules.
     rules: {
       "import/namespace": "off",
