@@ -59,7 +59,6 @@ export const problemCodeSchema = z.enum([
 
   // The phone
   "cameraDenied",
-  "libraryDenied",
   "locationDenied",
   "locationUnknown",
   "noAppForLink",
