@@ -50,6 +50,7 @@ export const typography = {
   display: face(40, fonts.bold),
   headline: face(27, fonts.bold),
   title: face(22, fonts.bold),
+  figure: face(19, fonts.bold),
   heading: face(17, fonts.bold),
   action: face(16, fonts.bold),
   strong: face(15, fonts.bold),

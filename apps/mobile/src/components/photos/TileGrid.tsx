@@ -1,0 +1,90 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { PhotoTile } from "../../cache/photoTiles";
+import { queuedFileName } from "../../cache/uploadQueue";
+import { useServices } from "../../context/appContexts";
+import { joinFacts } from "../../i18n/format";
+import { colors, corners, spacing } from "../../theme";
+import { Icon } from "../Icon";
+import { SmallPhoto } from "../StoredPhoto";
+import { Tag } from "../Tag";
+import { Touchable } from "../Touchable";
+
+const STATE_TONES = {
+  held: "overPhoto",
+  waiting: "warning",
+  uploading: "overPhoto",
+  failed: "error",
+  elsewhere: "warning",
+} as const;
+
+type TileGridProps = {
+  tiles: PhotoTile[];
+  hasCover?: boolean;
+  isPrivate?: boolean;
+  onPress: (tile: PhotoTile, title: string) => void;
+};
+
+/** Photos that are being managed, each with the state of its upload. */
+export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps) {
+  const { t } = useTranslation();
+  if (tiles.length === 0) return null;
+
+  return (
+    <View style={styles.grid}>
+      {tiles.map((tile, index) => {
+        const title = t("photos.numbered", { number: index + 1, total: tiles.length });
+        const state = t(`photos.states.${tile.state}`);
+        return (
+          <View key={tile.id} style={styles.cell}>
+            <Touchable
+              aria-label={joinFacts(title, state)}
+              onPress={() => onPress(tile, title)}
+              style={styles.tile}
+            >
+              <TilePicture tile={tile} isPrivate={isPrivate} />
+              {hasCover && index === 0 && (
+                <Tag tone="primary" label={t("photos.cover")} style={styles.cover} />
+              )}
+              {tile.state !== "uploaded" && (
+                <Tag tone={STATE_TONES[tile.state]} label={state} style={styles.state} />
+              )}
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function TilePicture({ tile, isPrivate }: { tile: PhotoTile; isPrivate?: boolean }) {
+  const { photoFolder } = useServices();
+  if (tile.state === "elsewhere") return <Icon name="image-outline" size={28} color="secondary" />;
+  if (tile.state === "uploaded" && tile.storageKey) {
+    return <SmallPhoto storageKey={tile.storageKey} isPrivate={isPrivate} />;
+  }
+  const uri = photoFolder.uriOf(queuedFileName(tile.id));
+  return <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  cell: { width: "33.33%", padding: spacing.xs },
+  tile: {
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: corners.input,
+    backgroundColor: colors.border,
+  },
+  cover: { position: "absolute", top: spacing.xs, start: spacing.xs },
+  state: {
+    position: "absolute",
+    bottom: spacing.xs,
+    start: spacing.xs,
+    end: spacing.xs,
+    paddingHorizontal: 0,
+  },
+});

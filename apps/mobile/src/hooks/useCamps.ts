@@ -1,0 +1,71 @@
+import { campIdFor, type CallInput, type Camp } from "@mashta/domain";
+import { queryOptions, skipToken, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import * as campsApi from "../api/campsApi";
+import { showChangedCamp, showDeletedCamp, spreadCamp } from "../cache/campUpdates";
+import type { PhoneCache } from "../cache/phoneCache";
+import { keys } from "../cache/queryKeys";
+import { usePhoneCache, useServices } from "../context/appContexts";
+import type { FirebaseHandles } from "../services/firebase";
+import { useUid } from "./useSession";
+
+export function campQuery(firebase: FirebaseHandles, cache: PhoneCache, campId: string) {
+  const saved = cache.savedCamps.find(campId);
+  return queryOptions({
+    queryKey: keys.camp(campId),
+    async queryFn({ signal }) {
+      const camp = await campsApi.fetchCamp(firebase, campId);
+      if (!signal.aborted) spreadCamp(cache, campId, camp);
+      return camp;
+    },
+    initialData: saved?.camp ?? undefined,
+    initialDataUpdatedAt: saved?.fetchedAt,
+  });
+}
+
+/** Its data is null when the camp is gone. */
+export function useCamp(campId: string) {
+  return useQuery(campQuery(useServices().firebase, usePhoneCache(), campId));
+}
+
+const newestFirst = (camps: Camp[]) => [...camps].sort((a, b) => b.campNumber - a.campNumber);
+
+export function useOwnCamps({ enabled } = { enabled: true }) {
+  const { firebase } = useServices();
+  const uid = useUid();
+  return useQuery({
+    queryKey: keys.ownCamps(uid),
+    queryFn: uid ? () => campsApi.fetchOwnCamps(firebase, uid) : skipToken,
+    select: newestFirst,
+    enabled,
+  });
+}
+
+/** Every card carries its camp's id, so the random part is short. It need only differ per owner. */
+export function newCampId(uid: string): string {
+  return campIdFor(uid, randomUUID().slice(-12));
+}
+
+export function useCampActions() {
+  const { firebase } = useServices();
+  const cache = usePhoneCache();
+
+  return {
+    save: async (input: CallInput<"saveCamp">) => {
+      const camp = await campsApi.saveCamp(firebase, input);
+      showChangedCamp(cache, camp);
+      cache.uploadQueue.release(camp.id);
+      cache.unsavedForms.drop(camp.id);
+      return camp;
+    },
+
+    confirm: async (campId: string) => {
+      showChangedCamp(cache, await campsApi.confirmCamp(firebase, campId));
+    },
+
+    delete: async (campId: string) => {
+      await campsApi.deleteCamp(firebase, campId);
+      showDeletedCamp(cache, campId);
+    },
+  };
+}

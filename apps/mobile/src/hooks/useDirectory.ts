@@ -1,0 +1,59 @@
+import { filterCamps, searchCamps, sortCamps, type Card } from "@mashta/domain";
+import { queryOptions, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { fetchCards } from "../api/campsApi";
+import { forgetUnlistedCamps } from "../cache/campUpdates";
+import { keys, type Directory } from "../cache/queryKeys";
+import { usePhoneCache, useServices } from "../context/appContexts";
+import { useFinder } from "../context/FinderContext";
+
+const NO_CARDS: Card[] = [];
+
+function useDirectoryQuery() {
+  const { firebase } = useServices();
+  const cache = usePhoneCache();
+  return queryOptions({
+    queryKey: keys.directory,
+    staleTime: 15 * 60_000,
+    async queryFn(): Promise<Directory> {
+      const cards = await fetchCards(firebase);
+      forgetUnlistedCamps(cache, cards);
+      return { cards, isPartial: false };
+    },
+  });
+}
+
+/** Loads a card for every published camp. */
+export function useDirectory() {
+  return useQuery(useDirectoryQuery());
+}
+
+/** The directory as the phone holds it now. This never starts a request. */
+export function useHeldDirectory(): Directory | undefined {
+  return useQuery({ ...useDirectoryQuery(), enabled: false }).data;
+}
+
+export function useCards(): Card[] {
+  return useHeldDirectory()?.cards ?? NO_CARDS;
+}
+
+export function useCard(campId: string): Card | undefined {
+  const cards = useCards();
+  return useMemo(() => cards.find((card) => card.id === campId), [cards, campId]);
+}
+
+/** The cards that match the search and the filters, in the chosen order. */
+export function useFoundCards(): Card[] {
+  const cards = useCards();
+  const { search, filters, sort, origin } = useFinder();
+  const { priceDay } = filters;
+  // Sorting is the slow step and comes first, so that typing repeats only the quick ones.
+  const sorted = useMemo(
+    () => sortCamps(cards, sort, { origin, priceDay }),
+    [cards, sort, origin, priceDay],
+  );
+  return useMemo(
+    () => searchCamps(filterCamps(sorted, filters), search),
+    [sorted, filters, search],
+  );
+}

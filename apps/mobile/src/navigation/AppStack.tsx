@@ -1,0 +1,86 @@
+import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { usePhoneCache } from "../context/appContexts";
+import { SheetProvider } from "../context/SheetContext";
+import { useLanguage } from "../hooks/useLanguage";
+import { AlbumAdminScreen } from "../screens/album/AlbumAdminScreen";
+import { AlbumScreen } from "../screens/album/AlbumScreen";
+import { FinishAccountScreen } from "../screens/auth/FinishAccountScreen";
+import { ForgotPasswordScreen } from "../screens/auth/ForgotPasswordScreen";
+import { RegisterScreen } from "../screens/auth/RegisterScreen";
+import { SignInScreen } from "../screens/auth/SignInScreen";
+import { BlockedScreen } from "../screens/BlockedScreen";
+import { CampDetailScreen } from "../screens/campDetail/CampDetailScreen";
+import { CampEditorScreen } from "../screens/campEditor/CampEditorScreen";
+import { CampListScreen } from "../screens/campList/CampListScreen";
+import { CampMapScreen } from "../screens/campMap/CampMapScreen";
+import { CrashScreen } from "../screens/CrashScreen";
+import { MapPickerScreen } from "../screens/mapPicker/MapPickerScreen";
+import { ModerationScreen } from "../screens/moderation/ModerationScreen";
+import { MyCampsScreen } from "../screens/myCamps/MyCampsScreen";
+import { ProfileScreen } from "../screens/profile/ProfileScreen";
+import { ReviewScreen } from "../screens/review/ReviewScreen";
+import { SavedCampsScreen } from "../screens/SavedCampsScreen";
+import { TermsScreen } from "../screens/TermsScreen";
+import { WelcomeScreen } from "../screens/WelcomeScreen";
+import type { Routes } from "./routes";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const LINKING: LinkingOptions<Routes> = {
+  prefixes: ["mashta://"],
+  config: { initialRouteName: "CampList", screens: { CampDetail: "camp/:campId" } },
+};
+
+/** On iOS, the swipe back cannot be held up for a question. */
+const ASKS_BEFORE_LEAVING = { gestureEnabled: false };
+
+function aroundEachScreen({ children }: { children: ReactElement }) {
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      <SheetProvider>{children}</SheetProvider>
+    </ErrorBoundary>
+  );
+}
+
+export function AppStack({ onReady }: { onReady: () => void }) {
+  const { direction } = useLanguage();
+  const { preferences, session } = usePhoneCache();
+  const hasChosen = preferences.getState().isPastWelcome || session.getState().uid !== null;
+
+  return (
+    <NavigationContainer direction={direction} linking={LINKING} onReady={onReady}>
+      <Stack.Navigator
+        initialRouteName={hasChosen ? "CampList" : "Welcome"}
+        screenOptions={{ headerShown: false }}
+        screenLayout={aroundEachScreen}
+      >
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="FinishAccount" component={FinishAccountScreen} />
+        <Stack.Screen name="CampList" component={CampListScreen} />
+        <Stack.Screen name="CampMap" component={CampMapScreen} />
+        <Stack.Screen name="SavedCamps" component={SavedCampsScreen} />
+        <Stack.Screen name="CampDetail" component={CampDetailScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={ASKS_BEFORE_LEAVING} />
+        <Stack.Screen name="MyCamps" component={MyCampsScreen} />
+        <Stack.Screen
+          name="CampEditor"
+          component={CampEditorScreen}
+          options={ASKS_BEFORE_LEAVING}
+        />
+        <Stack.Screen name="MapPicker" component={MapPickerScreen} />
+        <Stack.Screen name="Album" component={AlbumScreen} />
+        <Stack.Screen name="AlbumAdmin" component={AlbumAdminScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Blocked" component={BlockedScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Spot } from "@mashta/domain";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** What the map picker hands back to the editor. */
+export type PickedLocation = { spot: Spot; address: string | null };
+
+/** With `returnsBack`, success leads back to the screen that asked instead of to the camp list. */
+type AfterSignIn = { returnsBack: boolean };
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: AfterSignIn;
+  Register: AfterSignIn;
+  ForgotPassword: { email: string };
+  FinishAccount: undefined;
+  CampList: undefined;
+  CampMap: undefined;
+  SavedCamps: undefined;
+  CampDetail: { campId: string };
+  Review: { campId: string; campName: string };
+  MyCamps: undefined;
+  CampEditor: { campId?: string; picked?: PickedLocation };
+  MapPicker: { pin: Spot | null };
+  Album: undefined;
+  AlbumAdmin: undefined;
+  Moderation: undefined;
+  Profile: undefined;
+  Blocked: undefined;
+  Terms: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** For `navigation.reset`: one screen, with nothing to go back to. */
+export function only(name: "Welcome" | "CampList" | "FinishAccount") {
+  return { index: 0, routes: [{ name }] };
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { usePhoneCache } from "../context/appContexts";
+import { only } from "./routes";
+
+/** Moves on from Welcome, Sign in or Register. */
+export function useEnterApp({ returnsBack } = { returnsBack: false }) {
+  const navigation = useNavigation();
+  const { preferences } = usePhoneCache();
+  return () => {
+    preferences.setState({ isPastWelcome: true });
+    if (!returnsBack) navigation.reset(only("CampList"));
+    else if (navigation.isFocused()) navigation.goBack();
+  };
+}

@@ -1,0 +1,81 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import welcomePicture from "../../assets/welcome.webp";
+import { Button } from "../components/Button";
+import { Column } from "../components/layout";
+import { LightStatusBar } from "../components/LightStatusBar";
+import { Logo } from "../components/Logo";
+import { Heading, Text } from "../components/Text";
+import { useChangeLanguage, useLanguage } from "../hooks/useLanguage";
+import { useEnterApp } from "../navigation/useEnterApp";
+import { colors, corners, spacing } from "../theme";
+import { SignInButtons } from "./auth/SignInButtons";
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const changeLanguage = useChangeLanguage();
+  const enterApp = useEnterApp();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.content}>
+      <LightStatusBar />
+      <View style={[styles.picture, { paddingTop: insets.top + spacing.gutter }]}>
+        <Image source={welcomePicture} contentPosition="bottom" style={StyleSheet.absoluteFill} />
+        <View style={styles.badge}>
+          <Logo size={64} />
+        </View>
+        <Heading variant="display" color="inverse">
+          {t("common.appName")}
+        </Heading>
+      </View>
+
+      <Column gap={10} style={[styles.sheet, { paddingBottom: insets.bottom + spacing.gap }]}>
+        <View>
+          <Text variant="headline" isCentred>
+            {t("welcome.headline")}
+          </Text>
+          <Text variant="headline" color="primary" isCentred>
+            {t("welcome.headlineEnd")}
+          </Text>
+        </View>
+        <Text color="secondary" isCentred style={styles.pitch}>
+          {t("welcome.pitch")}
+        </Text>
+        <Button label={t("welcome.guest")} onPress={enterApp} />
+        <SignInButtons />
+        <Button
+          look="plain"
+          icon="globe-outline"
+          label={t("common.otherLanguage")}
+          onPress={() => changeLanguage(language === "ar" ? "en" : "ar")}
+        />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  picture: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    // Keeps the name above the tent, which scales with the width.
+    paddingBottom: "56%",
+    backgroundColor: colors.night,
+  },
+  badge: { padding: 10, borderRadius: corners.panel, backgroundColor: colors.card },
+  sheet: {
+    marginTop: -corners.panel,
+    padding: spacing.gutter,
+    borderTopStartRadius: corners.panel,
+    borderTopEndRadius: corners.panel,
+    backgroundColor: colors.card,
+  },
+  pitch: { marginBottom: spacing.sm },
+});

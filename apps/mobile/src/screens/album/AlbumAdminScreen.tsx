@@ -1,0 +1,92 @@
+import { captionField, LIMITS, type AlbumPhoto } from "@mashta/domain";
+import { useTranslation } from "react-i18next";
+import { queuedTile } from "../../cache/photoTiles";
+import { EmptyState } from "../../components/EmptyState";
+import { Panel } from "../../components/layout";
+import { MenuRow } from "../../components/Menu";
+import { AddPhotos } from "../../components/photos/AddPhotos";
+import { TileGrid } from "../../components/photos/TileGrid";
+import { TileSheet } from "../../components/photos/TileSheet";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { TextSheet } from "../../components/TextSheet";
+import { useSheet } from "../../context/SheetContext";
+import { useAlbum, useChangeCaption } from "../../hooks/useAlbum";
+import { useUid } from "../../hooks/useSession";
+import { useQueuedPhotos, useSendingPhotoId } from "../../hooks/useUploads";
+import { ALBUM_TILE_HEIGHT, AlbumTile } from "./AlbumTile";
+
+/** The album has no limit, but one pick is kept as small as a camp's. */
+const GENERAL_ALBUM = { campId: null, isHeld: false, room: LIMITS.photosPerCamp };
+
+export function AlbumAdminScreen() {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const album = useAlbum();
+  const sendingId = useSendingPhotoId();
+  const queued = useQueuedPhotos(null).map((photo) => queuedTile(photo, sendingId));
+
+  const header = (
+    <Panel>
+      <AddPhotos destination={GENERAL_ALBUM} />
+      <TileGrid
+        tiles={queued}
+        onPress={(tile, title) => sheet.open(<TileSheet campId={null} tile={tile} title={title} />)}
+      />
+    </Panel>
+  );
+  return (
+    <Screen title={t("album.admin")}>
+      <QueryList
+        query={album}
+        items={album.data}
+        columns={2}
+        itemHeight={ALBUM_TILE_HEIGHT}
+        header={header}
+        empty={
+          <EmptyState
+            icon="images-outline"
+            title={t("album.empty")}
+            hint={t("album.adminEmptyHint")}
+          />
+        }
+        renderItem={(photo) => (
+          <AlbumTile photo={photo} onPress={() => sheet.open(<AlbumPhotoSheet photo={photo} />)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function AlbumPhotoSheet({ photo }: { photo: AlbumPhoto }) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const changeCaption = useChangeCaption();
+  const isOwn = useUid() === photo.addedBy;
+
+  const editCaption = () =>
+    sheet.open(
+      <TextSheet
+        title={t("album.editCaption")}
+        label={t("album.caption")}
+        rule={captionField}
+        initialText={photo.caption}
+        confirmLabel={t("common.save")}
+        action={(caption) => changeCaption(photo, caption)}
+        doneMessage={t("album.captionSaved")}
+      />,
+    );
+
+  return (
+    <TileSheet
+      campId={null}
+      tile={{ ...photo, state: "uploaded", problem: null }}
+      title={t("album.photo")}
+      rows={
+        isOwn && (
+          <MenuRow icon="create-outline" label={t("album.editCaption")} onPress={editCaption} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "../../components/Chip";
+import { EmptyState } from "../../components/EmptyState";
+import { FullScreenPhotos } from "../../components/FullScreenPhotos";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { useIsSupervisor } from "../../hooks/useAccount";
+import { useAlbum } from "../../hooks/useAlbum";
+import type { ScreenProps } from "../../navigation/routes";
+import { ALBUM_TILE_HEIGHT, AlbumTile } from "./AlbumTile";
+
+export function AlbumScreen({ navigation }: ScreenProps<"Album">) {
+  const { t } = useTranslation();
+  const album = useAlbum();
+  const isSupervisor = useIsSupervisor();
+  const [openedIndex, setOpenedIndex] = useState<number | null>(null);
+
+  return (
+    <Screen
+      title={t("album.title")}
+      action={
+        isSupervisor && (
+          <Chip
+            look="tinted"
+            icon="create-outline"
+            label={t("album.admin")}
+            onPress={() => navigation.navigate("AlbumAdmin")}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={album}
+        items={album.data}
+        columns={2}
+        itemHeight={ALBUM_TILE_HEIGHT}
+        empty={
+          <EmptyState
+            icon="images-outline"
+            title={t("album.empty")}
+            hint={t("album.emptyHint")}
+            action={{ label: t("saved.browse"), onPress: () => navigation.popToTop() }}
+          />
+        }
+        renderItem={(photo, index) => (
+          <AlbumTile photo={photo} onPress={() => setOpenedIndex(index)} />
+        )}
+      />
+      {album.data && openedIndex !== null && (
+        <FullScreenPhotos
+          photos={album.data}
+          initialIndex={openedIndex}
+          onClose={() => setOpenedIndex(null)}
+        />
+      )}
+    </Screen>
+  );
+}

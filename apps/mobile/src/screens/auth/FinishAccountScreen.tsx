@@ -1,0 +1,38 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { newAccountSchema, type NewAccount } from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { NameField } from "../../components/FormField";
+import { SubmitButton } from "../../components/SubmitButton";
+import { useAccountActions } from "../../hooks/useAccount";
+import { useEnterApp } from "../../navigation/useEnterApp";
+import { LeavingMenu } from "../profile/LeavingMenu";
+import { AuthPage } from "./AuthPage";
+import { RoleChoice } from "./RoleChoice";
+
+/** For a sign-in that has no account behind it, because registering or deleting was cut short. */
+export function FinishAccountScreen() {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm<NewAccount>({
+    resolver: zodResolver(newAccountSchema),
+    defaultValues: { role: "camper", displayName: "" },
+  });
+  const { field: role } = useController({ control, name: "role" });
+  const finishing = useMutation({
+    mutationFn: useAccountActions().finish,
+    onSuccess: useEnterApp(),
+  });
+
+  return (
+    <AuthPage title={t("auth.finishTitle")} hint={t("auth.finishHint")} below={<LeavingMenu />}>
+      <RoleChoice value={role.value} onChange={role.onChange} />
+      <NameField control={control} name="displayName" />
+      <SubmitButton
+        label={t("auth.finish")}
+        attempt={finishing}
+        onPress={handleSubmit((account) => finishing.mutate(account))}
+      />
+    </AuthPage>
+  );
+}

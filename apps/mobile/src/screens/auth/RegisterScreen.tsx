@@ -1,0 +1,97 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  LIMITS,
+  problemOf,
+  registrationSchema,
+  type ProblemCode,
+  type Registration,
+} from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
+import { EmailField, NameField, PasswordField } from "../../components/FormField";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/layout";
+import { SubmitButton } from "../../components/SubmitButton";
+import { Caption, Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { useSessionActions } from "../../hooks/useSession";
+import type { ScreenProps } from "../../navigation/routes";
+import { useEnterApp } from "../../navigation/useEnterApp";
+import { sizes, spacing } from "../../theme";
+import { AuthPage } from "./AuthPage";
+import { RoleChoice } from "./RoleChoice";
+
+/** Refusals from the server that belong beside a field. */
+const FIELD_AT_FAULT: Partial<Record<ProblemCode, "email" | "password">> = {
+  emailInUse: "email",
+  emailInvalid: "email",
+  passwordLength: "password",
+};
+
+export function RegisterScreen({ navigation, route }: ScreenProps<"Register">) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = useForm<Registration>({
+    resolver: zodResolver(registrationSchema),
+    defaultValues: { role: "camper", displayName: "", email: "", password: "" },
+  });
+  const { field: role } = useController({ control, name: "role" });
+  const password = useWatch({ control, name: "password" });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: useSessionActions().register,
+    onSuccess: useEnterApp(route.params),
+    onError(refusal) {
+      const field = FIELD_AT_FAULT[problemOf(refusal)];
+      if (field) setError(field, { message: problemOf(refusal) }, { shouldFocus: true });
+    },
+  });
+
+  return (
+    <AuthPage
+      title={t("auth.registerTitle")}
+      below={
+        <Button
+          look="plain"
+          label={t("auth.toSignIn")}
+          onPress={() => navigation.replace("SignIn", route.params)}
+        />
+      }
+    >
+      <RoleChoice value={role.value} onChange={role.onChange} />
+      <NameField control={control} name="displayName" />
+      <EmailField control={control} name="email" />
+      <PasswordField control={control} name="password" autoComplete="new-password" />
+      <LengthRule isMet={password.length >= LIMITS.passwordMin} />
+      <Touchable role="link" onPress={() => navigation.navigate("Terms")} style={styles.terms}>
+        <Caption>
+          {t("auth.agreement")}{" "}
+          <Text variant="chip" color="primary">
+            {t("terms.title")}
+          </Text>
+        </Caption>
+      </Touchable>
+      <SubmitButton
+        label={t("auth.createAccount")}
+        attempt={{ isPending, error: FIELD_AT_FAULT[problemOf(error)] ? null : error }}
+        onPress={handleSubmit((registration) => mutate(registration))}
+      />
+    </AuthPage>
+  );
+}
+
+function LengthRule({ isMet }: { isMet: boolean }) {
+  const { t } = useTranslation();
+  const color = isMet ? "primary" : "secondary";
+  return (
+    <Row>
+      <Icon name={isMet ? "checkmark-circle" : "ellipse-outline"} size={16} color={color} />
+      <Caption color={color}>{t("auth.passwordRule")}</Caption>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { minHeight: sizes.touch, justifyContent: "center", marginVertical: -spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { credentialsSchema } from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { EmailField, PasswordField } from "../../components/FormField";
+import { SubmitButton } from "../../components/SubmitButton";
+import { useSessionActions } from "../../hooks/useSession";
+import type { ScreenProps } from "../../navigation/routes";
+import { useEnterApp } from "../../navigation/useEnterApp";
+import { AuthPage } from "./AuthPage";
+
+export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: "", password: "" },
+  });
+  const signingIn = useMutation({
+    mutationFn: useSessionActions().signIn,
+    onSuccess: useEnterApp(route.params),
+  });
+  const submit = handleSubmit((credentials) => signingIn.mutate(credentials));
+
+  return (
+    <AuthPage
+      title={t("auth.signInTitle")}
+      below={
+        <Button
+          look="plain"
+          label={t("auth.toRegister")}
+          onPress={() => navigation.replace("Register", route.params)}
+        />
+      }
+    >
+      <EmailField control={control} name="email" />
+      <PasswordField control={control} name="password" onSubmitEditing={() => void submit()} />
+      <SubmitButton label={t("auth.signIn")} attempt={signingIn} onPress={submit} />
+      <Button
+        look="plain"
+        label={t("auth.forgot")}
+        onPress={() => navigation.navigate("ForgotPassword", { email: getValues("email") })}
+      />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,53 @@
+import { facilityName, type Camp } from "@mashta/domain";
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { Pill } from "../../components/Chip";
+import { Icon } from "../../components/Icon";
+import { Column, Fill, Row, Wrap } from "../../components/layout";
+import { Heading, Text } from "../../components/Text";
+import { useLanguage } from "../../hooks/useLanguage";
+import { spacing } from "../../theme";
+
+export function CampAbout({ camp }: { camp: Camp }) {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  return (
+    <>
+      {camp.facilities.length > 0 && (
+        <Section title={t("camp.facilities")}>
+          <Wrap>
+            {camp.facilities.map((facility) => (
+              <Pill key={facility} look="flat" label={facilityName(facility, language)} />
+            ))}
+          </Wrap>
+        </Section>
+      )}
+      {camp.features.length > 0 && (
+        <Section title={t("camp.features")}>
+          {camp.features.map((feature) => (
+            <Row key={feature}>
+              <Icon name="checkmark-circle" size={18} color="primary" />
+              <Fill>
+                <Text>{feature}</Text>
+              </Fill>
+            </Row>
+          ))}
+        </Section>
+      )}
+      {camp.description !== "" && (
+        <Section title={t("camp.description")}>
+          <Text selectable>{camp.description}</Text>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function Section({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Column gap={spacing.xs}>
+      <Heading>{title}</Heading>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Camp } from "@mashta/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { I18nManager, StyleSheet, useWindowDimensions } from "react-native";
+import { Carousel } from "react-native-reanimated-carousel";
+import { CampCover } from "../../components/CampCover";
+import { FullScreenPhotos } from "../../components/FullScreenPhotos";
+import { PhotoCounter } from "../../components/PhotoCounter";
+import { LargePhoto } from "../../components/StoredPhoto";
+import { Touchable } from "../../components/Touchable";
+import { useLanguage } from "../../hooks/useLanguage";
+import { spacing } from "../../theme";
+
+type CampCarouselProps = {
+  camp: Camp | undefined;
+  coverKey: string | null | undefined;
+  height: number;
+};
+
+/** The card's cover at once, and all of the photos over it when the camp has loaded. */
+export function CampCarousel({ camp, coverKey, height }: CampCarouselProps) {
+  return (
+    <CampCover coverKey={coverKey} style={{ height }}>
+      {camp && camp.photoKeys.length > 0 && (
+        <Slides key={camp.photoKeys.join()} camp={camp} height={height} />
+      )}
+    </CampCover>
+  );
+}
+
+function Slides({ camp, height }: { camp: Camp; height: number }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const [current, setCurrent] = useState(0);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const isPrivate = camp.status !== "published";
+  const photos = camp.photoKeys.map((storageKey, position) => ({ storageKey, position }));
+  const total = photos.length;
+
+  // The carousel runs in the phone's direction, which need not be that of the app's language.
+  const isReversed = useLanguage().isRtl !== I18nManager.getConstants().isRTL;
+  const mirrored = (index: number) => (isReversed ? total - 1 - index : index);
+
+  return (
+    <>
+      <Carousel
+        data={isReversed ? [...photos].reverse() : photos}
+        defaultIndex={mirrored(0)}
+        onSnapToItem={(index) => setCurrent(mirrored(index))}
+        // Leaves upward and downward drags to the page.
+        onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
+        overscrollEnabled={false}
+        renderWindowSize={3}
+        style={{ width, height }}
+        renderItem={({ item }) => (
+          <Touchable
+            aria-label={t("photos.numbered", { number: item.position + 1, total })}
+            onPress={() => setIsFullScreen(true)}
+            style={{ width, height }}
+          >
+            <LargePhoto storageKey={item.storageKey} isPrivate={isPrivate} />
+          </Touchable>
+        )}
+      />
+      <PhotoCounter index={current} total={total} style={styles.counter} />
+      {isFullScreen && (
+        <FullScreenPhotos
+          photos={photos}
+          initialIndex={current}
+          isPrivate={isPrivate}
+          onClose={() => setIsFullScreen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { position: "absolute", end: spacing.gap, bottom: spacing.gap },
+});

@@ -1,0 +1,48 @@
+import type { Camp } from "@mashta/domain";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { HiddenNotice } from "../../components/HiddenNotice";
+import { Notice } from "../../components/Notice";
+import { HideSheet, ReportSheet } from "../../components/ReasonSheets";
+import { UnhideChip } from "../../components/UnhideChip";
+import { useSheet } from "../../context/SheetContext";
+import { useIsSupervisor } from "../../hooks/useAccount";
+import { useUid } from "../../hooks/useSession";
+
+/** Tells an owner or a supervisor why campers cannot see this camp. */
+export function StatusNotice({ camp }: { camp: Camp }) {
+  const { t } = useTranslation();
+  const isSupervisor = useIsSupervisor();
+  if (camp.status === "draft") return <Notice tone="warning" message={t("camp.draftNotice")} />;
+  return (
+    <>
+      <HiddenNotice post={camp} />
+      {isSupervisor && camp.status === "hidden" && <UnhideChip post={camp} />}
+    </>
+  );
+}
+
+/** Hide for a supervisor, and Report for everyone else but the owner. */
+export function CampOversight({ camp }: { camp: Camp }) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const isSupervisor = useIsSupervisor();
+  const isOwner = useUid() === camp.ownerId;
+  if (camp.status !== "published" || isOwner) return null;
+
+  return isSupervisor ? (
+    <Button
+      look="plainDanger"
+      icon="eye-off-outline"
+      label={t("moderation.hideTitle.camp")}
+      onPress={() => sheet.open(<HideSheet post={camp} />)}
+    />
+  ) : (
+    <Button
+      look="plainDanger"
+      icon="flag-outline"
+      label={t("report.camp")}
+      onPress={() => sheet.open(<ReportSheet post={camp} />)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { priceUnitSchema } from "@mashta/domain";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FieldPair } from "../../components/FieldPair";
+import { FormField } from "../../components/FormField";
+import { Panel } from "../../components/layout";
+import { RadioChips } from "../../components/RadioChips";
+import type { EditorForm } from "./useCampForm";
+
+export function BasicsSection({ control }: Pick<EditorForm, "control">) {
+  const { t } = useTranslation();
+  const { field: unit } = useController({ control, name: "priceUnit" });
+  return (
+    <Panel>
+      <FormField control={control} name="name" label={t("editor.name")} />
+      <FieldPair>
+        <FormField
+          control={control}
+          name="priceSar"
+          label={t("editor.price")}
+          inputMode="decimal"
+        />
+        <FormField
+          control={control}
+          name="weekendPriceSar"
+          label={t("editor.weekendPrice")}
+          inputMode="decimal"
+        />
+      </FieldPair>
+      <RadioChips
+        values={priceUnitSchema.options}
+        chosen={unit.value}
+        labelOf={(value) => t(`editor.${value}`)}
+        onChoose={unit.onChange}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t("editor.phone")}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,116 @@
+import { missingInForm, type Camp } from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { FormScroll } from "../../components/FormScroll";
+import { HiddenNotice } from "../../components/HiddenNotice";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { SubmitButton } from "../../components/SubmitButton";
+import { STATUS_TONES, Tag } from "../../components/Tag";
+import { useSheet } from "../../context/SheetContext";
+import { useToast } from "../../context/ToastContext";
+import { useCampActions } from "../../hooks/useCamps";
+import { formatMissing, joinFacts } from "../../i18n/format";
+import type { ScreenProps } from "../../navigation/routes";
+import { useLeaveGuard } from "../../navigation/useLeaveGuard";
+import { BasicsSection } from "./BasicsSection";
+import { DetailsSection } from "./DetailsSection";
+import { LocationSection } from "./LocationSection";
+import { PhotosSection } from "./PhotosSection";
+import { PublishChecklist } from "./PublishChecklist";
+import { useCampForm } from "./useCampForm";
+
+export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor">) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const sheet = useSheet();
+  const actions = useCampActions();
+  const { camp, campId, isNew, form, typed, isRestored, hasChanges, discard } = useCampForm(
+    route.params.campId,
+  );
+  const leave = useLeaveGuard(hasChanges, discard);
+  const missing = missingInForm(typed);
+
+  const saving = useMutation({
+    mutationFn: () => actions.save({ campId, isNew, form: form.getValues() }),
+    onSuccess(saved) {
+      toast(t(`editor.saved.${saved.status}`));
+      leave();
+    },
+  });
+
+  function save() {
+    const wouldLeaveList = camp?.status === "published" && missing.length > 0;
+    if (!wouldLeaveList) return saving.mutate();
+    sheet.open(
+      <ConfirmSheet
+        isDestructive
+        title={t("editor.unpublishQuestion")}
+        hint={t("editor.unpublishHint", { missing: formatMissing(t, missing) })}
+        confirmLabel={t("editor.unpublish")}
+        cancelLabel={t("editor.keepEditing")}
+        action={saving.mutate}
+      />,
+    );
+  }
+
+  const confirmDeleting = () =>
+    sheet.open(
+      <ConfirmSheet
+        isDestructive
+        title={t("editor.deleteQuestion")}
+        hint={t("editor.deleteHint")}
+        confirmLabel={t("common.delete")}
+        action={() => actions.delete(campId)}
+        doneMessage={t("editor.deleted")}
+        onDone={leave}
+      />,
+    );
+
+  return (
+    <Screen
+      title={t(isNew ? "editor.newTitle" : "editor.title")}
+      action={camp && <StatusTag camp={camp} />}
+      footer={
+        <SubmitButton label={t("common.save")} attempt={saving} onPress={form.handleSubmit(save)} />
+      }
+    >
+      <FormScroll>
+        <PublishChecklist missing={missing} />
+        {camp && <HiddenNotice post={camp} />}
+        {isRestored && <Notice tone="primary" message={t("editor.restored")} />}
+        <BasicsSection control={form.control} />
+        <LocationSection form={form} picked={route.params.picked} />
+        <PhotosSection campId={campId} isNew={isNew} isPrivate={camp?.status !== "published"} />
+        <DetailsSection control={form.control} />
+        {!isNew && (
+          <>
+            <Button
+              look="plain"
+              icon="eye-outline"
+              label={t("editor.view")}
+              onPress={() => navigation.navigate("CampDetail", { campId })}
+            />
+            <Button
+              look="plainDanger"
+              icon="trash-outline"
+              label={t("editor.delete")}
+              onPress={confirmDeleting}
+            />
+          </>
+        )}
+      </FormScroll>
+    </Screen>
+  );
+}
+
+function StatusTag({ camp }: { camp: Camp }) {
+  const { t } = useTranslation();
+  const label = joinFacts(
+    t(`status.${camp.status}`),
+    t("camp.number", { number: camp.campNumber }),
+  );
+  return <Tag tone={STATUS_TONES[camp.status]} label={label} />;
+}

@@ -1,0 +1,49 @@
+import { campFormSchema, isFacilityKey } from "@mashta/domain";
+import { memo } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FacilityChoices } from "../../components/FacilityChoices";
+import { FormField } from "../../components/FormField";
+import { Panel } from "../../components/layout";
+import { Heading } from "../../components/Text";
+import { TagsField } from "./TagsField";
+import type { EditorForm } from "./useCampForm";
+
+export const DetailsSection = memo(function DetailsSection({
+  control,
+}: Pick<EditorForm, "control">) {
+  const { t } = useTranslation();
+  const facilities = useController({ control, name: "facilities" });
+  const features = useController({ control, name: "features" });
+  return (
+    <>
+      <Panel>
+        <Heading>{t("camp.facilities")}</Heading>
+        <FormField
+          control={control}
+          name="capacity"
+          label={t("editor.capacity")}
+          icon="people-outline"
+          inputMode="numeric"
+        />
+        <FacilityChoices chosen={facilities.field.value} onChange={facilities.field.onChange} />
+        <TagsField
+          list={facilities}
+          rule={campFormSchema.shape.facilities}
+          label={t("editor.otherFacility")}
+          isShownElsewhere={isFacilityKey}
+        />
+      </Panel>
+      <Panel>
+        <Heading>{t("camp.features")}</Heading>
+        <TagsField
+          list={features}
+          rule={campFormSchema.shape.features}
+          label={t("editor.feature")}
+          placeholder={t("editor.featureHint")}
+        />
+        <FormField multiline control={control} name="description" label={t("camp.description")} />
+      </Panel>
+    </>
+  );
+});

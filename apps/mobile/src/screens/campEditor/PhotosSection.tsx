@@ -1,0 +1,50 @@
+import { LIMITS } from "@mashta/domain";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { FailureNotice } from "../../components/FailureNotice";
+import { Fill, Panel, Row } from "../../components/layout";
+import { AddPhotos } from "../../components/photos/AddPhotos";
+import { TileGrid } from "../../components/photos/TileGrid";
+import { Skeleton } from "../../components/Skeleton";
+import { Caption, Heading } from "../../components/Text";
+import { useSheet } from "../../context/SheetContext";
+import { useCampPhotos } from "../../hooks/useCampPhotos";
+import { leftToRight } from "../../i18n/format";
+import { CampPhotoSheet } from "./CampPhotoSheet";
+
+type PhotosSectionProps = { campId: string; isNew: boolean; isPrivate: boolean };
+
+export const PhotosSection = memo(function PhotosSection({
+  campId,
+  isNew,
+  isPrivate,
+}: PhotosSectionProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const { stored, tiles } = useCampPhotos(campId, { isNew });
+
+  return (
+    <Panel>
+      <Row>
+        <Fill>
+          <Heading>{t("photos.title")}</Heading>
+        </Fill>
+        <Caption>{leftToRight(`${tiles.length} / ${LIMITS.photosPerCamp}`)}</Caption>
+      </Row>
+      <Caption>{t("photos.hint")}</Caption>
+      {stored.isLoading && <Skeleton rows={1} columns={3} height={100} />}
+      {!stored.data && <FailureNotice error={stored.error} onRetry={stored.refetch} />}
+      <TileGrid
+        hasCover
+        tiles={tiles}
+        isPrivate={isPrivate}
+        onPress={(tile, title) =>
+          sheet.open(<CampPhotoSheet campId={campId} isNew={isNew} tile={tile} title={title} />)
+        }
+      />
+      <AddPhotos
+        destination={{ campId, isHeld: isNew, room: LIMITS.photosPerCamp - tiles.length }}
+      />
+    </Panel>
+  );
+});

@@ -1,0 +1,62 @@
+import { REQUIREMENTS, type Requirement } from "@mashta/domain";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "../../components/Icon";
+import { Panel, Wrap } from "../../components/layout";
+import { Caption } from "../../components/Text";
+import { formatMissing } from "../../i18n/format";
+import { colors, corners, spacing } from "../../theme";
+
+const ICONS: Record<Requirement, IconName> = {
+  name: "create-outline",
+  price: "pricetag-outline",
+  phone: "call-outline",
+  city: "business-outline",
+  location: "location-outline",
+};
+
+export function PublishChecklist({ missing }: { missing: Requirement[] }) {
+  const { t } = useTranslation();
+  return (
+    <Panel gap={spacing.xs}>
+      {/* The sentence below says the same to a screen reader. */}
+      <Wrap aria-hidden style={styles.steps}>
+        {REQUIREMENTS.map((requirement) => {
+          const isMet = !missing.includes(requirement);
+          return (
+            <View key={requirement} style={styles.step}>
+              <View style={[styles.disc, isMet && styles.met]}>
+                <Icon
+                  name={isMet ? "checkmark" : ICONS[requirement]}
+                  size={17}
+                  color={isMet ? "inverse" : "secondary"}
+                />
+              </View>
+              <Caption>{t(`requirements.${requirement}`)}</Caption>
+            </View>
+          );
+        })}
+      </Wrap>
+      <Caption isCentred color={missing.length > 0 ? "warning" : "primary"}>
+        {missing.length > 0
+          ? t("editor.toPublish", { missing: formatMissing(t, missing) })
+          : t("editor.complete")}
+      </Caption>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { justifyContent: "space-around" },
+  step: { alignItems: "center" },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corners.round,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+  met: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

@@ -1,0 +1,32 @@
+import { problemOfMessage } from "@mashta/domain";
+import { useState } from "react";
+import type { z } from "zod";
+import { TextField } from "../../components/TextField";
+
+type NumberFilterProps = {
+  label: string;
+  rule: z.ZodType<number | null, string>;
+  value: number | null;
+  onChange: (value: number | null) => void;
+};
+
+/** A number that filters as it is typed. Text that is no number filters nothing, and says why. */
+export function NumberFilter({ label, rule, value, onChange }: NumberFilterProps) {
+  const [text, setText] = useState(String(value ?? ""));
+  const issue = rule.safeParse(text).error?.issues[0];
+
+  function type(typed: string) {
+    setText(typed);
+    onChange(rule.safeParse(typed).data ?? null);
+  }
+
+  return (
+    <TextField
+      label={label}
+      inputMode="numeric"
+      value={text}
+      onChangeText={type}
+      problem={issue && problemOfMessage(issue.message)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { Card } from "@mashta/domain";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Fill } from "../../components/layout";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { Screen } from "../../components/Screen";
+import { Tag } from "../../components/Tag";
+import { useServices } from "../../context/appContexts";
+import { useDirectory, useFoundCards } from "../../hooks/useDirectory";
+import type { MapPin } from "../../services/maps";
+import { areaAround, clusterCamps } from "./clusters";
+import { PinCards } from "./PinCards";
+
+export function CampMapScreen() {
+  const { t } = useTranslation();
+  const { maps } = useServices();
+  const directory = useDirectory();
+  const found = useFoundCards();
+  const clusters = useMemo(() => clusterCamps(found), [found]);
+  const [focus, setFocus] = useState(() => areaAround(found));
+  const [visibleArea, setVisibleArea] = useState(focus);
+  const [opened, setOpened] = useState<Card[]>([]);
+
+  const pins = clusters.groupsIn(visibleArea).map((group) => ({
+    ...group,
+    label: "card" in group ? group.card.name : t("list.count", { count: group.count }),
+  }));
+
+  function openPin({ id }: MapPin) {
+    const group = pins.find((pin) => pin.id === id);
+    if (!group) return;
+    const result = clusters.open(group);
+    setOpened("cards" in result ? result.cards : []);
+    if ("area" in result) setFocus(result.area);
+  }
+
+  // Taken from the list afresh, so that a review written from here shows on the card.
+  const openedIds = new Set(opened.map((card) => card.id));
+  const shownCards = opened.length > 0 ? found.filter((card) => openedIds.has(card.id)) : [];
+
+  return (
+    <Screen
+      title={t("map.title")}
+      action={<Tag tone="primary" label={t("list.count", { count: found.length })} />}
+    >
+      <OfflineBanner query={directory} />
+      <Fill>
+        <maps.ResultsMap
+          focus={focus}
+          pins={pins}
+          onPinPress={openPin}
+          onAreaChange={setVisibleArea}
+        />
+        {shownCards.length > 0 && <PinCards cards={shownCards} onClose={() => setOpened([])} />}
+      </Fill>
+    </Screen>
+  );
+}

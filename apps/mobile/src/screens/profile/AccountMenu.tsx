@@ -1,0 +1,58 @@
+import { displayNameFormSchema, type Account } from "@mashta/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { Menu, MenuRow } from "../../components/Menu";
+import { TextSheet } from "../../components/TextSheet";
+import { useSheet } from "../../context/SheetContext";
+import { useAccountActions } from "../../hooks/useAccount";
+
+export function AccountMenu({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  const actions = useAccountActions();
+
+  const changeName = () =>
+    sheet.open(
+      <TextSheet
+        title={t("profile.changeName")}
+        hint={t("profile.nameHint")}
+        label={t("auth.name")}
+        rule={displayNameFormSchema.shape.displayName}
+        initialText={account.displayName}
+        confirmLabel={t("common.save")}
+        action={(name) => actions.changeName(account, name)}
+        doneMessage={t("profile.nameChanged")}
+      />,
+    );
+
+  const becomeManager = () =>
+    sheet.open(
+      <ConfirmSheet
+        title={t("profile.becomeManager")}
+        hint={t("profile.becomeManagerHint")}
+        confirmLabel={t("profile.becomeManagerConfirm")}
+        action={actions.becomeManager}
+        doneMessage={t("profile.becameManager")}
+      />,
+    );
+
+  return (
+    <Menu isCard>
+      <MenuRow icon="person-outline" label={t("profile.changeName")} onPress={changeName} />
+      {account.role === "camper" && (
+        <MenuRow
+          icon="storefront-outline"
+          label={t("profile.becomeManager")}
+          onPress={becomeManager}
+        />
+      )}
+      <MenuRow
+        icon="ban-outline"
+        label={t("blocked.title")}
+        onPress={() => navigation.navigate("Blocked")}
+      />
+    </Menu>
+  );
+}

@@ -1,0 +1,40 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { passwordFormSchema } from "@mashta/domain";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { PasswordField } from "../../components/FormField";
+import { SheetBody } from "../../components/SheetBody";
+import { SubmitButton } from "../../components/SubmitButton";
+import { useSessionActions } from "../../hooks/useSession";
+import { useSheetAction } from "../../hooks/useSheetAction";
+
+export function DeleteAccountSheet({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const { deleteAccount } = useSessionActions();
+  const deleting = useSheetAction({
+    action: deleteAccount,
+    doneMessage: t("profile.deleted"),
+    onDone,
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { password: "" },
+  });
+
+  return (
+    <SheetBody
+      title={t("profile.delete")}
+      hint={t("profile.deleteHint")}
+      footer={
+        <SubmitButton
+          isDestructive
+          label={t("profile.deleteConfirm")}
+          attempt={deleting}
+          onPress={handleSubmit(({ password }) => deleting.run(password))}
+        />
+      }
+    >
+      <PasswordField control={control} name="password" />
+    </SheetBody>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { FailureNotice } from "../../components/FailureNotice";
+import { Menu, MenuRow } from "../../components/Menu";
+import { usePhoneCache } from "../../context/appContexts";
+import { useSheet } from "../../context/SheetContext";
+import { useSessionActions } from "../../hooks/useSession";
+import { only } from "../../navigation/routes";
+import { DeleteAccountSheet } from "./DeleteAccountSheet";
+
+/** Sign out, and delete account. */
+export function LeavingMenu() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  const { uploadQueue, unsavedForms } = usePhoneCache();
+  const toWelcome = () => navigation.reset(only("Welcome"));
+  const signingOut = useMutation({ mutationFn: useSessionActions().signOut, onSuccess: toWelcome });
+
+  function signOut() {
+    const count = uploadQueue.all().length;
+    const losses = [
+      count > 0 && t("profile.queuedPhotos", { count }),
+      unsavedForms.all().length > 0 && t("profile.unsavedCamp"),
+    ].filter(Boolean);
+    if (losses.length === 0) return signingOut.mutate();
+    sheet.open(
+      <ConfirmSheet
+        isDestructive
+        title={t("profile.signOutQuestion")}
+        hint={losses.join("\n")}
+        confirmLabel={t("profile.signOutAnyway")}
+        action={signingOut.mutate}
+      />,
+    );
+  }
+
+  return (
+    <>
+      <FailureNotice error={signingOut.error} onRetry={signingOut.mutate} />
+      <Menu isCard>
+        <MenuRow
+          icon="log-out-outline"
+          label={t("profile.signOut")}
+          isBusy={signingOut.isPending}
+          onPress={signOut}
+        />
+        <MenuRow
+          isDestructive
+          icon="trash-outline"
+          label={t("profile.delete")}
+          onPress={() => sheet.open(<DeleteAccountSheet onDone={toWelcome} />)}
+        />
+      </Menu>
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { reviewFormSchema, type Review, type ReviewForm } from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { FormField } from "../../components/FormField";
+import { FormScroll } from "../../components/FormScroll";
+import { HiddenNotice } from "../../components/HiddenNotice";
+import { Panel } from "../../components/layout";
+import { Screen } from "../../components/Screen";
+import { SubmitButton } from "../../components/SubmitButton";
+import { useSheet } from "../../context/SheetContext";
+import { useToast } from "../../context/ToastContext";
+import { useOwnReview, useReviewActions } from "../../hooks/useReviews";
+import type { ScreenProps } from "../../navigation/routes";
+import { useLeaveGuard } from "../../navigation/useLeaveGuard";
+import { StarChoice } from "./StarChoice";
+
+export function ReviewScreen({ route }: ScreenProps<"Review">) {
+  const { campId, campName } = route.params;
+  const { t } = useTranslation();
+  const toast = useToast();
+  const sheet = useSheet();
+  const actions = useReviewActions();
+  const existing = useOwnReview(campId).data;
+
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reviewFormSchema),
+    // On a slow signal the existing review may arrive late. It then fills what is still untouched.
+    values: { stars: existing?.stars ?? 0, comment: existing?.comment ?? "" },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const stars = useController({ control, name: "stars" });
+  const leave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+
+  const saving = useMutation({
+    mutationFn: (form: ReviewForm) => actions.save(campId, form),
+    onSuccess() {
+      toast(t("reviews.saved"));
+      leave();
+    },
+  });
+
+  const confirmDeleting = (review: Review) =>
+    sheet.open(
+      <ConfirmSheet
+        isDestructive
+        title={t("reviews.deleteQuestion")}
+        hint={t("reviews.deleteHint")}
+        confirmLabel={t("common.delete")}
+        action={() => actions.delete(review)}
+        doneMessage={t("reviews.deleted")}
+        onDone={leave}
+      />,
+    );
+
+  return (
+    <Screen
+      title={t(existing ? "reviews.edit" : "reviews.write")}
+      footer={
+        <SubmitButton
+          label={t("common.save")}
+          attempt={saving}
+          onPress={handleSubmit((form) => saving.mutate(form))}
+        />
+      }
+    >
+      <FormScroll>
+        {existing && <HiddenNotice post={existing} />}
+        <StarChoice
+          campName={campName}
+          value={stars.field.value}
+          isMissing={stars.fieldState.invalid}
+          onChange={stars.field.onChange}
+        />
+        <Panel>
+          <FormField
+            multiline
+            control={control}
+            name="comment"
+            label={t("reviews.comment")}
+            placeholder={t("reviews.commentHint")}
+          />
+        </Panel>
+        {existing && (
+          <Button
+            look="plainDanger"
+            icon="trash-outline"
+            label={t("reviews.delete")}
+            onPress={() => confirmDeleting(existing)}
+          />
+        )}
+      </FormScroll>
+    </Screen>
+  );
+}
