@@ -23,7 +23,7 @@ function Picture({
       cachePolicy={isPrivate ? "memory" : "memory-disk"}
       recyclingKey={storageKey}
       transition={150}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.picture]}
       onLoad={onLoad}
     />
   );
@@ -43,3 +43,8 @@ export function LargePhoto(props: StoredPhotoProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Taps and swipes belong to whatever holds the photo.
+  picture: { pointerEvents: "none" },
+});

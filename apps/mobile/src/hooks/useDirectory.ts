@@ -3,15 +3,15 @@ import { queryOptions, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchCards } from "../api/campsApi";
 import { forgetUnlistedCamps } from "../cache/campUpdates";
+import type { PhoneCache } from "../cache/phoneCache";
 import { keys, type Directory } from "../cache/queryKeys";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useFinder } from "../context/FinderContext";
+import type { FirebaseHandles } from "../services/firebase";
 
 const NO_CARDS: Card[] = [];
 
-function useDirectoryQuery() {
-  const { firebase } = useServices();
-  const cache = usePhoneCache();
+export function directoryQuery(firebase: FirebaseHandles, cache: PhoneCache) {
   return queryOptions({
     queryKey: keys.directory,
     staleTime: 15 * 60_000,
@@ -21,6 +21,10 @@ function useDirectoryQuery() {
       return { cards, isPartial: false };
     },
   });
+}
+
+function useDirectoryQuery() {
+  return directoryQuery(useServices().firebase, usePhoneCache());
 }
 
 /** Loads a card for every published camp. */

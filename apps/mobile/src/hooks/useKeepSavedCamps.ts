@@ -6,6 +6,7 @@ import { MEMORY_ONLY } from "../cache/queryPersistence";
 import type { SavedCamp } from "../cache/savedCamps";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
+import { isolated } from "../i18n/format";
 import { campQuery } from "./useCamps";
 import { useHeldDirectory } from "./useDirectory";
 import { useSavedCamps } from "./useSavedCamps";
@@ -36,7 +37,7 @@ export function useKeepSavedCamps() {
       ...campQuery(firebase, cache, card.id),
       staleTime: 0,
     });
-    if (!camp) toast(t("saved.gone", { name: card.name }), "warning");
+    if (!camp) toast(t("saved.gone", { name: isolated(card.name) }), "warning");
   }
 
   async function keepCover({ card: { id, coverKey }, keptCoverKey }: SavedCamp) {

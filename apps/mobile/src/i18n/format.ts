@@ -1,4 +1,4 @@
-import type { Requirement, Spot } from "@mashta/domain";
+import type { Post, Requirement, Spot } from "@mashta/domain";
 import type { TFunction } from "i18next";
 
 // Both languages show Latin digits.
@@ -11,6 +11,15 @@ export const LTR_END = "\u2069";
 /** Keeps groups of digits in their order inside Arabic text. */
 export function leftToRight(text: string): string {
   return LTR_START + text + LTR_END;
+}
+
+/** Keeps somebody's words in their own direction, inside a sentence in either language. */
+export function isolated(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
+export function formatHiddenReason(t: TFunction, { hiddenReason }: Post): string {
+  return t("moderation.hiddenBecause", { reason: isolated(hiddenReason ?? "") });
 }
 
 export function formatNumber(value: number): string {

@@ -5,6 +5,7 @@ import { ItemList } from "../components/ItemList";
 import { Notice } from "../components/Notice";
 import { Screen } from "../components/Screen";
 import { useSavedCamps } from "../hooks/useSavedCamps";
+import { isolated } from "../i18n/format";
 import type { ScreenProps } from "../navigation/routes";
 
 export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {
@@ -12,7 +13,7 @@ export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {
   const saved = useSavedCamps();
   const waiting = saved.find(({ camp }) => camp === null);
   const notice = waiting ? (
-    <Notice tone="warning" message={t("saved.waiting", { name: waiting.card.name })} />
+    <Notice tone="warning" message={t("saved.waiting", { name: isolated(waiting.card.name) })} />
   ) : (
     <Notice tone="primary" message={t("saved.hint")} />
   );

@@ -93,5 +93,5 @@ function LengthRule({ isMet }: { isMet: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  terms: { minHeight: sizes.touch, justifyContent: "center", marginVertical: -spacing.sm },
+  terms: { minHeight: sizes.touch, justifyContent: "center", marginTop: -spacing.sm },
 });

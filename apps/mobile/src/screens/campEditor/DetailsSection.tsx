@@ -18,7 +18,6 @@ export const DetailsSection = memo(function DetailsSection({
   return (
     <>
       <Panel>
-        <Heading>{t("camp.facilities")}</Heading>
         <FormField
           control={control}
           name="capacity"
@@ -26,6 +25,7 @@ export const DetailsSection = memo(function DetailsSection({
           icon="people-outline"
           inputMode="numeric"
         />
+        <Heading>{t("camp.facilities")}</Heading>
         <FacilityChoices chosen={facilities.field.value} onChange={facilities.field.onChange} />
         <TagsField
           list={facilities}

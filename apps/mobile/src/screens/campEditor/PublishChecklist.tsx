@@ -2,7 +2,7 @@ import { REQUIREMENTS, type Requirement } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "../../components/Icon";
-import { Panel, Wrap } from "../../components/layout";
+import { Column, Wrap } from "../../components/layout";
 import { Caption } from "../../components/Text";
 import { formatMissing } from "../../i18n/format";
 import { colors, corners, spacing } from "../../theme";
@@ -18,7 +18,7 @@ const ICONS: Record<Requirement, IconName> = {
 export function PublishChecklist({ missing }: { missing: Requirement[] }) {
   const { t } = useTranslation();
   return (
-    <Panel gap={spacing.xs}>
+    <Column gap={spacing.xs} style={styles.band}>
       {/* The sentence below says the same to a screen reader. */}
       <Wrap aria-hidden style={styles.steps}>
         {REQUIREMENTS.map((requirement) => {
@@ -42,11 +42,19 @@ export function PublishChecklist({ missing }: { missing: Requirement[] }) {
           ? t("editor.toPublish", { missing: formatMissing(t, missing) })
           : t("editor.complete")}
       </Caption>
-    </Panel>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  // Reaches past the form's padding, to join the title bar.
+  band: {
+    marginTop: -spacing.gutter,
+    marginHorizontal: -spacing.gutter,
+    marginBottom: spacing.xs,
+    padding: spacing.gap,
+    backgroundColor: colors.card,
+  },
   steps: { justifyContent: "space-around" },
   step: { alignItems: "center" },
   disc: {

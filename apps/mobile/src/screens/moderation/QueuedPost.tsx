@@ -1,4 +1,4 @@
-import { campIdOf, isReview, type Camp, type Post } from "@mashta/domain";
+import { campIdOf, cleanLine, isReview, type Camp, type Post } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -53,7 +53,7 @@ function CampBody({ camp }: { camp: Camp }) {
           <CampTitle camp={camp} />
         </Fill>
       </Row>
-      {camp.description ? <Text numberOfLines={3}>{camp.description}</Text> : null}
+      {camp.description ? <Text numberOfLines={3}>{cleanLine(camp.description)}</Text> : null}
       <HiddenNotice post={camp} />
     </>
   );

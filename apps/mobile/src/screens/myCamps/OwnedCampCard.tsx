@@ -12,7 +12,7 @@ import { Caption } from "../../components/Text";
 import { WideCard } from "../../components/WideCard";
 import { useCampActions } from "../../hooks/useCamps";
 import { useQueuedPhotos } from "../../hooks/useUploads";
-import { formatMissing } from "../../i18n/format";
+import { formatHiddenReason, formatMissing } from "../../i18n/format";
 
 export function OwnedCampCard({ camp, onPress }: { camp: Camp; onPress: () => void }) {
   const { t } = useTranslation();
@@ -37,11 +37,7 @@ function Standing({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
   if (camp.deleting) return <Caption color="error">{t("myCamps.deleting")}</Caption>;
   if (camp.status === "hidden") {
-    return (
-      <Caption color="error">
-        {t("moderation.hiddenBecause", { reason: camp.hiddenReason })}
-      </Caption>
-    );
+    return <Caption color="error">{formatHiddenReason(t, camp)}</Caption>;
   }
   if (camp.status === "draft" || camp.priceSar === null) {
     const missing = formatMissing(t, missingToPublish(camp));
