@@ -1,3 +1,4 @@
+import AsyncLock from "async-lock";
 import type {
   CollectionReference,
   DocumentData,
@@ -25,6 +26,19 @@ export function collectionOf<Stored extends DocumentData>(
 export function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
   // With the default of 5 attempts, most of 50 simultaneous writes to one document fail.
   return db.runTransaction(work, { maxAttempts: 20 });
+}
+
+const turns = new AsyncLock();
+
+/**
+ * For a document that a crowd may want at once. Transactions that collide each wait a second or
+ * more to try again, so those of one instance take turns. Instances still rely on the transaction.
+ */
+export function transactInTurn<Result>(
+  contested: DocumentReference,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return turns.acquire(contested.path, () => transact(work));
 }
 
 export async function readOne<Stored>(

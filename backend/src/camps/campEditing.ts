@@ -13,12 +13,14 @@ import {
 import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
 import { camps, counters } from "../collections";
-import { readOne, transact } from "../database";
+import { readOne, transact, transactInTurn } from "../database";
 import { countCampsOf, readOwnCamp, requireOwnCamp } from "./campAccess";
 import { addCamp, changeCamp } from "./campStore";
 
+const counter = counters.doc("campNumber");
+
 export function saveCamp(uid: string, { campId, isNew, form }: CallData<"saveCamp">) {
-  return transact(async (tx) => {
+  return transactInTurn(isNew ? counter : camps.doc(campId), async (tx) => {
     const caller = await readCaller(tx, uid);
     const existing = await readOne(tx, camps.doc(campId));
     if (isNew && !existing) return createCamp(tx, caller, campId, form);
@@ -70,7 +72,6 @@ async function createCamp(
 }
 
 async function takeCampNumber(tx: Transaction): Promise<number> {
-  const counter = counters.doc("campNumber");
   const value = ((await readOne(tx, counter))?.value ?? 0) + 1;
   tx.set(counter, { name: counter.id, value });
   return value;

@@ -4,15 +4,15 @@ import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { readOwnCamp } from "../camps/campAccess";
 import { changeCamp } from "../camps/campStore";
-import { media, photosOf } from "../collections";
-import { readAll, readOne, transact } from "../database";
+import { camps, media, photosOf } from "../collections";
+import { readAll, readOne, transactInTurn } from "../database";
 import { deleteMedia, finishUpload, newStorageKey, reserveKey } from "../media/reservations";
 
 export function reserveCampPhoto(
   uid: string,
   { campId, photoId, width, height }: CallData<"reserveCampPhoto">,
 ) {
-  return transact(async (tx) => {
+  return transactInTurn(camps.doc(campId), async (tx) => {
     const { owner, photos } = await readOwnPhotos(tx, uid, campId);
     const earlier = photos.find(({ id }) => id === photoId);
     if (earlier) return reserveAgain(tx, uid, earlier);
@@ -39,7 +39,7 @@ export function settleCampPhoto(
   uid: string,
   { campId, photoId, uploadState }: CallData<"settleCampPhoto">,
 ) {
-  return transact(async (tx) => {
+  return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
     const photo = photos.find(({ id }) => id === photoId);
     if (!photo) throw new Problem("photoGone");
@@ -60,7 +60,7 @@ export function reorderCampPhotos(
   const placeOf = ({ id }: CampPhoto) =>
     photoIds.includes(id) ? photoIds.indexOf(id) : photoIds.length;
 
-  return transact(async (tx) => {
+  return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
     const reordered = photos
       .toSorted((a, b) => placeOf(a) - placeOf(b))
@@ -70,7 +70,7 @@ export function reorderCampPhotos(
 }
 
 export function deleteCampPhoto(uid: string, { campId, photoId }: CallData<"deleteCampPhoto">) {
-  return transact(async (tx) => {
+  return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
     const photo = photos.find(({ id }) => id === photoId);
     if (!photo) return { camp, photos };

@@ -3,12 +3,12 @@ import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { readCamp } from "../camps/campAccess";
-import { reviewBans, reviews } from "../collections";
-import { readOne, transact } from "../database";
+import { camps, reviewBans, reviews } from "../collections";
+import { readOne, transactInTurn } from "../database";
 import { storeReview } from "./reviewStore";
 
 export function saveReview(uid: string, { campId, stars, comment }: CallData<"saveReview">) {
-  return transact(async (tx) => {
+  return transactInTurn(camps.doc(campId), async (tx) => {
     const author = await readCaller(tx, uid);
     const camp = await readCamp(tx, author, campId);
     if (camp.ownerId === uid) throw new Problem("ownCamp");
