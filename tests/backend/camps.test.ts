@@ -1,0 +1,248 @@
+import { campIdFor, campSchema, cardOf, LIMITS } from "@mashta/domain";
+import { WriteBatch } from "firebase-admin/firestore";
+import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
+import { clearEmulators } from "../helpers/emulators";
+import {
+  complaintAbout,
+  COMPLETE,
+  draftCamp,
+  editOf,
+  NAME_ONLY,
+  newCamp,
+  pendingPhoto,
+  publishedCamp,
+  reviewBy,
+  uploadedPhoto,
+} from "./helpers/content";
+import {
+  addCopies,
+  addReviewsLike,
+  overwrite,
+  storedCamp,
+  storedCard,
+  storedIn,
+  tracesOf,
+} from "./helpers/database";
+import { plainPhoto } from "./helpers/images";
+import { upload } from "./helpers/mediaClient";
+import { camper, manager, outcomeOf, supervisor, type Person } from "./helpers/people";
+
+let owner: Person;
+
+beforeEach(async () => {
+  await clearEmulators();
+  owner = await manager();
+});
+
+describe("saving a camp", () => {
+  test("with a name alone makes a numbered draft that is not in the directory", async () => {
+    const camp = await owner.saveCamp(newCamp(owner, NAME_ONLY));
+
+    expect(camp).toMatchObject({ status: "draft", campNumber: 1, ownerId: owner.uid });
+    expect(await storedIn("directory")).toEqual([]);
+  });
+
+  test("with all required fields publishes it with its card", async () => {
+    const camp = await owner.saveCamp(newCamp(owner));
+
+    expect(camp.status).toBe("published");
+    expect(await storedCamp(camp)).toEqual(campSchema.parse(camp));
+    expect(await storedCard(camp)).toEqual(cardOf(camp));
+  });
+
+  test("stores what was typed in its clean form", async () => {
+    const typed = { ...COMPLETE, priceSar: "٣٥٠", phone: "٠٥٥ ١٢٣ ٤٥٦٧", city: "riyadh" };
+
+    expect(await owner.saveCamp(newCamp(owner, typed))).toMatchObject({
+      nameNormalized: "مخيم الامل",
+      priceSar: 350,
+      phone: "+966551234567",
+      city: "الرياض",
+    });
+  });
+
+  test("takes every field at its limit", async () => {
+    const tags = (length) => Array.from({ length }, (_, n) => `${n}`.padEnd(LIMITS.tagMax, "م"));
+    const longest = {
+      name: "م".repeat(LIMITS.campNameMax),
+      city: "م".repeat(LIMITS.cityMax),
+      addressText: "م".repeat(LIMITS.addressMax),
+      description: "م".repeat(LIMITS.descriptionMax),
+      facilities: tags(LIMITS.facilitiesMax),
+      features: tags(LIMITS.featuresMax),
+    };
+
+    const camp = await owner.saveCamp(
+      newCamp(owner, { ...COMPLETE, ...longest, capacity: "5000" }),
+    );
+
+    expect(camp).toMatchObject({ ...longest, capacity: 5000 });
+  });
+
+  test("as new a second time stores the latest fields and spends no number", async () => {
+    const first = newCamp(owner, NAME_ONLY);
+    await owner.saveCamp(first);
+
+    const camp = await owner.saveCamp({ ...first, form: COMPLETE });
+
+    expect(camp).toMatchObject({ campNumber: 1, priceSar: 350 });
+    expect(await draftCamp(owner)).toMatchObject({ campNumber: 2 });
+  });
+
+  test("keeps its rating and photos, and changes its card", async () => {
+    const camp = await publishedCamp(owner);
+    const { storageKey } = await uploadedPhoto(owner, camp);
+    await reviewBy(await camper(), camp, 4);
+
+    await owner.saveCamp(editOf(camp, { ...COMPLETE, priceSar: "0" }));
+
+    expect(await storedCard(camp)).toMatchObject({
+      priceSar: 0,
+      ratingSum: 4,
+      coverKey: storageKey,
+    });
+  });
+
+  test.each([{ priceSar: "" }, { phone: "" }, { city: "" }, { location: null }])(
+    "with %j makes a published camp a draft again",
+    async (blank) => {
+      const camp = await publishedCamp(owner);
+
+      const saved = await owner.saveCamp(editOf(camp, { ...COMPLETE, ...blank }));
+
+      expect(saved.status).toBe("draft");
+      expect(await storedIn("directory")).toEqual([{ cards: {} }]);
+    },
+  );
+
+  test("puts camp 201 on the directory's second page", async () => {
+    await draftCamp(owner);
+    await overwrite("counters/campNumber", { value: 199 });
+
+    const camps = [await publishedCamp(owner), await publishedCamp(owner)];
+
+    const pages = await storedIn("directory");
+    expect(pages.map((page) => Object.keys(page.cards))).toEqual(camps.map(({ id }) => [id]));
+  });
+
+  test("takes a manager's 100th and refuses the 101st", async () => {
+    const camp = await draftCamp(owner);
+    await addCopies("camps", 98, (index) => ({ ...camp, id: campIdFor(owner.uid, `${index}`) }));
+
+    expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("accepted");
+    expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("tooManyCamps");
+  });
+
+  test("stays open to an owner who has become a supervisor", async () => {
+    const camp = await draftCamp(owner);
+    await setSupervisor(owner.email, true);
+
+    expect(await owner.saveCamp(editOf(camp, COMPLETE))).toMatchObject({ status: "published" });
+  });
+});
+
+test("confirming a camp moves its date and nothing else", async () => {
+  const camp = await publishedCamp(owner);
+
+  const { updatedAt } = await owner.confirmCamp({ campId: camp.id });
+
+  expect(updatedAt).toBeGreaterThan(camp.updatedAt);
+  expect(await storedCamp(camp)).toEqual({ ...camp, updatedAt });
+});
+
+test("photos, reviews and hiding do not make a camp's details look fresh", async () => {
+  const camp = await publishedCamp(owner);
+
+  await uploadedPhoto(owner, camp);
+  await reviewBy(await camper(), camp);
+  await (await supervisor()).direct.hideTarget(complaintAbout(camp));
+
+  expect(await storedCamp(camp)).toMatchObject({ updatedAt: camp.updatedAt });
+});
+
+describe("deleting a camp", () => {
+  let camp;
+
+  beforeEach(async () => {
+    camp = await publishedCamp(owner);
+  });
+
+  test("takes its card, photos, bytes, reviews, reports, bans and decisions", async () => {
+    const author = await camper();
+    await uploadedPhoto(owner, camp);
+    await pendingPhoto(owner, camp);
+    await owner.direct.reportTarget(complaintAbout(await reviewBy(await camper(), camp)));
+    await (await supervisor()).direct.hideTarget(complaintAbout(await reviewBy(author, camp)));
+    await author.direct.deleteReview({ campId: camp.id });
+
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await tracesOf(camp.id)).toEqual([]);
+  });
+
+  test("leaves the owner's other camp whole", async () => {
+    const other = await publishedCamp(owner);
+    await uploadedPhoto(owner, other);
+    await reviewBy(await camper(), other);
+    const documents = await tracesOf(other.id);
+
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await tracesOf(other.id)).toEqual(documents);
+  });
+
+  test("works with 1,200 reviews", async () => {
+    await addReviewsLike(await reviewBy(await camper(), camp), 1_199);
+
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await tracesOf(camp.id)).toEqual([]);
+  });
+
+  test("succeeds when asked again", async () => {
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await owner.deleteCamp({ campId: camp.id })).toBeNull();
+  });
+
+  test("does not free its number", async () => {
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await draftCamp(owner)).toMatchObject({ campNumber: camp.campNumber + 1 });
+  });
+
+  test("is not undone by a late edit", async () => {
+    await owner.deleteCamp({ campId: camp.id });
+
+    expect(await outcomeOf(owner.saveCamp(editOf(camp, COMPLETE)))).toBe("campGone");
+  });
+
+  describe("when the sweep is interrupted", () => {
+    let photo;
+
+    beforeEach(async () => {
+      photo = await pendingPhoto(owner, camp);
+      await reviewBy(await camper(), camp);
+      jest.spyOn(WriteBatch.prototype, "commit").mockRejectedValueOnce(new Error("cut off"));
+      await expect(owner.direct.deleteCamp({ campId: camp.id })).rejects.toThrow("cut off");
+    });
+
+    test("has unlisted the camp and marked it for its owner", async () => {
+      expect(await storedCard(camp)).toBeUndefined();
+      expect(await storedCamp(camp)).toMatchObject({ deleting: true, status: "draft" });
+    });
+
+    test("has closed the camp to edits, reviews and uploads", async () => {
+      expect(await outcomeOf(owner.saveCamp(editOf(camp, COMPLETE)))).toBe("campGone");
+      expect(await outcomeOf(reviewBy(await camper(), camp))).toBe("campGone");
+      expect(await outcomeOf(pendingPhoto(owner, camp))).toBe("campGone");
+      expect((await upload(owner, photo.storageKey, await plainPhoto())).outcome).toBe("photoGone");
+    });
+
+    test("finishes when asked again", async () => {
+      await owner.deleteCamp({ campId: camp.id });
+
+      expect(await tracesOf(camp.id)).toEqual([]);
+    });
+  });
+});

@@ -1,0 +1,186 @@
+import { idSchema, LIMITS, type Camp } from "@mashta/domain";
+import { clearEmulators } from "../helpers/emulators";
+import {
+  albumPhoto,
+  idsOf,
+  newPhoto,
+  pendingPhoto,
+  publishedCamp,
+  uploadedPhoto,
+} from "./helpers/content";
+import {
+  addCopies,
+  overwrite,
+  storedCamp,
+  storedCard,
+  storedIn,
+  tracesOf,
+} from "./helpers/database";
+import { manager, outcomeOf, supervisor, type Person } from "./helpers/people";
+
+beforeEach(clearEmulators);
+
+describe("a camp's photo", () => {
+  let owner: Person;
+  let camp: Camp;
+
+  beforeEach(async () => {
+    owner = await manager();
+    camp = await publishedCamp(owner);
+  });
+
+  const settle = (photo, uploadState) => owner.settleCampPhoto({ ...idsOf(photo), uploadState });
+
+  test("starts as pending, out of campers' sight", async () => {
+    const photo = await owner.reserveCampPhoto(newPhoto(camp));
+
+    expect(photo.uploadState).toBe("pending");
+    expect(idSchema.safeParse(photo.storageKey).success).toBe(true);
+    expect(await storedCamp(camp)).toMatchObject({ photoKeys: [] });
+  });
+
+  test("is the same photo when reserved again", async () => {
+    const photo = await pendingPhoto(owner, camp);
+
+    expect(await owner.reserveCampPhoto(newPhoto(camp, photo.id))).toEqual(photo);
+    expect(await storedIn("photos")).toEqual([photo]);
+  });
+
+  test("becomes the cover once uploaded, whichever store holds its bytes", async () => {
+    const photo = await pendingPhoto(owner, camp);
+
+    const answer = await settle(photo, "uploaded");
+
+    expect(answer).toEqual({ camp: await storedCamp(camp), photos: await storedIn("photos") });
+    expect(await storedCard(camp)).toMatchObject({ coverKey: photo.storageKey });
+  });
+
+  test("stays out of sight when it has failed", async () => {
+    expect(await settle(await pendingPhoto(owner, camp), "failed")).toMatchObject({
+      camp: { photoKeys: [] },
+      photos: [{ uploadState: "failed" }],
+    });
+  });
+
+  test("is pending under the same key when tried again after failing", async () => {
+    const photo = await pendingPhoto(owner, camp);
+    await settle(photo, "failed");
+
+    await owner.reserveCampPhoto(newPhoto(camp, photo.id));
+
+    expect(await storedIn("photos")).toEqual([photo]);
+  });
+
+  test("stays uploaded, whatever arrives late", async () => {
+    const photo = await uploadedPhoto(owner, camp);
+
+    await settle(photo, "failed");
+    await owner.reserveCampPhoto(newPhoto(camp, photo.id));
+
+    expect(await storedIn("photos")).toMatchObject([{ uploadState: "uploaded" }]);
+  });
+
+  test("keeps its place when a later one finishes first", async () => {
+    const [first, second] = [await pendingPhoto(owner, camp), await uploadedPhoto(owner, camp)];
+
+    const answer = await settle(first, "uploaded");
+
+    expect(answer.camp.photoKeys).toEqual([first.storageKey, second.storageKey]);
+  });
+
+  test("moves to the front when listed, past unknown ids and before the unlisted", async () => {
+    for (const id of ["a", "b", "c", "d"]) await uploadedPhoto(owner, camp, id);
+
+    const answer = await owner.reorderCampPhotos({
+      campId: camp.id,
+      photoIds: ["d", "x", "b", "d"],
+    });
+
+    const keys = answer.photos.map((photo) => photo.storageKey);
+    expect(answer.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
+    expect((await storedIn("photos")).map(({ order }) => order)).toEqual([2, 1, 3, 0]);
+    expect(await storedCamp(camp)).toMatchObject({ photoKeys: keys });
+    expect(await storedCard(camp)).toMatchObject({ coverKey: keys[0] });
+  });
+
+  test("leaves no bytes when deleted, and the next is the cover", async () => {
+    const [cover, next] = [await uploadedPhoto(owner, camp), await uploadedPhoto(owner, camp)];
+
+    await owner.deleteCampPhoto(idsOf(cover));
+
+    expect(await tracesOf(cover.storageKey)).toEqual([]);
+    expect(await storedCard(camp)).toMatchObject({ coverKey: next.storageKey });
+  });
+
+  test("can be deleted twice", async () => {
+    const photo = await uploadedPhoto(owner, camp);
+    await owner.deleteCampPhoto(idsOf(photo));
+
+    expect(await owner.deleteCampPhoto(idsOf(photo))).toEqual({ camp, photos: [] });
+  });
+
+  test("does not come back when settled after its deletion", async () => {
+    const photo = await pendingPhoto(owner, camp);
+    await owner.deleteCampPhoto(idsOf(photo));
+
+    expect(await outcomeOf(settle(photo, "uploaded"))).toBe("photoGone");
+  });
+
+  test("is refused as the 21st, until another is deleted", async () => {
+    const photo = await pendingPhoto(owner, camp);
+    await addCopies(`camps/${camp.id}/photos`, 19, (index) => ({ ...photo, id: `copy${index}` }));
+
+    expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("tooManyPhotos");
+    await owner.deleteCampPhoto(idsOf(photo));
+    expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("accepted");
+  });
+});
+
+describe("a photo of the general album", () => {
+  const photoId = "dunes";
+  let curator: Person;
+
+  beforeEach(async () => {
+    curator = await supervisor();
+  });
+
+  test("is not in the album while it is only reserved", async () => {
+    await curator.reserveAlbumPhoto({ photoId });
+
+    expect(await storedIn("albumPhotos")).toEqual([]);
+  });
+
+  test("is added once, though each step is repeated", async () => {
+    const { storageKey } = await curator.reserveAlbumPhoto({ photoId });
+    const { createdAt } = await curator.addAlbumPhoto({ photoId, caption: "Dunes" });
+
+    expect(await curator.reserveAlbumPhoto({ photoId })).toEqual({ storageKey });
+    await curator.addAlbumPhoto({ photoId, caption: "Dunes" });
+
+    expect(await storedIn("albumPhotos")).toEqual([
+      { id: photoId, storageKey, caption: "Dunes", addedBy: curator.uid, createdAt },
+    ]);
+  });
+
+  test("cannot be added without a reservation", async () => {
+    expect(await outcomeOf(curator.addAlbumPhoto({ photoId, caption: "" }))).toBe("photoGone");
+  });
+
+  test("counts against the day's photos", async () => {
+    await overwrite(`users/${curator.uid}`, { "today.photos": LIMITS.photosPerDay });
+
+    expect(await outcomeOf(curator.reserveAlbumPhoto({ photoId }))).toBe("dailyPhotos");
+  });
+
+  test("is deleted with its bytes by any supervisor", async () => {
+    const photo = await albumPhoto(curator);
+
+    await (await supervisor()).deleteAlbumPhoto({ photoId: photo.id });
+
+    expect(await tracesOf(photo.storageKey)).toEqual([]);
+  });
+
+  test("can be deleted when it is already gone", async () => {
+    expect(await curator.deleteAlbumPhoto({ photoId })).toBeNull();
+  });
+});
