@@ -56,12 +56,13 @@ export function HideSheet({ post }: { post: Post }) {
   const { t } = useTranslation();
   const moderation = useModerationActions();
   const field = useReasonField(post);
+  const title = t(`moderation.hideTitle.${targetOf(post).targetKind}`);
   return (
     <TextSheet
       {...field}
-      title={t(`moderation.hideTitle.${targetOf(post).targetKind}`)}
+      title={title}
       hint={t("moderation.hideHint")}
-      confirmLabel={t("moderation.hide")}
+      confirmLabel={title}
       action={(reason) => moderation.hide(post, reason)}
       doneMessage={t("moderation.hiddenDone")}
     />

@@ -468,6 +468,7 @@ export const ar: ArabicTexts = {
     emptyHint: "اسحب للأسفل للتحديث.",
     openCamp: "فتح المخيم",
     hide: "إخفاء",
+    hideCamp: "إخفاء المخيم",
     hideTitle: { camp: "إخفاء المخيم", review: "إخفاء التقييم" },
     hideHint: "سيظهر هذا السبب لصاحب المحتوى.",
     hiddenDone: "تم الإخفاء",

@@ -427,6 +427,7 @@ export const en = {
     emptyHint: "Pull down to check again.",
     openCamp: "Open the camp",
     hide: "Hide",
+    hideCamp: "Hide camp",
     hideTitle: { camp: "Hide this camp", review: "Hide this review" },
     hideHint: "Whoever posted it will see this reason.",
     hiddenDone: "It is now hidden",

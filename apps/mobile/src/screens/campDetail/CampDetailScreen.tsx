@@ -55,11 +55,11 @@ export function CampDetailScreen({ route }: ScreenProps<"CampDetail">) {
             <StatusNotice camp={camp} />
             <PlaceCard camp={camp} />
             <CampAbout camp={camp} />
-            <ReviewsHeading camp={camp} />
           </>
         ) : (
           <NotLoaded query={campQuery} skeleton={{ rows: 2, height: 180 }} />
         )}
+        {known && <ReviewsHeading card={card} camp={camp} />}
       </Column>
     </>
   );

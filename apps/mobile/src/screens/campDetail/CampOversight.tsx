@@ -34,7 +34,7 @@ export function CampOversight({ camp }: { camp: Camp }) {
     <Button
       look="plainDanger"
       icon="eye-off-outline"
-      label={t("moderation.hideTitle.camp")}
+      label={t("moderation.hideCamp")}
       onPress={() => sheet.open(<HideSheet post={camp} />)}
     />
   ) : (

@@ -1,4 +1,4 @@
-import type { Camp, Review } from "@mashta/domain";
+import { isCampIdOf, type Camp, type Card, type Review } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
@@ -11,29 +11,32 @@ import { Heading, Text } from "../../components/Text";
 import { useUid } from "../../hooks/useSession";
 import { RatingBars } from "./RatingBars";
 
+type ReviewsHeadingProps = {
+  /** Missing for a camp that is not published, which takes no reviews. */
+  card: Card | null | undefined;
+  camp: Camp | undefined;
+};
+
 /** What stands above the reviews. */
-export function ReviewsHeading({ camp }: { camp: Camp }) {
+export function ReviewsHeading({ card, camp }: ReviewsHeadingProps) {
   const { t } = useTranslation();
   return (
     <>
       <Wrap style={styles.heading}>
         <Heading>{t("reviews.title")}</Heading>
-        <WriteButton camp={camp} />
+        {card && <WriteButton camp={card} />}
       </Wrap>
-      {camp.ratingCount > 0 ? (
-        <RatingBars totals={camp} />
-      ) : (
-        <Text color="secondary">{t("reviews.none")}</Text>
-      )}
+      {camp && camp.ratingCount > 0 && <RatingBars totals={camp} />}
+      {camp?.ratingCount === 0 && <Text color="secondary">{t("reviews.none")}</Text>}
     </>
   );
 }
 
-function WriteButton({ camp }: { camp: Camp }) {
+function WriteButton({ camp }: { camp: Card }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const uid = useUid();
-  if (camp.status !== "published" || uid === camp.ownerId) return null;
+  if (uid && isCampIdOf(uid, camp.id)) return null;
 
   return uid ? (
     <Chip

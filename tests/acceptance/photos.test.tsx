@@ -1,0 +1,21 @@
+import { tap } from "../helpers/actions";
+import { openAs, openEditor, see } from "../helpers/steps";
+import { manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
+
+test("check 11, photo limit and delete: a 21st is refused, and a delete leaves 19", async () => {
+  const owner = await manager();
+  const camp = await publishedCamp(owner);
+  for (let count = 0; count < 20; count++) await photoOf(owner, camp);
+  await openAs(owner);
+  await openEditor();
+  await see("20 / 20");
+
+  await tap("Library");
+  await see("A camp can have 20 photos at most. Delete one to add another.");
+
+  await tap("Photo 3 of 20 · Uploaded");
+  await tap("Delete photo");
+  await tap("Delete");
+  await see("19 / 20");
+  expect(await storedIn(`camps/${camp.id}/photos`)).toHaveLength(19);
+});

@@ -1,0 +1,57 @@
+import { screen } from "@testing-library/react-native";
+import { fillIn, tap } from "../helpers/actions";
+import { openAs, openCamp, openEditor, see, startNewCamp, tapMapCentre } from "../helpers/steps";
+import { draftCamp, manager, storedIn } from "../helpers/world";
+
+test("check 3, draft camp: a name alone is saved as a numbered draft that a guest does not see", async () => {
+  await openAs(await manager());
+  await startNewCamp();
+
+  await fillIn("Camp name", "Sidra Camp");
+  await tap("Save");
+
+  await see("Saved as a draft");
+  expect(await storedIn("camps")).toMatchObject([{ status: "draft", campNumber: 1 }]);
+  await tap("Back");
+  await tap("Profile");
+  await tap("Sign out");
+  await tap("Continue as guest");
+  await see("No camps yet");
+});
+
+test("check 4, publish camp: price, phone, city and a pin publish the draft", async () => {
+  const owner = await manager();
+  await draftCamp(owner);
+  await openAs(owner);
+  await openEditor();
+
+  await fillIn("Price (SAR)", "350");
+  await fillIn("Phone", "0551234567");
+  await tap("City");
+  await tap("Diriyah", "radio");
+  await tap("Set location");
+  await tapMapCentre();
+  await tap("Confirm location");
+  await tap("Save");
+
+  await see("Your camp is published");
+  expect(await storedIn("camps")).toMatchObject([
+    { status: "published", priceSar: 350, phone: "+966551234567", city: "الدرعية" },
+  ]);
+  await tap("Back");
+  await openCamp();
+  expect(screen.getByLabelText("The camp on the map")).toBeOnTheScreen();
+  await see("24.71360, 46.67530");
+});
+
+test("check 5, invalid phone: an inline error shows and nothing is saved", async () => {
+  await openAs(await manager());
+  await startNewCamp();
+
+  await fillIn("Camp name", "Sidra Camp");
+  await fillIn("Phone", "12345");
+  await tap("Save");
+
+  await see("Enter a Saudi mobile number: 05 and 8 more digits.");
+  expect(await storedIn("camps")).toEqual([]);
+});

@@ -1,0 +1,119 @@
+import {
+  BLANK_CAMP_FORM,
+  campIdFor,
+  targetOf,
+  type Camp,
+  type CampForm,
+  type Post,
+} from "@mashta/domain";
+import { initializeApp } from "firebase/app";
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDocs,
+  getFirestore,
+  setDoc,
+} from "firebase/firestore/lite";
+import once from "lodash/once";
+import { randomUUID } from "node:crypto";
+import { register } from "../../apps/mobile/src/api/authApi";
+import { call } from "../../apps/mobile/src/api/call";
+import { PROJECT_ID } from "../../dev/emulators/address";
+import { connectClient, emulatorAddress } from "./emulators";
+
+// What other people have done before a journey starts, through the real functions.
+
+export const PASSWORD = "a long password";
+
+export type Person = Awaited<ReturnType<typeof registered>>;
+
+/** The emulator lets the token "owner" past the rules. */
+const database = once(() => {
+  const { host, ports } = emulatorAddress();
+  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }, "operator"));
+  connectFirestoreEmulator(db, host, ports.firestore, { mockUserToken: "owner" });
+  return db;
+});
+
+export async function storedIn(path: string) {
+  return (await getDocs(collection(database(), path))).docs.map((document) => document.data());
+}
+
+export function overwrite(path: string, fields: object) {
+  return setDoc(doc(database(), path), fields, { merge: true });
+}
+
+async function registered(role: "camper" | "manager", displayName: string) {
+  const firebase = connectClient();
+  const email = `${randomUUID()}@example.test`;
+  const { id } = await register(firebase, { email, password: PASSWORD, displayName, role });
+  return { ...firebase, uid: id, email };
+}
+
+export const camper = (name = "A camper") => registered("camper", name);
+export const manager = () => registered("manager", "A manager");
+
+export async function supervisor() {
+  const person = await camper("A supervisor");
+  await overwrite(`users/${person.uid}`, { role: "supervisor" });
+  return person;
+}
+
+export function draftCamp(owner: Person, fields: Partial<CampForm> = {}) {
+  const form = { ...BLANK_CAMP_FORM, name: "Sidra Camp", ...fields };
+  return call(owner, "saveCamp", { campId: campIdFor(owner.uid, randomUUID()), isNew: true, form });
+}
+
+export function publishedCamp(owner: Person, fields: Partial<CampForm> = {}) {
+  const location = { lat: 25.1, lng: 46.7 };
+  return draftCamp(owner, {
+    priceSar: "350",
+    phone: "0500000001",
+    city: "Riyadh",
+    location,
+    ...fields,
+  });
+}
+
+export async function reviewBy(author: Person, camp: Camp, { stars = 4, comment = "Quiet" } = {}) {
+  return (await call(author, "saveReview", { campId: camp.id, stars, comment })).review;
+}
+
+/** A photo that is on show. Its bytes would be in the media store. */
+export async function photoOf(owner: Person, camp: Camp) {
+  const photo = await unfinishedPhotoOf(owner, camp);
+  await call(owner, "settleCampPhoto", {
+    campId: camp.id,
+    photoId: photo.id,
+    uploadState: "uploaded",
+  });
+  return photo;
+}
+
+export function unfinishedPhotoOf(owner: Person, camp: Camp) {
+  return call(owner, "reserveCampPhoto", {
+    campId: camp.id,
+    photoId: randomUUID(),
+    width: 64,
+    height: 48,
+  });
+}
+
+export async function albumPhotoBy(curator: Person, caption: string) {
+  const photoId = randomUUID();
+  await call(curator, "reserveAlbumPhoto", { photoId });
+  return call(curator, "addAlbumPhoto", { photoId, caption });
+}
+
+export async function report(post: Post, reason: string) {
+  await call(await camper(), "reportTarget", { ...targetOf(post), reason });
+}
+
+export async function hide(post: Post, reason = "Against the terms") {
+  await call(await supervisor(), "hideTarget", { ...targetOf(post), reason });
+}
+
+export function deleteCamp(owner: Person, camp: Camp) {
+  return call(owner, "deleteCamp", { campId: camp.id });
+}
