@@ -31,7 +31,12 @@ export function runExpo(workspace: string, args: string[], env: NodeJS.Dict<stri
   return expo;
 }
 
-type MetroOptions = { port: number; reach: "lan" | "localhost"; emulatorPorts: EmulatorPorts };
+type MetroOptions = {
+  port: number;
+  emulatorPorts: EmulatorPorts;
+  /** A private Metro listens on loopback only, and takes no notice of edits. */
+  isPrivate?: boolean;
+};
 
 export type Metro = {
   phoneUrl: string;
@@ -42,8 +47,15 @@ export type Metro = {
 };
 
 /** Serves the phone's dev entry and the browser preview. */
-export async function startMetro({ port, reach, emulatorPorts }: MetroOptions): Promise<Metro> {
-  const expo = runExpo("dev", ["start", "--go", "--port", String(port), "--host", reach], {
+export async function startMetro({
+  port,
+  emulatorPorts,
+  isPrivate = false,
+}: MetroOptions): Promise<Metro> {
+  const host = isPrivate ? "localhost" : "lan";
+  const expo = runExpo("dev", ["start", "--go", "--port", String(port), "--host", host], {
+    // This is Expo's switch for watching files.
+    CI: String(isPrivate),
     EXPO_PUBLIC_EMULATOR_PORTS: JSON.stringify(emulatorPorts),
   });
   async function failure(): Promise<never> {

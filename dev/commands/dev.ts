@@ -23,7 +23,7 @@ runCommand(async () => {
   console.log("Starting the Firebase emulators and Metro…");
   const [emulators, metro] = await Promise.all([
     empty ? startEmulators(EMULATOR_OPTIONS) : startWithData(),
-    startMetro({ port: METRO_PORT, reach: "lan", emulatorPorts: DEV_PORTS }),
+    startMetro({ port: METRO_PORT, emulatorPorts: DEV_PORTS }),
   ]);
   printWelcome(metro, emulators);
   metro.output?.pipe(process.stdout, { end: false });

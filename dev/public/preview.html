@@ -45,6 +45,10 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A phone has no address bar. The address stays put, so a reload is a restart of the app.
+      history.pushState = history.replaceState = history.go = () => {};
+    </script>
     <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>

@@ -3,8 +3,7 @@ import { call } from "@mashta/mobile/src/api/call";
 import type { SampleCamp } from "./camps";
 import type { Client } from "./signUp";
 
-const SAMPLE_NOTICE =
-  "بيانات تجريبية: هذا المخيم غير حقيقي.\nSample data: this camp does not exist.";
+const SAMPLE_NOTICE = "مخيم تجريبي غير حقيقي · Sample camp, not real";
 
 export function addCamp(owner: Client, sample: SampleCamp, serial: number): Promise<Camp> {
   const { name, city, addressText, location, facilities, features, price } = sample;

@@ -16,7 +16,12 @@ export function Pin({ at }: { at: Point }) {
 
 export function PinButton({ pin, at, onPress }: { pin: MapPin; at: Point; onPress(): void }) {
   return (
-    <Pressable role="button" aria-label={pin.label} onPress={onPress} style={[styles.marker, at]}>
+    <Pressable
+      role="button"
+      aria-label={pin.label}
+      onPress={onPress}
+      style={[styles.marker, pin.count > 1 && styles.centred, at]}
+    >
       {pin.count === 1 ? (
         <Image source={logo} style={styles.logo} />
       ) : (
@@ -28,6 +33,7 @@ export function PinButton({ pin, at, onPress }: { pin: MapPin; at: Point; onPres
 
 const styles = StyleSheet.create({
   marker: { position: "absolute", marginLeft: -SIZE / 2, marginTop: -SIZE },
+  centred: { marginTop: -SIZE / 2 },
   untouchable: { pointerEvents: "none" },
   logo: { width: SIZE, height: SIZE },
   cluster: {

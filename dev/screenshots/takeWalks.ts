@@ -1,0 +1,47 @@
+import { languageSchema } from "@mashta/domain";
+import { ar } from "@mashta/mobile/src/i18n/ar";
+import { en } from "@mashta/mobile/src/i18n/en";
+import i18next from "i18next";
+import path from "node:path";
+import type { Browser, ViewportSize } from "playwright-core";
+import { openPhone } from "./phone";
+import { walkAsCamper } from "./walks/camper";
+import { walkAsGuest } from "./walks/guest";
+import { walkAsManager } from "./walks/manager";
+import { walkAsNewcomer } from "./walks/newcomer";
+import { walkAsSupervisor } from "./walks/supervisor";
+
+/** Each walk starts on Welcome, and leaves the sample data as it found it. */
+const WALKS = {
+  newcomer: walkAsNewcomer,
+  guest: walkAsGuest,
+  camper: walkAsCamper,
+  manager: walkAsManager,
+  supervisor: walkAsSupervisor,
+};
+
+type WalkOptions = { previewUrl: string; viewport: ViewportSize; folder: string };
+
+/** Takes every walk in both languages. Answers with all that went wrong on the way. */
+export async function takeWalks(browser: Browser, { folder, ...options }: WalkOptions) {
+  const errors: string[] = [];
+  await i18next.init({ resources: { ar: { translation: ar }, en: { translation: en } } });
+
+  for (const language of languageSchema.options) {
+    await i18next.changeLanguage(language);
+    for (const [walker, walk] of Object.entries(WALKS)) {
+      console.log(`Walking as a ${walker} (${language})…`);
+      const fileFor = (shot: string) => path.join(folder, language, `${walker}-${shot}.png`);
+      const onError = (message: string) => errors.push(`${walker} (${language}): ${message}`);
+      const phone = await openPhone(browser, { ...options, locale: language, fileFor, onError });
+      try {
+        await walk(phone);
+      } catch (error) {
+        onError(String(error));
+        await phone.page.screenshot({ path: fileFor("stuck") });
+      }
+      await phone.page.close();
+    }
+  }
+  return errors;
+}
