@@ -1,3 +1,6 @@
+// Expo then leaves Node's `fetch` in place. Its own is native code, and only a stub under Jest.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
 const shared = { modulePathIgnorePatterns: ["<rootDir>/(backend/)?dist/"] };
 
 const node = {
@@ -17,10 +20,27 @@ const node = {
   },
 };
 
+/** How the names start of the packages that ship Flow, TypeScript or ES modules only. */
+const UNCOMPILED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "p-timeout",
+  "supercluster",
+  "kdbush",
+];
+
 const app = {
   ...shared,
   displayName: "app",
   preset: "jest-expo",
+  resolver: "<rootDir>/tests/helpers/resolver.js",
+  setupFilesAfterEnv: ["<rootDir>/tests/helpers/device/mockDevice.ts"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+    "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+  ],
   testMatch: [
     "<rootDir>/apps/mobile/src/**/*.test.{ts,tsx}",
     "<rootDir>/{dev,tests/acceptance,tests/journeys}/**/*.test.tsx",

@@ -1,0 +1,65 @@
+import { act, configure, render, screen } from "@testing-library/react-native";
+import { deleteApp } from "firebase/app";
+import { setTimeout as sleep } from "node:timers/promises";
+import { App } from "../../apps/mobile/App";
+import type { Services } from "../../apps/mobile/src/services/services";
+import { storedSignIn } from "../../apps/mobile/src/services/storedSignIn";
+import { connectToEmulators } from "../../dev/emulators/connect";
+import { fakeGeocoder } from "../../dev/fakes/fakeGeocoder";
+import { createFakeMediaStore } from "../../dev/fakes/fakeMediaStore";
+import { drawnMaps } from "../../dev/fakes/maps/drawnMaps";
+import { createMemoryPhotoFolder } from "../../dev/fakes/memoryPhotoFolder";
+import { cutOffStorage } from "./device/storage";
+import { clearEmulators, emulatorAddress } from "./emulators";
+
+/** The app writes its cache at most once a second. */
+const CACHE_WRITE_MS = 1_100;
+
+// The first call to each function waits for the emulator to start it.
+configure({ asyncUtilTimeout: 20_000 });
+
+let closeRunningApp: (() => Promise<void>) | undefined;
+
+async function closeApp() {
+  await closeRunningApp?.();
+  closeRunningApp = undefined;
+}
+
+beforeEach(clearEmulators);
+afterEach(closeApp);
+
+/** Starts the whole app on the emulators, with the fakes or whichever services the test hands in. */
+export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}) {
+  const fakes = { mediaStore: createFakeMediaStore(), photoFolder: createMemoryPhotoFolder() };
+
+  async function launch() {
+    const firebase = connectToEmulators(emulatorAddress(), storedSignIn());
+    const services = {
+      ...fakes,
+      firebase,
+      geocoder: fakeGeocoder,
+      maps: drawnMaps,
+      contactEmail: "contact@example.test",
+      ...handedIn,
+    };
+    const { unmount } = render(<App services={services} />);
+    closeRunningApp = async () => {
+      cutOffStorage();
+      unmount();
+      await deleteApp(firebase.auth.app);
+    };
+    await screen.findAllByRole("button");
+  }
+
+  await launch();
+  return {
+    ...fakes,
+    /** Kills the app and starts it afresh on the same storage. `meanwhile` runs in between. */
+    async restart(meanwhile?: () => unknown) {
+      await act(() => sleep(CACHE_WRITE_MS));
+      await closeApp();
+      await meanwhile?.();
+      await launch();
+    },
+  };
+}
