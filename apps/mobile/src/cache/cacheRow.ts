@@ -1,5 +1,6 @@
 import { cardSchema, type Card } from "@mashta/domain";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import memoize from "lodash/memoize";
 import { PRIVATE, type Directory } from "./queryKeys";
 
 /** Android cannot read back a row of 2 MB. */
@@ -13,7 +14,11 @@ type KeptQuery = PersistedClient["clientState"]["queries"][number];
 const CARD_FIELDS = cardSchema.keyof().options;
 
 /** Cards are kept as lists of values: their field names would be a third of the row. */
-type Row = { client: PersistedClient; cards: unknown[][] };
+type Row = {
+  stamp: Omit<PersistedClient, "clientState">;
+  queries: KeptQuery[];
+  cards: unknown[][];
+};
 
 const packCard = (card: Card) => CARD_FIELDS.map((field) => card[field]);
 
@@ -51,44 +56,48 @@ function withFirstPageOnly(query: KeptQuery): KeptQuery {
 }
 
 const encoder = new TextEncoder();
-const bytesInRow = (value: unknown) => encoder.encode(`${JSON.stringify(value)},`).length;
+/** With the comma that follows it. */
+const bytesInRow = (json: string) => encoder.encode(json).length + 1;
 
-function newestCardsThatFit(cards: Card[]) {
-  const packed: unknown[][] = [];
+// The row is written after every change to the cache, and few of those change the list.
+const newestCardsThatFit = memoize((cards: Card[]) => {
+  const kept: string[] = [];
   let bytes = 0;
   for (const card of [...cards].sort((a, b) => b.campNumber - a.campNumber)) {
-    const values = packCard(card);
-    const size = bytesInRow(values);
+    const json = JSON.stringify(packCard(card));
+    const size = bytesInRow(json);
     if (bytes + size > CARDS_MAX_BYTES) break;
-    packed.push(values);
+    kept.push(json);
     bytes += size;
   }
-  return { packed, bytes };
-}
+  return { json: `[${kept.join()}]`, bytes, areAll: kept.length === cards.length };
+});
+newestCardsThatFit.cache = new WeakMap();
 
-/** The list and the account come first, then whatever was loaded last. */
-function queriesThatFit(queries: KeptQuery[], room: number): KeptQuery[] {
+/** As JSON. The list and the account come first, then whatever was loaded last. */
+function queriesThatFit(queries: KeptQuery[], room: number): string {
   const rank = (query: KeptQuery) =>
     isDirectory(query) || isAccount(query) ? Number.MAX_SAFE_INTEGER : query.state.dataUpdatedAt;
-  const kept: KeptQuery[] = [];
+  const kept: string[] = [];
   let bytes = 0;
   for (const query of [...queries].sort((a, b) => rank(b) - rank(a))) {
-    const size = bytesInRow(query);
+    const json = JSON.stringify(query);
+    const size = bytesInRow(json);
     if (bytes + size > room) continue;
-    kept.push(query);
+    kept.push(json);
     bytes += size;
   }
-  return kept;
+  return `[${kept.join()}]`;
 }
 
 /** Writes as much of the query cache as one storage row can hold. */
-export function toRow(client: PersistedClient): string {
-  const queries = client.clientState.queries.map(asLoaded).map(withFirstPageOnly);
+export function toRow({ clientState, ...stamp }: PersistedClient): string {
+  const queries = clientState.queries.map(asLoaded).map(withFirstPageOnly);
   const [directory = { cards: [], isPartial: false }] = queries
     .filter(isDirectory)
     .map(directoryIn);
   const cards = newestCardsThatFit(directory.cards);
-  const isPartial = directory.isPartial || cards.packed.length < directory.cards.length;
+  const isPartial = directory.isPartial || !cards.areAll;
 
   const kept = queriesThatFit(
     queries.map((query) =>
@@ -96,18 +105,14 @@ export function toRow(client: PersistedClient): string {
     ),
     ROW_MAX_BYTES - ENVELOPE_BYTES - cards.bytes,
   );
-  const row: Row = {
-    client: { ...client, clientState: { mutations: [], queries: kept } },
-    cards: cards.packed,
-  };
-  return JSON.stringify(row);
+  return `{"stamp":${JSON.stringify(stamp)},"queries":${kept},"cards":${cards.json}}`;
 }
 
 /** Throws on a damaged row, which the persister then throws away. */
 export function fromRow(text: string): PersistedClient {
   // Only `toRow` writes this row, and checking 2,000 cards would hold up every start.
-  const { client, cards } = JSON.parse(text) as Row;
-  const directory = client.clientState.queries.find(isDirectory);
+  const { stamp, queries, cards } = JSON.parse(text) as Row;
+  const directory = queries.find(isDirectory);
   if (directory) directoryIn(directory).cards = cards.map(unpackCard);
-  return client;
+  return { ...stamp, clientState: { mutations: [], queries } };
 }
