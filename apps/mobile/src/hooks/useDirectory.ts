@@ -15,6 +15,8 @@ export function directoryQuery(firebase: FirebaseHandles, cache: PhoneCache) {
   return queryOptions({
     queryKey: keys.directory,
     staleTime: 15 * 60_000,
+    // Sharing pairs cards by position, so when one moves it copies, and redraws, all that follow.
+    structuralSharing: false,
     async queryFn(): Promise<Directory> {
       const cards = await fetchCards(firebase);
       forgetUnlistedCamps(cache, cards);
