@@ -14,6 +14,7 @@ import { db } from "./firebase";
 // The domain package describes the documents that the phone reads. These are the rest.
 
 const counterSchema = z.object({ name: z.string(), value: z.int() });
+export type Counter = z.infer<typeof counterSchema>;
 
 /** All that stays of a hidden review that its author deleted, so that the next starts hidden. */
 const reviewBanSchema = z.object({

@@ -2,6 +2,7 @@ import { WriteBatch } from "firebase-admin/firestore";
 import { findAuthUser } from "../../backend/src/accounts/authUser";
 import { freshDay } from "../../backend/src/accounts/dailyLimits";
 import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
+import { db } from "../../backend/src/firebase";
 import { clearEmulators } from "../helpers/emulators";
 import { expectConsistentDatabase } from "./helpers/consistency";
 import {
@@ -173,6 +174,16 @@ describe("deleting an account", () => {
 
     expect(await storedIn("albumPhotos")).toEqual([photo]);
     expect(await storedIn("media")).toMatchObject([{ storageKey: photo.storageKey }]);
+  });
+
+  test("is not held up by a review whose camp the operator has deleted", async () => {
+    const user = await camper();
+    const { campId } = await reviewBy(user, await publishedCamp(await manager()));
+    await db.doc(`camps/${campId}`).delete();
+
+    await user.deleteAccount({});
+
+    expect(await tracesOf(user.uid)).toEqual([]);
   });
 
   test("needs a sign-in from the last five minutes", async () => {

@@ -1,4 +1,4 @@
-import { campIdFor, campSchema, cardOf, LIMITS } from "@mashta/domain";
+import { campSchema, cardOf, LIMITS } from "@mashta/domain";
 import { WriteBatch } from "firebase-admin/firestore";
 import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
 import { clearEmulators } from "../helpers/emulators";
@@ -15,7 +15,6 @@ import {
   uploadedPhoto,
 } from "./helpers/content";
 import {
-  addCopies,
   addReviewsLike,
   overwrite,
   storedCamp,
@@ -125,12 +124,14 @@ describe("saving a camp", () => {
     expect(pages.map((page) => Object.keys(page.cards))).toEqual(camps.map(({ id }) => [id]));
   });
 
-  test("takes a manager's 100th and refuses the 101st", async () => {
+  test("refuses a manager's 101st, until another is deleted", async () => {
     const camp = await draftCamp(owner);
-    await addCopies("camps", 98, (index) => ({ ...camp, id: campIdFor(owner.uid, `${index}`) }));
+    await overwrite(`counters/campsOf-${owner.uid}`, { value: 99 });
+    await owner.saveCamp(newCamp(owner));
 
-    expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("accepted");
     expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("tooManyCamps");
+    await owner.deleteCamp({ campId: camp.id });
+    expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("accepted");
   });
 
   test("stays open to an owner who has become a supervisor", async () => {

@@ -1,7 +1,6 @@
 import { emailFormSchema, type Account, type Role } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
-import { countCampsOf } from "../camps/campAccess";
-import { users } from "../collections";
+import { camps, users } from "../collections";
 import { readOne, transact } from "../database";
 import { findAuthUser } from "./authUser";
 
@@ -23,5 +22,6 @@ export async function setSupervisor(email: string, isSupervisor: boolean): Promi
 
 async function ordinaryRoleOf(tx: Transaction, account: Account): Promise<Role> {
   if (account.role !== "supervisor") return account.role;
-  return (await countCampsOf(tx, account.id)) > 0 ? "manager" : "camper";
+  const ownCamps = await tx.get(camps.where("ownerId", "==", account.id).limit(1));
+  return ownCamps.empty ? "camper" : "manager";
 }

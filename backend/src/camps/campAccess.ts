@@ -30,7 +30,3 @@ export async function readCamp(tx: Transaction, caller: Account, campId: string)
 export async function readOwnCamp(tx: Transaction, caller: Account, campId: string): Promise<Camp> {
   return requireOwnCamp(caller, await readOne(tx, camps.doc(campId)));
 }
-
-export async function countCampsOf(tx: Transaction, ownerId: string): Promise<number> {
-  return (await tx.get(camps.where("ownerId", "==", ownerId).count())).data().count;
-}

@@ -5,6 +5,7 @@ import { camps, decisions, media, photosOf, reports, reviewBans, reviews } from 
 import { deleteAll, readOne, transact } from "../database";
 import { sweepMedia } from "../media/reservations";
 import { mayReadCamp } from "./campAccess";
+import { campCountOf, readCounter, setCounter } from "./campCounters";
 import { changeCamp } from "./campStore";
 
 export async function deleteCamp(uid: string, { campId }: CallData<"deleteCamp">): Promise<null> {
@@ -34,5 +35,12 @@ export async function sweepCamp(campId: string): Promise<void> {
   await deleteAll(reviewBans.where("campId", "==", campId));
   await deleteAll(reports.where("campId", "==", campId));
   await deleteAll(decisions.where("campId", "==", campId));
-  await camps.doc(campId).delete();
+
+  await transact(async (tx) => {
+    const camp = await readOne(tx, camps.doc(campId));
+    if (!camp) return;
+    const campCount = campCountOf(camp.ownerId);
+    setCounter(tx, campCount, (await readCounter(tx, campCount)) - 1);
+    tx.delete(camps.doc(campId));
+  });
 }

@@ -12,15 +12,14 @@ import {
 } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
-import { camps, counters } from "../collections";
+import { camps } from "../collections";
 import { readOne, transact, transactInTurn } from "../database";
-import { countCampsOf, readOwnCamp, requireOwnCamp } from "./campAccess";
+import { readOwnCamp, requireOwnCamp } from "./campAccess";
+import { campCountOf, lastCampNumber, readCounter, setCounter } from "./campCounters";
 import { addCamp, changeCamp } from "./campStore";
 
-const counter = counters.doc("campNumber");
-
 export function saveCamp(uid: string, { campId, isNew, form }: CallData<"saveCamp">) {
-  return transactInTurn(isNew ? counter : camps.doc(campId), async (tx) => {
+  return transactInTurn(isNew ? lastCampNumber : camps.doc(campId), async (tx) => {
     const caller = await readCaller(tx, uid);
     const existing = await readOne(tx, camps.doc(campId));
     if (isNew && !existing) return createCamp(tx, caller, campId, form);
@@ -49,10 +48,13 @@ async function createCamp(
   form: ParsedCampForm,
 ): Promise<Camp> {
   if (owner.role !== "manager" || !isCampIdOf(owner.id, campId)) throw new Problem("notAllowed");
-  const campCount = await countCampsOf(tx, owner.id);
+  const campCount = await readCounter(tx, campCountOf(owner.id));
   if (campCount >= LIMITS.campsPerManager) throw new Problem("tooManyCamps");
 
-  const campNumber = await takeCampNumber(tx);
+  const campNumber = (await readCounter(tx, lastCampNumber)) + 1;
+  setCounter(tx, lastCampNumber, campNumber);
+  setCounter(tx, campCountOf(owner.id), campCount + 1);
+
   const details = detailsOf(form);
   const now = Date.now();
   return addCamp(tx, {
@@ -69,12 +71,6 @@ async function createCamp(
     createdAt: now,
     updatedAt: now,
   });
-}
-
-async function takeCampNumber(tx: Transaction): Promise<number> {
-  const value = ((await readOne(tx, counter))?.value ?? 0) + 1;
-  tx.set(counter, { name: counter.id, value });
-  return value;
 }
 
 function detailsOf({ location, ...fields }: ParsedCampForm) {

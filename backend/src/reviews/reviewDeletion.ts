@@ -23,7 +23,11 @@ export async function removeReview({
     const camp = await readOne(tx, camps.doc(campId));
     const review = await readOne(tx, reviews.doc(reviewId));
     if (!review) return camp;
-    if (!camp) throw new Error(`reviews/${reviewId} has outlived its camp.`);
+    if (!camp) {
+      // A camp that was deleted in the console must not keep its reviewers from leaving.
+      tx.delete(reviews.doc(reviewId));
+      return undefined;
+    }
 
     const itsReports = reports.where("targetId", "==", reviewId);
     const page = await readAll(tx, itsReports.limit(DOCUMENTS_PER_COMMIT));

@@ -16,6 +16,10 @@ export async function expectConsistentDatabase() {
     expect(camp.photoKeys).toEqual(shownKeysOf(its("photos")));
     expect(page?.cards[camp.id] ?? null).toEqual(cardOf(camp));
   }
+  for (const { id } of all("users")) {
+    const ownCamps = all("camps").filter(({ ownerId }) => ownerId === id);
+    expect(ownCamps).toHaveLength(database[`counters/campsOf-${id}`]?.value ?? 0);
+  }
   for (const { id, reported } of [...all("camps"), ...all("reviews")]) {
     expect(reported).toBe(all("reports").some((report) => report.open && report.targetId === id));
   }
