@@ -51,7 +51,8 @@ async function configFor({ host, ports }: EmulatorAddress) {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: await getPort() },
       functions: { host, port: ports.functions },
-      // The CLI starts these three unasked.
+      // The CLI starts these four unasked, and runs that start together would race for their ports.
+      logging: await anyFreePort(),
       hub: await anyFreePort(),
       eventarc: await anyFreePort(),
       tasks: await anyFreePort(),
