@@ -1,0 +1,44 @@
+import { BLANK_CAMP_FORM } from "@mashta/domain";
+import { createMemoryPhotoFolder } from "../../../../dev/fakes/memoryPhotoFolder";
+import { sampleCamp } from "../../../../packages/domain/testing/samples";
+import { switchAccount } from "./accountSwitch";
+import { openPhoneCache } from "./phoneCache";
+import { keys } from "./queryKeys";
+
+async function signedInWithUnsavedForm() {
+  const cache = await openPhoneCache(createMemoryPhotoFolder());
+  switchAccount(cache, "owner");
+  cache.unsavedForms.keep({ campId: "owner-1", isNew: true, form: BLANK_CAMP_FORM });
+  return cache;
+}
+
+test("unsent work waits for a person whose sign-in expired", async () => {
+  const cache = await signedInWithUnsavedForm();
+
+  switchAccount(cache, null);
+  switchAccount(cache, "owner");
+
+  expect(cache.unsavedForms.all()).toHaveLength(1);
+});
+
+test("unsent work never passes to another account", async () => {
+  const cache = await signedInWithUnsavedForm();
+
+  switchAccount(cache, null);
+  switchAccount(cache, "another");
+
+  expect(cache.unsavedForms.all()).toEqual([]);
+});
+
+test.each([
+  ["published", true],
+  ["draft", false],
+  ["hidden", false],
+])("whether a %s camp stays cached after sign-out: %s", async (status, stays) => {
+  const cache = await signedInWithUnsavedForm();
+  cache.queryClient.setQueryData(keys.camp("owner-1"), sampleCamp({ status }));
+
+  switchAccount(cache, null);
+
+  expect(cache.queryClient.getQueryData(keys.camp("owner-1")) !== undefined).toBe(stays);
+});
