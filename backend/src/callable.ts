@@ -1,5 +1,6 @@
 import {
   CALLS,
+  FUNCTIONS_REGION,
   Problem,
   problemOfMessage,
   type CallData,
@@ -10,6 +11,8 @@ import type { DecodedIdToken } from "firebase-admin/auth";
 import { onCall, type CallableOptions } from "firebase-functions/https";
 import type { z } from "zod";
 import { refusalOf } from "./refusal";
+
+const DEFAULTS = { region: FUNCTIONS_REGION, memory: "512MiB", maxInstances: 10 } as const;
 
 type Handler<Name extends CallName> = (
   uid: string,
@@ -26,7 +29,7 @@ export function callable<Name extends CallName>(
   handler: Handler<Name>,
   options: CallableOptions<unknown> = {},
 ) {
-  return onCall(options, async ({ auth, data }) => {
+  return onCall({ ...DEFAULTS, ...options }, async ({ auth, data }) => {
     try {
       if (!auth) throw new Problem("signInRequired");
       const parsed = CONTRACT[name].takes.safeParse(data);

@@ -1,6 +1,5 @@
 import { FUNCTIONS_REGION } from "@mashta/domain";
 import { onRequest } from "firebase-functions/https";
-import { setGlobalOptions } from "firebase-functions/options";
 import * as accountDeletion from "./accounts/accountDeletion";
 import * as registration from "./accounts/registration";
 import * as album from "./album/albumPhotos";
@@ -14,8 +13,6 @@ import * as campPhotos from "./photos/campPhotos";
 import * as replies from "./reviews/replies";
 import * as reviewDeletion from "./reviews/reviewDeletion";
 import * as reviewWriting from "./reviews/reviewWriting";
-
-setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", maxInstances: 10 });
 
 // A sweep goes on after the phone has stopped waiting for it.
 const SWEEPING = { timeoutSeconds: 540 };
@@ -49,6 +46,13 @@ export const dismissReports = callable("dismissReports", deciding.dismissReports
 
 // Any origin may ask, since a request proves itself with a bearer token and never with a cookie.
 export const media = onRequest(
-  { cors: true, memory: "2GiB", concurrency: 20, maxInstances: 20, timeoutSeconds: 120 },
+  {
+    cors: true,
+    region: FUNCTIONS_REGION,
+    memory: "2GiB",
+    concurrency: 20,
+    maxInstances: 20,
+    timeoutSeconds: 120,
+  },
   handleMediaRequest,
 );

@@ -47,6 +47,9 @@ beforeAll(async () => {
   untouched = await wholeDatabase();
 });
 
+// No refusal in this file may change anything.
+afterAll(async () => expect(await wholeDatabase()).toEqual(untouched));
+
 /** For each function, a caller and a payload that it would accept. */
 function goodCall(name: string): [Person, object] {
   const { author, camper, owner, supervisor } = world.people;
@@ -78,7 +81,7 @@ function goodCall(name: string): [Person, object] {
   }[name];
 }
 
-/** Spoils a good call with another caller or other fields. It must be refused and change nothing. */
+/** Spoils a good call with another caller or other fields. */
 async function expectRefusal(
   name: string,
   spoiled: { by?: Guest; with?: object },
@@ -89,7 +92,6 @@ async function expectRefusal(
   const outcome = await outcomeOf((spoiled.by ?? caller)[name]({ ...payload, ...spoiled.with }));
 
   expect(outcome).toBe(problem);
-  expect(await wholeDatabase()).toEqual(untouched);
 }
 
 test("the backend deploys the contract's functions, media and nothing else", () => {
