@@ -3,6 +3,7 @@ import path from "node:path";
 import { z } from "zod";
 import { runExpo } from "../expo";
 import { CommandError } from "../runCommand";
+import { exportEnvironment } from "./settings";
 
 export type PhonePlatform = "android" | "ios";
 export type ReleaseExport = {
@@ -11,13 +12,6 @@ export type ReleaseExport = {
   sourceFiles: string[];
   bundleBytes: number;
   assetBytes: number;
-};
-
-const PLACEHOLDER_SETTINGS = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: "placeholder",
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: "placeholder",
-  EXPO_PUBLIC_FIREBASE_APP_ID: "placeholder",
-  EXPO_PUBLIC_CONTACT_EMAIL: "placeholder@example.com",
 };
 
 /** Hermes ships no compiler for Linux on Arm. */
@@ -37,7 +31,7 @@ export async function exportRelease(
 ): Promise<ReleaseExport> {
   const args = ["export", "--platform", platform, "--output-dir", outDir, "--source-maps"];
   if (!MAKES_BYTECODE) args.push("--no-bytecode");
-  const expo = await runExpo("apps/mobile", args, { ...PLACEHOLDER_SETTINGS, ...process.env });
+  const expo = await runExpo("apps/mobile", args, exportEnvironment());
   if (expo.failed) throw new CommandError(`${expo.all}\nThe ${platform} export failed.`);
 
   const readJson = async (file: string): Promise<unknown> =>
