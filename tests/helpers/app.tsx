@@ -26,6 +26,10 @@ async function closeApp() {
 }
 
 beforeEach(clearEmulators);
+beforeEach(() => {
+  // Real answers and real timers arrive between a test's steps, where no `act` can wrap them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 afterEach(closeApp);
 
 /** Starts the whole app on the emulators, with the fakes or whichever services the test hands in. */
