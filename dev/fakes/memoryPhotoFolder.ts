@@ -20,5 +20,8 @@ export function createMemoryPhotoFolder(): PhotoFolder {
     remove(name) {
       files.delete(name);
     },
+    readTemporary: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    // A browser frees its temporary files by itself.
+    removeTemporary: () => undefined,
   };
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { act, configure, render, screen } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -50,6 +51,8 @@ export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}
     closeRunningApp = async () => {
       cutOffStorage();
       unmount();
+      // React Query keeps this in a global, which a real restart would not.
+      onlineManager.setOnline(true);
       await deleteApp(firebase.auth.app);
     };
     await screen.findAllByRole("button");

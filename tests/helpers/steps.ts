@@ -33,13 +33,21 @@ export async function startNewCamp() {
   await tap("Add camp");
 }
 
+export async function deletePhoto(label: string) {
+  await tap(label);
+  await tap("Delete photo");
+  await tap("Delete");
+}
+
 export async function tapMapCentre() {
   const map = await screen.findByLabelText("Map: tap the camp's spot");
   fireEvent.press(map, { nativeEvent: { locationX: 195, locationY: 300 } });
 }
 
 /** As a person reads it: the marks that set the direction are invisible. */
-const AS_READ = { normalizer: (text: string) => text.replace(/[\u2066-\u2069]/g, "").trim() };
+const AS_READ = {
+  normalizer: (text: string) => text.replace(/[\u2066-\u2069]/g, "").replaceAll("\u00A0", " "),
+};
 
 /** Waits until the text is on the screen in front, and fails if it never is. */
 export async function see(text: string | RegExp) {

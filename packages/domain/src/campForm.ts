@@ -66,7 +66,8 @@ export function campFormOf(camp: Camp): CampForm {
     priceSar: String(camp.priceSar ?? ""),
     weekendPriceSar: String(camp.weekendPriceSar ?? ""),
     priceUnit: camp.priceUnit,
-    phone: camp.phone && formatLocalPhone(camp.phone),
+    // With spaces in it, a number reads backwards in a right-to-left field.
+    phone: camp.phone && formatLocalPhone(camp.phone).replaceAll(" ", ""),
     city: camp.city,
     location: spotOf(camp),
     addressText: camp.addressText,

@@ -40,6 +40,7 @@ export const problemCodeSchema = z.enum([
   // What it is about
   "campGone",
   "reviewGone",
+  "reviewExists",
   "photoGone",
 
   // Limits
@@ -59,6 +60,7 @@ export const problemCodeSchema = z.enum([
 
   // The phone
   "cameraDenied",
+  "libraryFailed",
   "locationDenied",
   "locationUnknown",
   "noAppForLink",

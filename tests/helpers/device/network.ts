@@ -22,7 +22,8 @@ export function phoneFetch(...request: Parameters<typeof fetch>) {
 }
 
 const netInfo = {
-  fetch: async () => netInfoState(),
+  configure() {},
+  refresh: async () => netInfoState(),
   addEventListener(listener: (state: object) => void) {
     listeners.add(listener);
     listener(netInfoState());

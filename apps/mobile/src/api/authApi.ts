@@ -67,7 +67,18 @@ export async function sendResetLink({ auth }: FirebaseHandles, email: string, la
   }
 }
 
-export async function confirmPassword({ auth }: FirebaseHandles, password: string) {
+export async function confirmDeletion(firebase: FirebaseHandles, password: string) {
+  try {
+    await confirmPassword(firebase, password);
+  } catch (error) {
+    // After a deletion whose answer was lost, there is no password left to confirm.
+    const uid = firebase.auth.currentUser?.uid;
+    const isDeleted = uid && problemOf(error) !== "offline" && !(await fetchAccount(firebase, uid));
+    if (!isDeleted) throw error;
+  }
+}
+
+async function confirmPassword({ auth }: FirebaseHandles, password: string) {
   await request("read", async () => {
     await auth.authStateReady();
     const user = auth.currentUser;

@@ -1,4 +1,4 @@
-import { CALLS, type CallInput, type CallName, type CallResult } from "@mashta/domain";
+import { CALLS, Problem, type CallInput, type CallName, type CallResult } from "@mashta/domain";
 import { httpsCallable } from "firebase/functions";
 import type { z } from "zod";
 import type { FirebaseHandles } from "../services/firebase";
@@ -12,8 +12,11 @@ export async function call<Name extends CallName>(
   input: CallInput<Name>,
 ): Promise<CallResult<Name>> {
   await freshToken(auth);
+  const uid = auth.currentUser?.uid;
   return request("call", async () => {
     const { data } = await httpsCallable(functions, name)(input);
+    // An answer that comes after sign-out would put private data back on the phone.
+    if (auth.currentUser?.uid !== uid) throw new Problem("signInRequired");
     return ANSWERS[name].gives.parse(data);
   });
 }

@@ -15,11 +15,10 @@ function updateCard({ queryClient }: PhoneCache, campId: string, card: Card | nu
 
 /** Brings the list and the saved camps in line with a camp just read. Null means that it is gone. */
 export function spreadCamp(cache: PhoneCache, campId: string, camp: Camp | null) {
-  const card = camp && cardOf(camp);
-  updateCard(cache, campId, card);
-  if (card) cache.savedCamps.keepDetails(card, camp, Date.now());
-  else cache.savedCamps.remove(campId);
-  if (!camp) cache.queryClient.removeQueries({ queryKey: keys.reviews(campId) });
+  updateCard(cache, campId, camp && cardOf(camp));
+  if (camp) return cache.savedCamps.keepDetails(camp, Date.now());
+  cache.savedCamps.remove(campId);
+  cache.queryClient.removeQueries({ queryKey: keys.reviews(campId) });
 }
 
 /** Drops the details and reviews of camps that a fresh list no longer has. */

@@ -28,7 +28,7 @@ export function createQueryClient(): QueryClient {
         networkMode: "always",
         retry: false,
         refetchOnReconnect: true,
-        refetchInterval: (query) => lastReadFailed(query.state) && RETRY_READ_EVERY_MS,
+        refetchInterval: ({ state }) => problemOf(state.error) === "offline" && RETRY_READ_EVERY_MS,
       },
       // In the default mode, a write made offline would wait and be sent later by itself.
       mutations: { networkMode: "always", gcTime: 0 },

@@ -6,7 +6,7 @@ import { fromRow, toRow } from "./cacheRow";
 /** Give this to a query as its `meta` to keep its data off the phone's storage. */
 export const MEMORY_ONLY = { isMemoryOnly: true };
 
-export type QueryPersistence = PersistQueryClientProviderProps["persistOptions"];
+type QueryPersistence = PersistQueryClientProviderProps["persistOptions"];
 
 export function createQueryPersistence(): QueryPersistence {
   return {

@@ -1,4 +1,4 @@
-import { campSchema, cardSchema, type Camp, type Card } from "@mashta/domain";
+import { campSchema, cardOf, cardSchema, type Camp, type Card } from "@mashta/domain";
 import { z } from "zod";
 import type { PhotoFolder } from "../services/photoFolder";
 import { openKeptStore } from "./keptStore";
@@ -58,8 +58,12 @@ export async function openSavedCamps(photoFolder: PhotoFolder) {
     add(card: Card) {
       store.setState({ camps: [{ card, camp: null, fetchedAt: 0, keptCoverKey: null }, ...all()] });
     },
-    keepDetails: (card: Card, camp: Camp, fetchedAt: number) =>
-      update(camp.id, { card, camp, fetchedAt }),
+    /** A camp that is no longer published leaves instead. */
+    keepDetails(camp: Camp, fetchedAt: number) {
+      const card = cardOf(camp);
+      if (card) update(camp.id, { card, camp, fetchedAt });
+      else remove(camp.id);
+    },
     async keepCover(campId: string, coverKey: string, url: string) {
       await photoFolder.download(coverFileName(coverKey), url);
       // The heart may have been taken off during the download.

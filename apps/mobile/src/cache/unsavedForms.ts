@@ -3,7 +3,7 @@ import { z } from "zod";
 import { openKeptStore } from "./keptStore";
 
 /** The form as typed, right or wrong. */
-const typedFormSchema: z.ZodType<CampForm> = z.object({
+const typedFormSchema = z.object({
   name: z.string(),
   priceSar: z.string(),
   weekendPriceSar: z.string(),
@@ -16,12 +16,13 @@ const typedFormSchema: z.ZodType<CampForm> = z.object({
   facilities: z.array(z.string()),
   features: z.array(z.string()),
   description: z.string(),
-});
+}) satisfies z.ZodType<CampForm>;
 
 const unsavedFormSchema = z.object({
   campId: z.string(),
   isNew: z.boolean(),
-  form: typedFormSchema,
+  /** Only the fields that differ from the saved camp. */
+  changes: typedFormSchema.partial(),
 });
 type UnsavedForm = z.infer<typeof unsavedFormSchema>;
 
@@ -40,6 +41,7 @@ export async function openUnsavedForms() {
 
   return {
     all,
+    find: (campId: string) => all().find((unsaved) => unsaved.campId === campId),
     keep: (unsaved: UnsavedForm) => store.setState({ forms: [...allBut(unsaved.campId), unsaved] }),
     drop: (campId: string) => store.setState({ forms: allBut(campId) }),
     clear: () => store.setState({ forms: [] }),

@@ -12,11 +12,15 @@ const queuedPhotoSchema = z.object({
   height: z.int(),
   /** A held photo belongs to a new camp, and waits for that camp's first save. */
   state: z.enum(["held", "pending", "failed"]),
+  /** True from the first request on, since the server may have got one that it never answered. */
+  mayBeOnServer: z.boolean(),
   /** Null until the server has reserved the photo. */
   storageKey: z.string().nullable(),
   problem: problemCodeSchema.nullable().catch("unexpected"),
 });
 export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>;
+
+const UNSENT = { mayBeOnServer: false, storageKey: null, problem: null };
 
 export const queuedFileName = (photoId: string) => `upload-${photoId}.jpg`;
 
@@ -48,9 +52,10 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
     all,
     update,
     find: (photoId: string) => all().find((photo) => photo.id === photoId),
-    async add(photo: Omit<QueuedPhoto, "storageKey" | "problem">, uri: string) {
+    async add(photo: Omit<QueuedPhoto, keyof typeof UNSENT>, uri: string) {
       await photoFolder.add(queuedFileName(photo.id), uri);
-      store.setState({ photos: [...all(), { ...photo, storageKey: null, problem: null }] });
+      photoFolder.removeTemporary(uri);
+      store.setState({ photos: [...all(), { ...photo, ...UNSENT }] });
     },
     release(campId: string) {
       const held = all().filter((photo) => photo.campId === campId && photo.state === "held");

@@ -1,4 +1,5 @@
 import { problemOf, type ProblemCode } from "@mashta/domain";
+import { onlineManager } from "@tanstack/react-query";
 import noop from "lodash/noop";
 import { createStore } from "zustand";
 import type { Services } from "../services/services";
@@ -21,6 +22,7 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   let isRunning = false;
 
   async function reserve(photo: QueuedPhoto) {
+    if (onlineManager.isOnline()) queue.update(photo.id, { mayBeOnServer: true });
     const storageKey = await stepsFor(photo.campId).reserve(photo);
     // The owner may have deleted the photo while it was being reserved.
     if (queue.find(photo.id)) queue.update(photo.id, { storageKey });
@@ -87,8 +89,7 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
     /** Deletes a photo, however far its upload has come. */
     async delete(campId: string | null, photoId: string) {
       const queued = queue.find(photoId);
-      const isOnServer = queued?.storageKey !== null;
-      if (isOnServer) await stepsFor(campId).delete(photoId);
+      if (!queued || queued.mayBeOnServer) await stepsFor(campId).delete(photoId);
       if (queued?.storageKey) await mediaStore.remove(queued.storageKey);
       queue.drop(photoId);
     },

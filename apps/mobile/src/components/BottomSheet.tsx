@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, corners, spacing } from "../theme";
 import { Overlay } from "./Overlay";
 
-export function BottomSheet({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+type BottomSheetProps = PropsWithChildren<{ onBack: () => void; onTapOutside: () => void }>;
+
+export function BottomSheet({ onBack, onTapOutside, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(160));
 
@@ -13,12 +15,12 @@ export function BottomSheet({ onClose, children }: PropsWithChildren<{ onClose: 
   }, [translateY]);
 
   return (
-    <Overlay color="scrim" onClose={onClose}>
+    <Overlay color="scrim" onClose={onBack}>
       {/* Screen readers get the sheet's own Close button instead. */}
       <Pressable
         accessible={false}
         focusable={false}
-        onPress={onClose}
+        onPress={onTapOutside}
         style={[styles.outside, { minHeight: insets.top + spacing.lg }]}
       />
       <Animated.View

@@ -26,7 +26,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
         attempt={attempt}
         onPress={attempt.run}
       />
-      <Button label={props.cancelLabel ?? t("common.cancel")} look="plain" onPress={sheet.close} />
+      <Button label={props.cancelLabel ?? t("common.cancel")} look="plain" onPress={sheet.cancel} />
     </>
   );
   return <SheetBody title={props.title} hint={props.hint} footer={footer} />;

@@ -1,16 +1,30 @@
-import { createContext, useRef, type PropsWithChildren } from "react";
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { spacing } from "../theme";
+import { createContext, useEffect, useRef, type PropsWithChildren } from "react";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { pressedOpacity, spacing } from "../theme";
 
 /** Scrolls a field to the top of its form. Outside a `FormScroll` there is nothing to scroll. */
 export const RevealFieldContext = createContext<((field: View) => void) | null>(null);
 
-export function FormScroll({
-  style,
-  children,
-}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+type FormScrollProps = PropsWithChildren<{
+  /** True while the form is being saved, when anything typed would be lost. */
+  isLocked?: boolean;
+  style?: StyleProp<ViewStyle>;
+}>;
+
+export function FormScroll({ isLocked, style, children }: FormScrollProps) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
 
   function reveal(field: View) {
     if (!content.current) return;
@@ -21,7 +35,11 @@ export function FormScroll({
 
   return (
     <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={[styles.content, style]}>
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.locked, style]}
+      >
         <RevealFieldContext value={reveal}>{children}</RevealFieldContext>
       </View>
     </ScrollView>
@@ -30,4 +48,5 @@ export function FormScroll({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gap, padding: spacing.gutter },
+  locked: { pointerEvents: "none", opacity: pressedOpacity },
 });

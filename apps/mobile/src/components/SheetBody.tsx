@@ -15,7 +15,7 @@ export function SheetTitle({ title }: { title: string }) {
       <Fill>
         <Heading>{title}</Heading>
       </Fill>
-      <IconButton icon="close" color="secondary" label={t("common.close")} onPress={sheet.close} />
+      <IconButton icon="close" color="secondary" label={t("common.close")} onPress={sheet.cancel} />
     </Row>
   );
 }

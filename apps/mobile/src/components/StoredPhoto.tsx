@@ -1,6 +1,6 @@
 import type { PhotoSize } from "@mashta/domain";
 import { Image, type ImageProps } from "expo-image";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePhotoSource } from "../hooks/usePhotoSource";
 
 type StoredPhotoProps = Pick<ImageProps, "onLoad"> & {
@@ -23,7 +23,7 @@ function Picture({
       cachePolicy={isPrivate ? "memory" : "memory-disk"}
       recyclingKey={storageKey}
       transition={150}
-      style={[StyleSheet.absoluteFill, styles.picture]}
+      style={StyleSheet.absoluteFill}
       onLoad={onLoad}
     />
   );
@@ -37,14 +37,14 @@ export function SmallPhoto(props: StoredPhotoProps) {
 /** The small size lies beneath: it comes sooner, and with no signal may be all that the phone has. */
 export function LargePhoto(props: StoredPhotoProps) {
   return (
-    <>
+    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
       <Picture size="small" {...props} />
       <Picture size="large" {...props} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Taps and swipes belong to whatever holds the photo.
-  picture: { pointerEvents: "none" },
+  untouchable: { pointerEvents: "none" },
 });

@@ -17,6 +17,8 @@ export function BareInput({ style, ...rest }: TextInputProps & { ref?: Ref<TextI
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
+      // iOS lifts a long field above the keyboard only if it grows instead of scrolling.
+      scrollEnabled={!rest.multiline}
       style={[styles.input, { textAlign }, rest.multiline && styles.multiline, style]}
       {...rest}
     />
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 120,
-    maxHeight: 200,
+
     paddingVertical: spacing.gap,
     textAlignVertical: "top",
   },

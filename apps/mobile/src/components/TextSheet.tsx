@@ -22,11 +22,11 @@ type TextSheetProps = SheetAction<string> & {
 
 /** A sheet that asks for one piece of text, and hands it to `action` once it passes `rule`. */
 export function TextSheet(props: TextSheetProps) {
-  const attempt = useSheetAction(props);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(z.object({ text: props.rule })),
     defaultValues: { text: props.initialText ?? "" },
   });
+  const attempt = useSheetAction({ ...props, hasText: formState.isDirty });
   const submit = handleSubmit(({ text }) => attempt.run(text));
 
   return (

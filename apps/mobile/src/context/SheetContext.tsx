@@ -3,14 +3,25 @@ import {
   Fragment,
   useCallback,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from "react";
+import { Keyboard } from "react-native";
 import { BottomSheet } from "../components/BottomSheet";
 import { createRequiredContext } from "./requiredContext";
 
-type Sheets = { open: (content: ReactElement) => void; close: () => void };
+/** What would be lost if the sheet closed now: the outcome of a write, or typed text. */
+type AtStake = "outcome" | "text" | null;
+
+type Sheets = {
+  open: (content: ReactElement) => void;
+  close: () => void;
+  /** The person's own Close or Cancel. It does nothing while a write is under way. */
+  cancel: () => void;
+  setAtStake: (atStake: AtStake) => void;
+};
 
 const [SheetContext, useSheet] = createRequiredContext<Sheets>("Sheet");
 export { useSheet };
@@ -21,21 +32,31 @@ export { useSheet };
  */
 export function SheetProvider({ children }: PropsWithChildren) {
   const [shown, setShown] = useState<{ content: ReactElement; turn: number } | null>(null);
+  const atStake = useRef<AtStake>(null);
   const sheets = useMemo<Sheets>(
     () => ({
       open: (content) => setShown((last) => ({ content, turn: (last?.turn ?? 0) + 1 })),
       close: () => setShown(null),
+      cancel: () => {
+        if (atStake.current !== "outcome") setShown(null);
+      },
+      setAtStake: (now) => {
+        atStake.current = now;
+      },
     }),
     [],
   );
   const closeOnLeaving = useCallback(() => sheets.close, [sheets]);
   useFocusEffect(closeOnLeaving);
 
+  // People tap beside a field to put the keyboard away, and that must not cost them their text.
+  const tapOutside = () => (atStake.current ? Keyboard.dismiss() : sheets.close());
+
   return (
     <SheetContext value={sheets}>
       {children}
       {shown && (
-        <BottomSheet onClose={sheets.close}>
+        <BottomSheet onBack={sheets.cancel} onTapOutside={tapOutside}>
           <Fragment key={shown.turn}>{shown.content}</Fragment>
         </BottomSheet>
       )}

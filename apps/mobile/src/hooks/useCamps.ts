@@ -55,7 +55,6 @@ export function useCampActions() {
       const camp = await campsApi.saveCamp(firebase, input);
       showChangedCamp(cache, camp);
       cache.uploadQueue.release(camp.id);
-      cache.unsavedForms.drop(camp.id);
       return camp;
     },
 

@@ -6,6 +6,8 @@ import { AppState } from "react-native";
 /** Tells React Query when the network, or the app itself, goes and comes back. */
 export function useFollowConnection() {
   useEffect(() => {
+    // Or iOS would ask a server of Google's every minute, for an answer that the app does not use.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
     // NetInfo says null until it knows, and that must not refuse anything.
     return NetInfo.addEventListener(({ isConnected }) =>
       onlineManager.setOnline(isConnected !== false),
@@ -13,9 +15,11 @@ export function useFollowConnection() {
   }, []);
 
   useEffect(() => {
-    const listener = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const listener = AppState.addEventListener("change", (state) => {
+      // On iOS, NetInfo misses what changes while the app is in the background.
+      if (state === "active") void NetInfo.refresh();
+      focusManager.setFocused(state === "active");
+    });
     return () => listener.remove();
   }, []);
 }

@@ -26,7 +26,7 @@ export function useHeart(card: Card) {
       return toast(t("problems.tooManySaved"), "error");
     savedCamps.add(card);
     const opened = queryClient.getQueryState(keys.camp(card.id));
-    if (opened?.data) savedCamps.keepDetails(card, opened.data, opened.dataUpdatedAt);
+    if (opened?.data) savedCamps.keepDetails(opened.data, opened.dataUpdatedAt);
   }
 
   return { isSaved, toggle: isSaved ? () => savedCamps.remove(card.id) : save };

@@ -50,7 +50,7 @@ export function useSessionActions() {
       authApi.sendResetLink(firebase, email, language),
 
     deleteAccount: async (password: string) => {
-      await authApi.confirmPassword(firebase, password);
+      await authApi.confirmDeletion(firebase, password);
       try {
         await accountsApi.deleteAccount(firebase);
         await signOut();

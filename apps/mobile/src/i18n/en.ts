@@ -37,6 +37,7 @@ const problems: Record<ProblemCode, string> = {
 
   campGone: "This camp is no longer listed.",
   reviewGone: "This review is no longer there.",
+  reviewExists: "You have reviewed this camp before. Save again to replace that review with this.",
   photoGone: "This photo is no longer there.",
 
   tooManyCamps: "An account can have {{campsPerManager}} camps at most.",
@@ -53,6 +54,7 @@ const problems: Record<ProblemCode, string> = {
   notAnImage: "A file is not a photo that can be opened.",
 
   cameraDenied: "Mashta needs the camera to photograph your camp. Allow it in Settings.",
+  libraryFailed: "A photo could not be read. One that is kept in the cloud needs a signal.",
   locationDenied: "Mashta is not allowed to see where you are. You can allow it in Settings.",
   locationUnknown: "Your location could not be found. Check that location is turned on.",
   noAppForLink: "No app on this phone can open this.",
@@ -70,14 +72,12 @@ export const en = {
     close: "Close",
     cancel: "Cancel",
     save: "Save",
-    add: "Add",
     delete: "Delete",
     remove: "Remove {{name}}",
     retry: "Retry",
     loading: "Loading",
     showMore: "Show more",
     openSettings: "Open Settings",
-    otherLanguage: "العربية",
     listComma: ", ",
     listAnd: " and ",
   },
@@ -147,6 +147,7 @@ export const en = {
   },
   list: {
     search: "Search by camp name or number",
+    searchHint: "Camp name or number",
     clearSearch: "Clear search",
     count_one: "1 camp",
     count_other: "{{count, latin}} camps",
@@ -199,8 +200,8 @@ export const en = {
   camp: {
     number: "No. {{number}}",
     price: "SAR {{amount}}",
-    night: "/ night",
-    day: "/ day",
+    night: "/\u00A0night",
+    day: "/\u00A0day",
     everyDay: "Price",
     weekday: "Weekdays",
     weekend: "Thursday and Friday",
@@ -311,7 +312,7 @@ export const en = {
     setLocation: "Set location",
     changeLocation: "Change location",
     address: "Address",
-    addressHint: "The area, and a landmark on the way",
+    addressHint: "The area and a landmark",
     capacity: "Most guests (optional)",
     otherFacility: "Another facility",
     feature: "What makes your camp special?",
@@ -487,7 +488,7 @@ export const en = {
     },
     stored: {
       title: "What we store",
-      body: "Your e-mail, name and role, the people you block, daily counts of what you post, and your camps, photos, reviews and reports. They are kept with Google Firebase, which also receives technical reports when the app crashes. We show no advertising and sell no data.",
+      body: "Your e-mail, name and role, the people you block, daily counts of what you post, your camps, photos, reviews and reports, and supervisors' decisions about them. They are kept with Google Firebase, which also receives technical reports when the app crashes. We show no advertising and sell no data.",
     },
     seen: {
       title: "Who sees it",
@@ -495,11 +496,11 @@ export const en = {
     },
     phone: {
       title: "On your phone",
-      body: "Saved camps, recently opened camps, unsaved forms and photos waiting to upload stay on your phone. Your location is used only when you ask, and is never sent to us. Maps and suggested addresses come from Google or Apple.",
+      body: "Saved camps, recently opened camps, unsaved forms and photos waiting to upload stay on your phone. Your location is used only if you allow it, for the map and the nearest camps, and is never sent to us. Maps and suggested addresses come from Google or Apple.",
     },
     deleting: {
       title: "Deleting your data",
-      body: "Delete your account from your profile at any time. Your camps, their photos, your reviews, your reports and your sign-in go with it.",
+      body: "Delete your account from your profile at any time. Your camps, their photos, your reviews, your reports and your sign-in go with it. Your name stays in the lists of people who blocked you, and a supervisor's album photos and decisions stay.",
     },
     credits: {
       title: "Credits",

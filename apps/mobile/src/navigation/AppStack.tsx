@@ -17,6 +17,7 @@ import { CampEditorScreen } from "../screens/campEditor/CampEditorScreen";
 import { CampListScreen } from "../screens/campList/CampListScreen";
 import { CampMapScreen } from "../screens/campMap/CampMapScreen";
 import { CrashScreen } from "../screens/CrashScreen";
+import { CropScreen } from "../screens/crop/CropScreen";
 import { MapPickerScreen } from "../screens/mapPicker/MapPickerScreen";
 import { ModerationScreen } from "../screens/moderation/ModerationScreen";
 import { MyCampsScreen } from "../screens/myCamps/MyCampsScreen";
@@ -34,8 +35,8 @@ const LINKING: LinkingOptions<Routes> = {
   config: { initialRouteName: "CampList", screens: { CampDetail: "camp/:campId" } },
 };
 
-/** On iOS, the swipe back cannot be held up for a question. */
-const ASKS_BEFORE_LEAVING = { gestureEnabled: false };
+/** For screens that may refuse to be left, which iOS's swipe back would not wait for. */
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
 function aroundEachScreen({ children }: { children: ReactElement }) {
   return (
@@ -66,14 +67,11 @@ export function AppStack({ onReady }: { onReady: () => void }) {
         <Stack.Screen name="CampMap" component={CampMapScreen} />
         <Stack.Screen name="SavedCamps" component={SavedCampsScreen} />
         <Stack.Screen name="CampDetail" component={CampDetailScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} options={ASKS_BEFORE_LEAVING} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="MyCamps" component={MyCampsScreen} />
-        <Stack.Screen
-          name="CampEditor"
-          component={CampEditorScreen}
-          options={ASKS_BEFORE_LEAVING}
-        />
+        <Stack.Screen name="CampEditor" component={CampEditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="MapPicker" component={MapPickerScreen} />
+        <Stack.Screen name="Crop" component={CropScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Album" component={AlbumScreen} />
         <Stack.Screen name="AlbumAdmin" component={AlbumAdminScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />

@@ -1,5 +1,13 @@
 import type { Spot } from "@mashta/domain";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PickedPhoto } from "../device/pickPhotos";
+
+export type PhotoDestination = {
+  /** Null for the general album. */
+  campId: string | null;
+  /** True for a camp that has not been saved yet. */
+  isHeld: boolean;
+};
 
 /** What the map picker hands back to the editor. */
 export type PickedLocation = { spot: Spot; address: string | null };
@@ -21,6 +29,7 @@ export type Routes = {
   MyCamps: undefined;
   CampEditor: { campId?: string; picked?: PickedLocation };
   MapPicker: { pin: Spot | null };
+  Crop: PhotoDestination & { picked: PickedPhoto[] };
   Album: undefined;
   AlbumAdmin: undefined;
   Moderation: undefined;

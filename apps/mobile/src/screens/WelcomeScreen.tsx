@@ -9,13 +9,14 @@ import { LightStatusBar } from "../components/LightStatusBar";
 import { Logo } from "../components/Logo";
 import { Heading, Text } from "../components/Text";
 import { useChangeLanguage, useLanguage } from "../hooks/useLanguage";
+import { LANGUAGE_NAMES } from "../i18n/languageNames";
 import { useEnterApp } from "../navigation/useEnterApp";
 import { colors, corners, spacing } from "../theme";
 import { SignInButtons } from "./auth/SignInButtons";
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { language } = useLanguage();
+  const otherLanguage = useLanguage().language === "ar" ? "en" : "ar";
   const changeLanguage = useChangeLanguage();
   const enterApp = useEnterApp();
   const insets = useSafeAreaInsets();
@@ -50,8 +51,8 @@ export function WelcomeScreen() {
         <Button
           look="plain"
           icon="globe-outline"
-          label={t("common.otherLanguage")}
-          onPress={() => changeLanguage(language === "ar" ? "en" : "ar")}
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => changeLanguage(otherLanguage)}
         />
       </Column>
     </ScrollView>

@@ -21,5 +21,11 @@ export function createDocumentPhotoFolder(): PhotoFolder {
       const file = fileNamed(name);
       if (file.exists) file.delete();
     },
+    readTemporary: (uri) => new File(uri).bytes(),
+    removeTemporary(uri) {
+      const file = new File(uri);
+      // Anything outside the cache would be the person's own photo, and not a copy.
+      if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+    },
   };
 }

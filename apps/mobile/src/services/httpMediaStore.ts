@@ -22,7 +22,8 @@ export function createHttpMediaStore({
       const signal = AbortSignal.timeout(DEADLINE_MS[kind]);
       const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(unreachable);
       if (response.ok) return;
-      // An error that names no problem comes from a gateway or a busy server, not from the store.
+      if (response.status === 500) throw new Problem("unexpected");
+      // Any other error that names no problem comes from a gateway or a busy server.
       const body: unknown = await response.json().catch(unreachable);
       throw new Problem(refusalSchema.safeParse(body).data?.problem ?? "offline");
     });

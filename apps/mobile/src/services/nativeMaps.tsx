@@ -17,7 +17,9 @@ function toRegion(area: MapArea): Region {
 }
 
 function toArea(region: Region): MapArea {
-  return { ...toSpot(region), latSpan: region.latitudeDelta, lngSpan: region.longitudeDelta };
+  // Across the 180th meridian, Android gives a negative width.
+  const lngSpan = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
+  return { ...toSpot(region), latSpan: region.latitudeDelta, lngSpan };
 }
 
 type FocusedMapProps = MapViewProps & { focus: MapArea; mapRef: RefObject<MapView | null> };

@@ -4,15 +4,17 @@ import type { Auth } from "firebase/auth";
 import pTimeout from "p-timeout";
 import { z } from "zod";
 
-const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
-  // How Firestore, Functions and Auth each report a request that reached no server.
-  unknown: "offline",
-  unavailable: "offline",
-  "functions/internal": "offline",
-  "functions/unavailable": "offline",
-  "auth/network-request-failed": "offline",
+/** How Firestore, Functions and Auth each report a request that got no answer. */
+const NO_ANSWER_CODES = [
+  "unknown",
+  "unavailable",
+  "functions/internal",
+  "functions/unavailable",
+  "functions/deadline-exceeded",
+  "auth/network-request-failed",
+];
 
-  "functions/deadline-exceeded": "timedOut",
+const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
   "permission-denied": "notAllowed",
   "functions/unauthenticated": "signInRequired",
   "auth/user-token-expired": "signInRequired",
@@ -34,11 +36,11 @@ const firebaseErrorSchema = z.object({
   details: refusalSchema.optional().catch(undefined),
 });
 
-function asProblem(error: unknown): Problem {
-  if (error instanceof Problem) return error;
+function problemBehind(error: unknown, noAnswer: ProblemCode): ProblemCode {
   const known = firebaseErrorSchema.safeParse(error).data;
-  const code = known && (known.details?.problem ?? PROBLEM_BY_FIREBASE_CODE[known.code]);
-  return new Problem(code ?? "unexpected", { cause: error });
+  if (!known) return "unexpected";
+  if (NO_ANSWER_CODES.includes(known.code)) return noAnswer;
+  return known.details?.problem ?? PROBLEM_BY_FIREBASE_CODE[known.code] ?? "unexpected";
 }
 
 /** Every request goes through here: it has a deadline, and fails only with a `Problem`. */
@@ -47,12 +49,15 @@ export async function request<Result>(
   send: () => Promise<Result>,
 ): Promise<Result> {
   if (!onlineManager.isOnline()) throw new Problem("offline");
+  // A write that gets no answer may still have arrived, so it is not simply "offline".
+  const noAnswer = kind === "read" ? "offline" : "timedOut";
   try {
-    // A write that gets no answer may still have arrived, so it is not simply "offline".
-    const noAnswer = new Problem(kind === "read" ? "offline" : "timedOut");
-    return await pTimeout(send(), { milliseconds: DEADLINE_MS[kind], message: noAnswer });
-  } catch (error) {
-    throw asProblem(error);
+    return await pTimeout(send(), {
+      milliseconds: DEADLINE_MS[kind],
+      message: new Problem(noAnswer),
+    });
+  } catch (cause) {
+    throw cause instanceof Problem ? cause : new Problem(problemBehind(cause, noAnswer), { cause });
   }
 }
 

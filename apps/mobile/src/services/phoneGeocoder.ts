@@ -8,7 +8,10 @@ export const phoneGeocoder: Geocoder = {
       latitude: lat,
       longitude: lng,
     });
-    const parts = [found?.thoroughfare, found?.subLocality, found?.locality].filter(Boolean);
+    // iOS spells a part that it does not know as "(null)".
+    const parts = [found?.thoroughfare, found?.subLocality, found?.locality].filter(
+      (part) => part && part !== "(null)",
+    );
     if (parts.length === 0) throw new Error("The phone knows no address for this spot");
     return [...new Set(parts)].join(" - ");
   },

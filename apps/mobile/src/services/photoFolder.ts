@@ -12,4 +12,9 @@ export type PhotoFolder = {
   /** An address that an image view can show. */
   uriOf(name: string): string;
   remove(name: string): void;
+
+  /** Reads a temporary file that the picker or the manipulator made. */
+  readTemporary(uri: string): Promise<Uint8Array>;
+  /** Deletes one. A picked original may hold the place where it was taken. */
+  removeTemporary(uri: string): void;
 };

@@ -1,16 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAddPhotos, type PhotoDestination } from "../../hooks/useAddPhotos";
+import { usePickPhotos } from "../../hooks/usePickPhotos";
+import type { PhotoDestination } from "../../navigation/routes";
 import { Button } from "../Button";
 import { FailureNotice } from "../FailureNotice";
 import { Column, Row } from "../layout";
 import { Notice } from "../Notice";
-import { CropStep } from "./CropStep";
 
-/** The Camera and Library buttons, with all that follows from them. */
-export function AddPhotos({ destination }: { destination: PhotoDestination }) {
+/** The Camera and Library buttons. `room` is how many more photos the destination takes. */
+export function AddPhotos({ room, ...destination }: PhotoDestination & { room: number }) {
   const { t } = useTranslation();
-  const adding = useAddPhotos(destination);
-  const { picking, pickFrom } = adding;
+  const navigation = useNavigation();
+  const { picking, pickFrom } = usePickPhotos(room, (picked) =>
+    navigation.navigate("Crop", { ...destination, picked }),
+  );
   const button = { look: "outlined", grows: true, isBusy: picking.isPending } as const;
 
   return (
@@ -38,9 +41,6 @@ export function AddPhotos({ destination }: { destination: PhotoDestination }) {
       {picking.data?.problems.map((problem) => (
         <Notice key={problem} tone="error" message={t(`problems.${problem}`)} />
       ))}
-      {adding.photos.length > 0 && (
-        <CropStep adding={adding} hasCaptions={destination.campId === null} />
-      )}
     </Column>
   );
 }

@@ -28,7 +28,7 @@ export function AlbumAdminScreen() {
 
   const header = (
     <Panel>
-      <AddPhotos destination={GENERAL_ALBUM} />
+      <AddPhotos {...GENERAL_ALBUM} />
       <TileGrid
         tiles={queued}
         onPress={(tile, title) => sheet.open(<TileSheet campId={null} tile={tile} title={title} />)}

@@ -20,13 +20,13 @@ export function CampSummary({ camp, confirmedAt }: { camp: Camp | Card; confirme
           </Fill>
           <Tag tone="primary" label={t("camp.number", { number: camp.campNumber })} />
         </Row>
-        <Wrap gap={spacing.xs}>
+        <Wrap gap={spacing.gap}>
           <Rating totals={camp} />
           {camp.capacity !== null && (
-            <Caption>· {t("camp.capacity", { count: camp.capacity })}</Caption>
+            <Caption>{t("camp.capacity", { count: camp.capacity })}</Caption>
           )}
           {confirmedAt !== undefined && (
-            <Caption>· {t("camp.confirmed", { ago: timeAgo(t, confirmedAt) })}</Caption>
+            <Caption>{t("camp.confirmed", { ago: timeAgo(t, confirmedAt) })}</Caption>
           )}
         </Wrap>
       </View>

@@ -27,11 +27,16 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
   const toast = useToast();
   const sheet = useSheet();
   const actions = useCampActions();
-  const { camp, campId, isNew, form, typed, isRestored, hasChanges, discard } = useCampForm(
+  const { camp, campId, isNew, form, typed, isRestored, hasChanges, finish, discard } = useCampForm(
     route.params.campId,
   );
-  const leave = useLeaveGuard(hasChanges, discard);
+  const leaveUnasked = useLeaveGuard(hasChanges, discard);
   const missing = missingInForm(typed);
+
+  function leave() {
+    finish();
+    leaveUnasked();
+  }
 
   const saving = useMutation({
     mutationFn: () => actions.save({ campId, isNew, form: form.getValues() }),
@@ -71,13 +76,13 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
 
   return (
     <Screen
-      title={t(isNew ? "editor.newTitle" : "editor.title")}
+      title={t(camp ? "editor.title" : "editor.newTitle")}
       action={camp && <StatusTag camp={camp} />}
       footer={
         <SubmitButton label={t("common.save")} attempt={saving} onPress={form.handleSubmit(save)} />
       }
     >
-      <FormScroll>
+      <FormScroll isLocked={saving.isPending}>
         <PublishChecklist missing={missing} />
         {camp && <HiddenNotice post={camp} />}
         {isRestored && <Notice tone="primary" message={t("editor.restored")} />}

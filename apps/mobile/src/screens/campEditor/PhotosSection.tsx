@@ -42,9 +42,7 @@ export const PhotosSection = memo(function PhotosSection({
           sheet.open(<CampPhotoSheet campId={campId} isNew={isNew} tile={tile} title={title} />)
         }
       />
-      <AddPhotos
-        destination={{ campId, isHeld: isNew, room: LIMITS.photosPerCamp - tiles.length }}
-      />
+      <AddPhotos campId={campId} isHeld={isNew} room={LIMITS.photosPerCamp - tiles.length} />
     </Panel>
   );
 });

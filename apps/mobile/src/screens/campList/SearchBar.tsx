@@ -43,7 +43,7 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }) {
       <BareInput
         role="searchbox"
         aria-label={t("list.search")}
-        placeholder={t("list.search")}
+        placeholder={t("list.searchHint")}
         returnKeyType="search"
         autoCorrect={false}
         value={text}

@@ -8,9 +8,7 @@ import { useSheet } from "../../context/SheetContext";
 import { mailLink } from "../../device/links";
 import { useChangeLanguage, useLanguage } from "../../hooks/useLanguage";
 import { useOpenLink } from "../../hooks/useOpenLink";
-
-/** Each in its own words, so that it can be found from the other. */
-const LANGUAGE_NAMES = { ar: "العربية", en: "English" };
+import { LANGUAGE_NAMES } from "../../i18n/languageNames";
 
 export function AppMenu() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { reviewFormSchema, type Review, type ReviewForm } from "@mashta/domain";
+import { Problem, reviewFormSchema, type Review, type ReviewForm } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
   const toast = useToast();
   const sheet = useSheet();
   const actions = useReviewActions();
-  const existing = useOwnReview(campId).data;
+  const { data: existing, refetch } = useOwnReview(campId);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reviewFormSchema),
@@ -36,7 +36,12 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
   const leave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   const saving = useMutation({
-    mutationFn: (form: ReviewForm) => actions.save(campId, form),
+    async mutationFn(form: ReviewForm) {
+      // Saving replaces an earlier review, so the author must have had the chance to see it.
+      const unseen = existing === undefined && (await refetch({ throwOnError: true })).data;
+      if (unseen) throw new Problem("reviewExists");
+      await actions.save(campId, form);
+    },
     onSuccess() {
       toast(t("reviews.saved"));
       leave();
@@ -67,7 +72,7 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
         />
       }
     >
-      <FormScroll>
+      <FormScroll isLocked={saving.isPending}>
         {existing && <HiddenNotice post={existing} />}
         <StarChoice
           campName={campName}

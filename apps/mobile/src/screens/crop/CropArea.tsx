@@ -11,8 +11,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { fitContainer } from "react-native-zoom-toolkit";
-import type { FramedPhoto } from "../../hooks/useAddPhotos";
 import { colors, corners, sizes } from "../../theme";
+import type { FramedPhoto } from "./useFramedPhotos";
 
 const CORNERS: FrameCorner[] = [
   { side: "left", end: "top" },

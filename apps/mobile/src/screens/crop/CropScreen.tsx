@@ -1,0 +1,106 @@
+import { captionField, WHOLE_PHOTO } from "@mashta/domain";
+import { usePreventRemove } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import noop from "lodash/noop";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Chip } from "../../components/Chip";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/layout";
+import { Screen } from "../../components/Screen";
+import { SubmitButton } from "../../components/SubmitButton";
+import { Caption, Text } from "../../components/Text";
+import { TextField } from "../../components/TextField";
+import { useLanguage } from "../../hooks/useLanguage";
+import type { ScreenProps } from "../../navigation/routes";
+import { CropArea } from "./CropArea";
+import { useFramedPhotos, type FramedPhoto } from "./useFramedPhotos";
+
+const hasLongCaption = (photo: FramedPhoto) => !captionField.safeParse(photo.caption).success;
+
+/** Shows photos just picked, one at a time, to crop and caption before they are added. */
+export function CropScreen({ navigation, route }: ScreenProps<"Crop">) {
+  const { t } = useTranslation();
+  const { photos, edit, queueAll } = useFramedPhotos(route.params);
+  const queueing = useMutation({ mutationFn: queueAll });
+  const [index, setIndex] = useState(0);
+
+  // Leaving halfway would look like cancelling, with some of the photos already on their way.
+  usePreventRemove(queueing.isPending, noop);
+  useEffect(() => {
+    if (queueing.isSuccess) navigation.goBack();
+  }, [queueing.isSuccess, navigation]);
+
+  function add() {
+    if (photos.some(hasLongCaption)) setIndex(photos.findIndex(hasLongCaption));
+    else queueing.mutate();
+  }
+
+  const photo = photos[index];
+  if (!photo) return null;
+
+  const footer = (
+    <>
+      <Caption isCentred>{t("photos.cropHint")}</Caption>
+      {photos.length > 1 && <Stepper index={index} total={photos.length} onChange={setIndex} />}
+      {route.params.campId === null && (
+        <TextField
+          label={t("album.caption")}
+          value={photo.caption}
+          onChangeText={(caption) => edit(photo.id, () => ({ caption }))}
+          problem={hasLongCaption(photo) ? "captionTooLong" : undefined}
+        />
+      )}
+      <SubmitButton
+        label={t("photos.add", { count: photos.length })}
+        attempt={queueing}
+        onPress={add}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t("photos.crop")}
+      action={
+        <Chip
+          icon="expand-outline"
+          label={t("photos.resetCrop")}
+          onPress={() => edit(photo.id, () => ({ frame: WHOLE_PHOTO }))}
+        />
+      }
+      footer={footer}
+    >
+      <CropArea
+        photo={photo}
+        onChange={(change) => edit(photo.id, ({ frame }) => ({ frame: change(frame) }))}
+      />
+    </Screen>
+  );
+}
+
+type StepperProps = { index: number; total: number; onChange: (index: number) => void };
+
+function Stepper({ index, total, onChange }: StepperProps) {
+  const { t } = useTranslation();
+  const { isRtl } = useLanguage();
+  return (
+    <Row style={styles.stepper}>
+      <IconButton
+        icon={isRtl ? "chevron-forward" : "chevron-back"}
+        label={t("photos.previous")}
+        onPress={() => onChange((index + total - 1) % total)}
+      />
+      <Text variant="label">{t("photos.numbered", { number: index + 1, total })}</Text>
+      <IconButton
+        icon={isRtl ? "chevron-back" : "chevron-forward"}
+        label={t("photos.next")}
+        onPress={() => onChange((index + 1) % total)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { justifyContent: "space-between" },
+});
