@@ -1,5 +1,5 @@
 import { tap } from "../helpers/actions";
-import { openAs, openEditor, see } from "../helpers/steps";
+import { deletePhoto, openAs, openEditor, see } from "../helpers/steps";
 import { manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
 
 test("check 11, photo limit and delete: a 21st is refused, and a delete leaves 19", async () => {
@@ -13,9 +13,7 @@ test("check 11, photo limit and delete: a 21st is refused, and a delete leaves 1
   await tap("Library");
   await see("A camp can have 20 photos at most. Delete one to add another.");
 
-  await tap("Photo 3 of 20 · Uploaded");
-  await tap("Delete photo");
-  await tap("Delete");
+  await deletePhoto("Photo 3 of 20 · Uploaded");
   await see("19 / 20");
   expect(await storedIn(`camps/${camp.id}/photos`)).toHaveLength(19);
 });
