@@ -36,7 +36,7 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={empty}
       initialNumToRender={6}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...rest}
