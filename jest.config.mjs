@@ -52,4 +52,6 @@ export default {
   // Test files share one set of emulators, and each clears the database.
   maxWorkers: 1,
   testTimeout: 60_000,
+  // A request that a test left hanging has a deadline of up to 70 s still running.
+  forceExit: true,
 };

@@ -29,6 +29,8 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
     // This also keeps the developer's own Firebase login away from the emulated functions.
     XDG_CONFIG_HOME: folder,
     NO_UPDATE_NOTIFIER: "1",
+    // Java's optimising compiler costs a short run more time than it saves.
+    JAVA_TOOL_OPTIONS: "-XX:TieredStopAtLevel=1",
     METADATA_SERVER_DETECTION: "none",
     // Or the CLI tells whatever listens on port 40001 of each start and stop.
     VSCODE_WEBHOOK_PORT: String(config.emulators.hub.port),

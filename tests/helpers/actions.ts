@@ -1,11 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import { t } from "i18next";
 
 type Name = string | RegExp;
 
 /** Waits until the control is there and enabled, then presses it. */
 export async function tap(name: Name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // `userEvent.press` holds each press for 130 ms, which adds minutes to the whole suite.
+  await fireEventAsync.press(control);
 }
 
 /** Replaces the text of the field with that label. */
