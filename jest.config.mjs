@@ -1,7 +1,10 @@
 // Expo then leaves Node's `fetch` in place. Its own is native code, and only a stub under Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
-const shared = { modulePathIgnorePatterns: ["<rootDir>/(backend/)?dist/"] };
+const shared = {
+  modulePathIgnorePatterns: ["<rootDir>/(backend/)?dist/"],
+  setupFiles: ["<rootDir>/tests/helpers/workerEmulators.ts"],
+};
 
 const node = {
   ...shared,
@@ -49,8 +52,6 @@ const app = {
 
 export default {
   projects: [node, app],
-  // Test files share one set of emulators, and each clears the database.
-  maxWorkers: 1,
   testTimeout: 60_000,
   // A request that a test left hanging has a deadline of up to 70 s still running.
   forceExit: true,

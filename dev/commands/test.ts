@@ -1,20 +1,18 @@
-import { CALLS } from "@mashta/domain";
 import { execa } from "execa";
-import { functionUrl, type EmulatorAddress } from "../emulators/address";
+import { environmentFor } from "../emulators/address";
 import { startPrivateEmulators } from "../emulators/start";
 import { beforeExit, CommandError, runCommand } from "../runCommand";
 
 runCommand(async () => {
-  const { address } = await startPrivateEmulators();
-  const jest = execa("jest", process.argv.slice(2), { stdio: "inherit", reject: false });
+  // Tests clear the database, so each of Jest's two workers needs emulators of its own.
+  const emulators = await Promise.all([startPrivateEmulators(), startPrivateEmulators()]);
+  const jest = execa("jest", [`--maxWorkers=${emulators.length}`, ...process.argv.slice(2)], {
+    env: {
+      EMULATORS_BY_WORKER: JSON.stringify(emulators.map(({ address }) => environmentFor(address))),
+    },
+    stdio: "inherit",
+    reject: false,
+  });
   beforeExit(() => jest.kill());
-  void startEveryFunction(address);
   if ((await jest).failed) throw new CommandError("The tests failed.");
 });
-
-/** Each takes a second or two to start. Beside Jest, that is done on a core that would be idle. */
-async function startEveryFunction(address: EmulatorAddress) {
-  for (const name of Object.keys(CALLS)) {
-    await Promise.allSettled([fetch(functionUrl(address, name), { method: "OPTIONS" })]);
-  }
-}

@@ -1,14 +1,6 @@
-import { CALLS, LIMITS } from "@mashta/domain";
+import { CALLS, LIMITS, targetOf } from "@mashta/domain";
 import * as backend from "../../backend/src";
-import {
-  complaintAbout,
-  COMPLETE,
-  editOf,
-  idsOf,
-  newCamp,
-  newPhoto,
-  targetOf,
-} from "./helpers/content";
+import { complaintAbout, COMPLETE, editOf, idsOf, newCamp, newPhoto } from "./helpers/content";
 import { overwrite, wholeDatabase } from "./helpers/database";
 import { outcomeOf, supervisor, type Guest, type Person } from "./helpers/people";
 import { buildWorld, type World } from "./helpers/world";

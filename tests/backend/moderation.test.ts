@@ -1,4 +1,4 @@
-import { cardOf, NO_RATING, type Camp, type Review } from "@mashta/domain";
+import { cardOf, NO_RATING, type Camp, type Review, targetOf } from "@mashta/domain";
 import { clearEmulators } from "../helpers/emulators";
 import {
   complaintAbout,
@@ -7,7 +7,6 @@ import {
   NAME_ONLY,
   publishedCamp,
   reviewBy,
-  targetOf,
 } from "./helpers/content";
 import { addReportsOn, storedCamp, storedCard, storedIn, storedReview } from "./helpers/database";
 import { camper, manager, outcomeOf, supervisor, type Person } from "./helpers/people";

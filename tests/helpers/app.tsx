@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, configure, render, screen } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
+import { setLogLevel } from "firebase/firestore/lite";
 import { setTimeout as sleep } from "node:timers/promises";
 import { App } from "../../apps/mobile/App";
 import type { Services } from "../../apps/mobile/src/services/services";
@@ -18,6 +19,9 @@ const CACHE_WRITE_MS = 1_100;
 
 // The first call to each function waits for the emulator to start it.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Firestore logs each request that a test makes fail.
+setLogLevel("silent");
 
 let closeRunningApp: (() => Promise<void>) | undefined;
 

@@ -3,17 +3,13 @@ import { waitFor } from "@testing-library/react-native";
 import { phoneFetch } from "./device/network";
 
 const DEADLINES = { ...DEADLINE_MS };
-const realNow = Date.now;
 
 export function restoreAnswers() {
   globalThis.fetch = phoneFetch;
   Object.assign(DEADLINE_MS, DEADLINES);
 }
 
-afterEach(() => {
-  restoreAnswers();
-  Date.now = realNow;
-});
+afterEach(restoreAnswers);
 
 /** Requests to that address reach the server, but their answers never come back. */
 export function loseAnswersFrom(address: string) {
@@ -32,6 +28,8 @@ export function shortenDeadline(kind: keyof typeof DEADLINE_MS) {
   Object.assign(DEADLINE_MS, { [kind]: 500 });
 }
 
+/** For the rest of the test file: a clock that went back would stall timers that are running. */
 export function skipDays(days: number) {
-  Date.now = () => realNow() + days * 24 * 60 * 60_000;
+  const earlierNow = Date.now;
+  Date.now = () => earlierNow() + days * 24 * 60 * 60_000;
 }

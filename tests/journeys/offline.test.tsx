@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { confirmCamp } from "../../apps/mobile/src/api/campsApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
-import { setSignal } from "../helpers/device/network";
+import { phoneFetch, setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import {
@@ -109,6 +109,17 @@ describe("the banner", () => {
     await openAsGuest();
     await see("Sidra Camp");
     await setSignal("offline");
+    await see("Offline");
+
+    await setSignal("online");
+
+    await seeNo("Offline");
+  });
+
+  test("it goes by itself after failed reads, though the phone never knew that it was offline", async () => {
+    const app = await openAsGuest();
+    await see("Sidra Camp");
+    await app.restart(() => setSignal("failing"));
     await see("Offline");
 
     await setSignal("online");
@@ -265,12 +276,9 @@ describe("what leaves the phone", () => {
   });
 
   test("an answer that comes after sign-out is not taken", async () => {
-    const confirming = confirmCamp(owner, camp.id);
-    await sleep(5);
+    globalThis.fetch = (...request) => phoneFetch(...request).finally(() => owner.auth.signOut());
 
-    await owner.auth.signOut();
-
-    await expect(confirming).rejects.toMatchObject({ code: "signInRequired" });
+    await expect(confirmCamp(owner, camp.id)).rejects.toMatchObject({ code: "signInRequired" });
   });
 
   test("after sign-out the phone holds nothing private of the account", async () => {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { fetchReviews } from "../../apps/mobile/src/api/reviewsApi";
 import { fillIn, tap } from "../helpers/actions";
 import { openAs, openAsGuest, openCamp, see, seeInOrder, seeNo } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, reviewBy, storedIn } from "../helpers/world";
@@ -48,6 +49,25 @@ test("deleting a camp's only review brings — back", async () => {
 
   await see("—");
   await seeNo("Quiet");
+});
+
+test("reviews come 20 at a time", async () => {
+  const review = await reviewBy(await camper(), camp);
+  for (let age = 1; age <= 20; age++) {
+    const id = `${review.id}${age}`;
+    await overwrite(`reviews/${id}`, {
+      ...review,
+      id,
+      comment: `Older by ${age}`,
+      createdAt: review.createdAt - age,
+    });
+  }
+
+  const first = await fetchReviews(owner, camp.id, null);
+  const second = await fetchReviews(owner, camp.id, first.next);
+
+  expect(first.items).toHaveLength(20);
+  expect(second).toMatchObject({ items: [{ comment: "Older by 20" }], next: null });
 });
 
 test("the rating bars say how many gave each number of stars", async () => {

@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { BLANK_CAMP_FORM, campIdFor, type Camp, type CampForm, type Review } from "@mashta/domain";
+import {
+  BLANK_CAMP_FORM,
+  campIdFor,
+  targetOf,
+  type Camp,
+  type CampForm,
+  type Review,
+} from "@mashta/domain";
 import { plainPhoto } from "./images";
 import { upload } from "./mediaClient";
 import type { Person } from "./people";
@@ -31,10 +38,6 @@ export function newPhoto(camp: { id: string }, photoId: string = randomUUID()) {
 
 export function idsOf(photo: { id: string; campId: string }) {
   return { campId: photo.campId, photoId: photo.id };
-}
-
-export function targetOf(item: Camp | Review) {
-  return { targetKind: "stars" in item ? "review" : "camp", targetId: item.id } as const;
 }
 
 /** What `reportTarget` and `hideTarget` take. */

@@ -6,7 +6,7 @@ import * as backend from "../../../backend/src";
 import { setSupervisor } from "../../../backend/src/accounts/setSupervisor";
 import { connectClient } from "../../helpers/emulators";
 
-export type Calls = { [Name in CallName]: (data: CallInput<Name>) => Promise<CallResult<Name>> };
+type Calls = { [Name in CallName]: (data: CallInput<Name>) => Promise<CallResult<Name>> };
 export type Guest = ReturnType<typeof guest>;
 export type Person = Awaited<ReturnType<typeof signedUp>>;
 
