@@ -12,7 +12,7 @@ export function mayReadCamp(reader: Account, camp: Camp): boolean {
   );
 }
 
-export function requireReadableCamp(caller: Account, camp: Camp | undefined): Camp {
+function requireReadableCamp(caller: Account, camp: Camp | undefined): Camp {
   if (!camp || camp.deleting || !mayReadCamp(caller, camp)) throw new Problem("campGone");
   return camp;
 }

@@ -3,7 +3,7 @@ import { lineField, rawText } from "./fields";
 import { LIMITS } from "./limits";
 import { cleanLine, latinDigits } from "./text";
 
-export const roleSchema = z.enum(["camper", "manager", "supervisor"]);
+const roleSchema = z.enum(["camper", "manager", "supervisor"]);
 export type Role = z.infer<typeof roleSchema>;
 
 /** `users/{uid}` */

@@ -13,7 +13,7 @@ import { spotSchema } from "./spot";
 
 export const priceField = optionalParsedField(parsePrice, whyNotAPrice);
 export const capacityField = optionalParsedField(parseCapacity, () => "capacityInvalid");
-export const tagField = lineField({ min: 1, max: LIMITS.tagMax, problem: "tagLength" });
+const tagField = lineField({ min: 1, max: LIMITS.tagMax, problem: "tagLength" });
 
 function tagList(tag: z.ZodType<string, string>, max: number, problem: ProblemCode) {
   return z

@@ -2,7 +2,7 @@ import type { Language } from "./language";
 import { normalizeName } from "./normalizeName";
 
 /** The built-in facilities. A camp stores the key; any other facility is stored as typed. */
-export const FACILITY_NAMES = {
+const FACILITY_NAMES = {
   twoSections: { ar: "قسمان", en: "Two sections" },
   bedouinTent: { ar: "بيت شعر", en: "Bedouin tent" },
   menMajlis: { ar: "مجلس رجال", en: "Men's majlis" },

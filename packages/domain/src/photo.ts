@@ -36,7 +36,7 @@ export type AlbumPhoto = z.infer<typeof albumPhotoSchema>;
 export const captionField = lineField({ max: LIMITS.captionMax, problem: "captionTooLong" });
 
 export const PHOTO_MAX_BYTES = LIMITS.photoMegabytes * 1024 * 1024;
-export const PHOTO_MAX_PIXELS = LIMITS.photoMegapixels * 1_000_000;
+const PHOTO_MAX_PIXELS = LIMITS.photoMegapixels * 1_000_000;
 
 export function whyImageIsTooBig(image: {
   bytes: number;
