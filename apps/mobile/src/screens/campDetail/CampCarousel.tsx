@@ -1,5 +1,5 @@
 import type { Camp } from "@mashta/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { I18nManager, StyleSheet, useWindowDimensions } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
@@ -33,6 +33,7 @@ function Slides({ camp, height }: { camp: Camp; height: number }) {
   const { width } = useWindowDimensions();
   const [current, setCurrent] = useState(0);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const isSliding = useRef(false);
   const isPrivate = camp.status !== "published";
   const photos = camp.photoKeys.map((storageKey, position) => ({ storageKey, position }));
   const total = photos.length;
@@ -41,12 +42,26 @@ function Slides({ camp, height }: { camp: Camp; height: number }) {
   const isReversed = useLanguage().isRtl !== I18nManager.getConstants().isRTL;
   const mirrored = (index: number) => (isReversed ? total - 1 - index : index);
 
+  function restOn(index: number) {
+    isSliding.current = false;
+    setCurrent(mirrored(index));
+  }
+
+  function openFullScreen() {
+    // Until the carousel rests, `current` is still the photo that is sliding away.
+    if (!isSliding.current) setIsFullScreen(true);
+  }
+
   return (
     <>
       <Carousel
         data={isReversed ? [...photos].reverse() : photos}
         defaultIndex={mirrored(0)}
-        onSnapToItem={(index) => setCurrent(mirrored(index))}
+        // Snapping by page undoes a drag that ends at a standstill, however far it went.
+        snapMode="nearest"
+        snapMomentum={0.15}
+        onScrollStart={() => (isSliding.current = true)}
+        onSnapToItem={restOn}
         // Leaves upward and downward drags to the page.
         onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
         overscrollEnabled={false}
@@ -55,7 +70,7 @@ function Slides({ camp, height }: { camp: Camp; height: number }) {
         renderItem={({ item }) => (
           <Touchable
             aria-label={t("photos.numbered", { number: item.position + 1, total })}
-            onPress={() => setIsFullScreen(true)}
+            onPress={openFullScreen}
             style={{ width, height }}
           >
             <LargePhoto storageKey={item.storageKey} isPrivate={isPrivate} />
