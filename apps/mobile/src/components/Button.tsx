@@ -3,6 +3,7 @@ import { colors, corners, sizes, spacing, type ColorName } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRoom } from "./useRoom";
 
 const LOOKS = {
   filled: { ink: "inverse", fill: "primary", edge: "primary" },
@@ -27,6 +28,7 @@ type ButtonProps = {
 export function Button(props: ButtonProps) {
   const { label, onPress, look = "filled", icon, isBusy = false, isDisabled = false } = props;
   const { ink, fill, edge } = LOOKS[look];
+  const isSqueezed = useRoom().isCramped && props.grows;
 
   return (
     <Touchable
@@ -45,7 +47,7 @@ export function Button(props: ButtonProps) {
       {isBusy ? (
         <ActivityIndicator color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} />
+        icon && !isSqueezed && <Icon name={icon} color={ink} />
       )}
       <Text variant="action" color={ink} isCentred style={styles.label}>
         {label}

@@ -1,9 +1,10 @@
 import { cityName, type Camp } from "@mashta/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useLanguage } from "../hooks/useLanguage";
 import { joinFacts } from "../i18n/format";
-import { Fill, Row } from "./layout";
+import { Wrap } from "./layout";
 import { Caption, Text } from "./Text";
 
 type CampTitleProps = { camp: Pick<Camp, "name" | "campNumber" | "city">; tag?: ReactNode };
@@ -14,17 +15,20 @@ export function CampTitle({ camp, tag }: CampTitleProps) {
   const { language } = useLanguage();
   return (
     <>
-      <Row>
-        <Fill>
-          <Text variant="strong" numberOfLines={2}>
-            {camp.name}
-          </Text>
-        </Fill>
+      <Wrap style={styles.firstLine}>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {camp.name}
+        </Text>
         {tag}
-      </Row>
+      </Wrap>
       <Caption numberOfLines={2}>
         {joinFacts(t("camp.number", { number: camp.campNumber }), cityName(camp.city, language))}
       </Caption>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  firstLine: { justifyContent: "space-between" },
+  name: { maxWidth: "100%" },
+});

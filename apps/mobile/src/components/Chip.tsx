@@ -17,10 +17,11 @@ type PillProps = {
   icon?: IconName;
   endIcon?: IconName;
   isBusy?: boolean;
+  numberOfLines?: number;
 };
 
 /** A chip that is only read. */
-export function Pill({ label, look = "plain", icon, endIcon, isBusy }: PillProps) {
+export function Pill({ label, look = "plain", icon, endIcon, isBusy, numberOfLines }: PillProps) {
   const { ink, fill, edge } = LOOKS[look];
   const iconColor = look === "filled" ? "inverse" : "primary";
   return (
@@ -30,7 +31,7 @@ export function Pill({ label, look = "plain", icon, endIcon, isBusy }: PillProps
       ) : (
         icon && <Icon name={icon} size={16} color={iconColor} />
       )}
-      <Text variant="chip" color={ink} style={styles.label}>
+      <Text variant="chip" color={ink} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </Text>
       {endIcon && <Icon name={endIcon} size={15} color={ink} />}

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { useLanguage } from "../hooks/useLanguage";
@@ -10,6 +10,7 @@ import { IconButton } from "./IconButton";
 import { Row } from "./layout";
 import { Overlay } from "./Overlay";
 import { PhotoCounter } from "./PhotoCounter";
+import { usePagePadding } from "./Screen";
 import { LargePhoto } from "./StoredPhoto";
 import { Text } from "./Text";
 
@@ -30,6 +31,7 @@ export function FullScreenPhotos({
   const { t } = useTranslation();
   const { isRtl } = useLanguage();
   const insets = useSafeAreaInsets();
+  const padding = usePagePadding();
   const [index, setIndex] = useState(initialIndex);
   const caption = photos[index]?.caption;
 
@@ -50,13 +52,11 @@ export function FullScreenPhotos({
         <PhotoCounter index={index} total={photos.length} />
       </Row>
       {caption ? (
-        <View
-          style={[styles.bar, styles.caption, { paddingBottom: insets.bottom + spacing.gutter }]}
-        >
+        <ScrollView style={styles.caption} contentContainerStyle={padding}>
           <Text color="inverse" isCentred>
             {caption}
           </Text>
-        </View>
+        </ScrollView>
       ) : null}
     </Overlay>
   );
@@ -85,5 +85,12 @@ const styles = StyleSheet.create({
     padding: spacing.gap,
     pointerEvents: "box-none",
   },
-  caption: { bottom: 0, backgroundColor: colors.overPhoto },
+  caption: {
+    position: "absolute",
+    start: 0,
+    end: 0,
+    bottom: 0,
+    maxHeight: "30%",
+    backgroundColor: colors.overPhoto,
+  },
 });

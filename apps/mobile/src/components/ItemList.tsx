@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
 import { spacing } from "../theme";
 import { usePagePadding } from "./Screen";
+import { useRoom } from "./useRoom";
 
 export type ItemListProps<Item> = Pick<FlatListProps<Item>, "refreshing" | "onRefresh"> & {
   ref?: Ref<FlatList<Item>>;
@@ -13,15 +14,18 @@ export type ItemListProps<Item> = Pick<FlatListProps<Item>, "refreshing" | "onRe
   empty: ReactElement | null;
 };
 
-/** A page of cards, in one column or two. */
+/** A page of cards, in one column or two. Large text always gets one. */
 export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>) {
-  const { items, renderItem, columns = 1, header, footer, empty, ...rest } = props;
+  const { items, renderItem, columns: wanted = 1, header, footer, empty, ...rest } = props;
+  const columns = useRoom().isCramped ? 1 : wanted;
   const padding = usePagePadding();
   const room = useWindowDimensions().width - 2 * spacing.gutter;
   const cell = columns === 2 && { width: (room - spacing.gap) / 2 };
 
   return (
     <FlatList
+      // A FlatList cannot change its number of columns.
+      key={columns}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing, type ColorName } from "../theme";
 import { BackButton } from "./BackButton";
-import { Fill, Row } from "./layout";
+import { Fill, Row, Wrap } from "./layout";
 import { Heading } from "./Text";
 
 /** The whole window. It shrinks for the keyboard, which would cover it on Android too. */
@@ -36,10 +36,10 @@ export function TitleBar({ leading, title, action }: TitleBarProps) {
     <TopBar>
       <Row style={styles.titleRow}>
         {leading}
-        <Fill>
-          <Heading numberOfLines={2}>{title}</Heading>
-        </Fill>
-        {action}
+        <Wrap style={styles.titleAndAction}>
+          <Heading style={styles.title}>{title}</Heading>
+          {action}
+        </Wrap>
       </Row>
     </TopBar>
   );
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   topBar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
   titleRow: { minHeight: sizes.control, paddingStart: spacing.sm, paddingEnd: spacing.gutter },
+  titleAndAction: { flex: 1, justifyContent: "space-between", paddingVertical: spacing.xs },
+  title: { maxWidth: "100%" },
   bottomBar: {
     gap: spacing.sm,
     paddingTop: spacing.gap,

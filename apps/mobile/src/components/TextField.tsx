@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 120,
-
     paddingVertical: spacing.gap,
     textAlignVertical: "top",
   },

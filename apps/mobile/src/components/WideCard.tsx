@@ -4,6 +4,7 @@ import { corners, spacing } from "../theme";
 import { CampCover } from "./CampCover";
 import { Fill, Panel } from "./layout";
 import { Touchable } from "./Touchable";
+import { useRoom } from "./useRoom";
 
 type WideCardProps = PropsWithChildren<{
   coverKey: string | null | undefined;
@@ -15,10 +16,15 @@ type WideCardProps = PropsWithChildren<{
 
 /** A card with a square photo at its start and facts beside it. */
 export function WideCard({ coverKey, isPrivate, onPress, footer, children }: WideCardProps) {
+  const side = useRoom().isCramped ? 64 : 104;
   return (
     <Panel gap={spacing.sm} style={styles.card}>
       <Touchable onPress={onPress} style={styles.body}>
-        <CampCover coverKey={coverKey} isPrivate={isPrivate} style={styles.cover} />
+        <CampCover
+          coverKey={coverKey}
+          isPrivate={isPrivate}
+          style={[styles.cover, { width: side, height: side }]}
+        />
         <Fill>{children}</Fill>
       </Touchable>
       {footer}
@@ -29,5 +35,5 @@ export function WideCard({ coverKey, isPrivate, onPress, footer, children }: Wid
 const styles = StyleSheet.create({
   card: { padding: 10 },
   body: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  cover: { width: 104, height: 104, borderRadius: corners.input },
+  cover: { borderRadius: corners.input },
 });

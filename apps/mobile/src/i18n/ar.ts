@@ -168,7 +168,7 @@ export const ar: ArabicTexts = {
   },
   list: {
     search: "ابحث باسم المخيم أو رقمه",
-    searchHint: "ابحث باسم المخيم أو رقمه",
+    searchHint: "اسم المخيم أو رقمه",
     clearSearch: "مسح البحث",
     count_zero: "لا مخيمات",
     count_one: "مخيم واحد",
@@ -287,7 +287,7 @@ export const ar: ArabicTexts = {
       stars5: "ممتازة",
     },
     comment: "تعليقك (اختياري)",
-    commentHint: "الطريق، النظافة، مطابقة المخيم للصور…",
+    commentHint: "كيف كان الطريق والنظافة؟ وهل طابق الصور؟",
     saved: "تم حفظ تقييمك",
     delete: "حذف التقييم",
     deleteQuestion: "حذف تقييمك؟",

@@ -8,6 +8,7 @@ import { Column } from "../components/layout";
 import { LightStatusBar } from "../components/LightStatusBar";
 import { Logo } from "../components/Logo";
 import { Heading, Text } from "../components/Text";
+import { useRoom } from "../components/useRoom";
 import { useChangeLanguage, useLanguage } from "../hooks/useLanguage";
 import { LANGUAGE_NAMES } from "../i18n/languageNames";
 import { useEnterApp } from "../navigation/useEnterApp";
@@ -20,32 +21,43 @@ export function WelcomeScreen() {
   const changeLanguage = useChangeLanguage();
   const enterApp = useEnterApp();
   const insets = useSafeAreaInsets();
+  // A short window gets a smaller greeting, so that every way in shows without scrolling.
+  const { isShort } = useRoom();
+  const headline = isShort ? "figure" : "headline";
 
   return (
     <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.content}>
       <LightStatusBar />
-      <View style={[styles.picture, { paddingTop: insets.top + spacing.gutter }]}>
+      <View
+        style={[
+          styles.picture,
+          isShort && styles.shortPicture,
+          { paddingTop: insets.top + spacing.gutter },
+        ]}
+      >
         <Image source={welcomePicture} contentPosition="bottom" style={StyleSheet.absoluteFill} />
         <View style={styles.badge}>
-          <Logo size={64} />
+          <Logo size={isShort ? 32 : 64} />
         </View>
-        <Heading variant="display" color="inverse">
+        <Heading variant={isShort ? "headline" : "display"} color="inverse">
           {t("common.appName")}
         </Heading>
       </View>
 
       <Column gap={10} style={[styles.sheet, { paddingBottom: insets.bottom + spacing.gap }]}>
         <View>
-          <Text variant="headline" isCentred>
+          <Text variant={headline} isCentred>
             {t("welcome.headline")}
           </Text>
-          <Text variant="headline" color="primary" isCentred>
+          <Text variant={headline} color="primary" isCentred>
             {t("welcome.headlineEnd")}
           </Text>
         </View>
-        <Text color="secondary" isCentred style={styles.pitch}>
-          {t("welcome.pitch")}
-        </Text>
+        {!isShort && (
+          <Text color="secondary" isCentred style={styles.pitch}>
+            {t("welcome.pitch")}
+          </Text>
+        )}
         <Button label={t("welcome.guest")} onPress={enterApp} />
         <SignInButtons />
         <Button
@@ -70,6 +82,7 @@ const styles = StyleSheet.create({
     paddingBottom: "56%",
     backgroundColor: colors.night,
   },
+  shortPicture: { flexDirection: "row", gap: spacing.sm },
   badge: { padding: 10, borderRadius: corners.panel, backgroundColor: colors.card },
   sheet: {
     marginTop: -corners.panel,

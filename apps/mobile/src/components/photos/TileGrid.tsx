@@ -10,6 +10,7 @@ import { Icon } from "../Icon";
 import { SmallPhoto } from "../StoredPhoto";
 import { Tag } from "../Tag";
 import { Touchable } from "../Touchable";
+import { useRoom } from "../useRoom";
 
 const STATE_TONES = {
   held: "overPhoto",
@@ -29,6 +30,7 @@ type TileGridProps = {
 /** Photos that are being managed, each with the state of its upload. */
 export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps) {
   const { t } = useTranslation();
+  const width = useRoom().isCramped ? "50%" : "33.33%";
   if (tiles.length === 0) return null;
 
   return (
@@ -37,7 +39,7 @@ export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps)
         const title = t("photos.numbered", { number: index + 1, total: tiles.length });
         const state = t(`photos.states.${tile.state}`);
         return (
-          <View key={tile.id} style={styles.cell}>
+          <View key={tile.id} style={[styles.cell, { width }]}>
             <Touchable
               aria-label={joinFacts(title, state)}
               onPress={() => onPress(tile, title)}
@@ -70,7 +72,7 @@ function TilePicture({ tile, isPrivate }: { tile: PhotoTile; isPrivate?: boolean
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
-  cell: { width: "33.33%", padding: spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     aspectRatio: 1,
     alignItems: "center",

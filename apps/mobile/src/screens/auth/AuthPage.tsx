@@ -37,8 +37,8 @@ export function AuthPage({ title, hint, below, children }: AuthPageProps) {
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: "center" },
+  top: { alignItems: "center", paddingBottom: spacing.sm },
   back: { position: "absolute", start: spacing.sm },
-  form: { paddingTop: spacing.gap },
+  form: { paddingTop: spacing.xs },
   card: { borderRadius: corners.panel },
 });

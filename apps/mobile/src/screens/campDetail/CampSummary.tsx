@@ -1,7 +1,7 @@
 import type { Camp, Card } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Fill, Row, Wrap } from "../../components/layout";
+import { Wrap } from "../../components/layout";
 import { Price } from "../../components/Price";
 import { Rating } from "../../components/Rating";
 import { Tag } from "../../components/Tag";
@@ -14,12 +14,12 @@ export function CampSummary({ camp, confirmedAt }: { camp: Camp | Card; confirme
   return (
     <>
       <View>
-        <Row>
-          <Fill>
-            <Heading variant="title">{camp.name}</Heading>
-          </Fill>
+        <Wrap style={styles.firstLine}>
+          <Heading variant="title" style={styles.name}>
+            {camp.name}
+          </Heading>
           <Tag tone="primary" label={t("camp.number", { number: camp.campNumber })} />
-        </Row>
+        </Wrap>
         <Wrap gap={spacing.gap}>
           <Rating totals={camp} />
           {camp.capacity !== null && (
@@ -39,24 +39,27 @@ function Prices({ camp: { priceSar, weekendPriceSar, priceUnit } }: { camp: Camp
   const { t } = useTranslation();
   if (priceSar === null) return null;
   return (
-    <Row style={styles.prices}>
-      <Fill style={styles.price}>
+    <Wrap style={styles.prices}>
+      <View style={styles.price}>
         <Caption>{t(weekendPriceSar === null ? "camp.everyDay" : "camp.weekday")}</Caption>
         <Price isLarge riyals={priceSar} unit={priceUnit} />
-      </Fill>
+      </View>
       {weekendPriceSar !== null && (
-        <Fill style={styles.price}>
+        <View style={styles.price}>
           <Caption>{t("camp.weekend")}</Caption>
           <Price isLarge riyals={weekendPriceSar} unit={priceUnit} />
-        </Fill>
+        </View>
       )}
-    </Row>
+    </Wrap>
   );
 }
 
 const styles = StyleSheet.create({
-  prices: { alignItems: "stretch" },
+  firstLine: { justifyContent: "space-between" },
+  name: { maxWidth: "100%" },
+  prices: { alignItems: "stretch", rowGap: spacing.sm },
   price: {
+    flexGrow: 1,
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.sm,
     borderRadius: corners.input,

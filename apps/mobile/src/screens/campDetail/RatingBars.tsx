@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Fill, Row } from "../../components/layout";
 import { Stars } from "../../components/Rating";
 import { Caption, Text } from "../../components/Text";
-import { formatNumber, joinFacts } from "../../i18n/format";
+import { joinFacts } from "../../i18n/format";
 import { colors, corners, spacing } from "../../theme";
 
 /** The average, and how many gave each number of stars. */
@@ -42,7 +42,6 @@ function Bar({ stars, count, total }: { stars: number; count: number; total: num
       <Fill style={styles.track}>
         <View style={[styles.filled, { width: `${(100 * count) / total}%` }]} />
       </Fill>
-      <Caption style={styles.count}>{formatNumber(count)}</Caption>
     </Row>
   );
 }
@@ -51,5 +50,4 @@ const styles = StyleSheet.create({
   average: { alignItems: "center" },
   track: { borderRadius: corners.round, backgroundColor: colors.border },
   filled: { height: 6, borderRadius: corners.round, backgroundColor: colors.primary },
-  count: { minWidth: spacing.lg },
 });

@@ -10,6 +10,7 @@ import { useSheet } from "../../context/SheetContext";
 import { useAccount, useAccountActions, useIsSupervisor } from "../../hooks/useAccount";
 import { useReviewActions } from "../../hooks/useReviews";
 import { useUid } from "../../hooks/useSession";
+import { isolated } from "../../i18n/format";
 
 /** What the reader may do with a review, as its author, the camp's owner, a supervisor or anyone. */
 export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Camp }) {
@@ -113,7 +114,7 @@ function BlockSheet({ account, review }: { account: Account; review: Review }) {
   return (
     <ConfirmSheet
       isDestructive
-      title={t("blocked.question", { name: review.authorName })}
+      title={t("blocked.question", { name: isolated(review.authorName) })}
       hint={t("blocked.hint")}
       confirmLabel={t("blocked.confirm")}
       action={() => block(account, review.authorId, review.authorName)}

@@ -8,6 +8,7 @@ import { Column, Fill, Row, Wrap } from "../../components/layout";
 import { Logo } from "../../components/Logo";
 import { TopBar } from "../../components/Screen";
 import { Heading } from "../../components/Text";
+import { useRoom } from "../../components/useRoom";
 import { useFinder } from "../../context/FinderContext";
 import { useSheet } from "../../context/SheetContext";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -23,6 +24,7 @@ export function ListHeader() {
   const navigation = useNavigation();
   const sheet = useSheet();
   const { filters, sort } = useFinder();
+  const chevron = useRoom().isCramped ? undefined : "chevron-down";
 
   return (
     <TopBar>
@@ -53,21 +55,17 @@ export function ListHeader() {
           <Chip
             look={filters.city ? "tinted" : "plain"}
             icon="location"
-            endIcon="chevron-down"
+            numberOfLines={1}
+            endIcon={chevron}
             label={filters.city ? cityName(filters.city, language) : t("filters.allCities")}
             onPress={() => sheet.open(<CityFilterSheet onChosen={sheet.close} />)}
           />
           <Chip
             icon="swap-vertical-outline"
-            endIcon="chevron-down"
+            endIcon={chevron}
             label={t(`sort.${sort}`)}
             spokenLabel={`${t("sort.title")}: ${t(`sort.${sort}`)}`}
             onPress={() => sheet.open(<SortSheet />)}
-          />
-          <Chip
-            icon="map-outline"
-            label={t("map.title")}
-            onPress={() => navigation.navigate("CampMap")}
           />
         </Wrap>
       </Column>

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip";
-import { Column, Fill, Row } from "../../components/layout";
+import { Column, Wrap } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { Caption, Heading } from "../../components/Text";
 import { useFinder } from "../../context/FinderContext";
@@ -15,13 +16,17 @@ export function ResultsHeading({ count, isPartial }: { count: number; isPartial?
 
   return (
     <Column>
-      <Row>
-        <Fill>
+      <Wrap>
+        <View style={styles.count}>
           {count > 0 && <Heading>{t("list.count", { count })}</Heading>}
-          {count > 0 && filters.priceDay === "weekend" && (
-            <Caption>{t("list.weekendPrices")}</Caption>
-          )}
-        </Fill>
+        </View>
+        {count > 0 && (
+          <Chip
+            icon="map-outline"
+            label={t("map.title")}
+            onPress={() => navigation.navigate("CampMap")}
+          />
+        )}
         {role === "manager" && (
           <Chip
             look="tinted"
@@ -38,8 +43,13 @@ export function ResultsHeading({ count, isPartial }: { count: number; isPartial?
             onPress={() => navigation.navigate("Moderation")}
           />
         )}
-      </Row>
+      </Wrap>
+      {count > 0 && filters.priceDay === "weekend" && <Caption>{t("list.weekendPrices")}</Caption>}
       {isPartial && <Notice tone="warning" message={t("list.partial")} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
+});

@@ -37,7 +37,11 @@ function Standing({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
   if (camp.deleting) return <Caption color="error">{t("myCamps.deleting")}</Caption>;
   if (camp.status === "hidden") {
-    return <Caption color="error">{formatHiddenReason(t, camp)}</Caption>;
+    return (
+      <Caption color="error" numberOfLines={3}>
+        {formatHiddenReason(t, camp)}
+      </Caption>
+    );
   }
   if (camp.status === "draft" || camp.priceSar === null) {
     const missing = formatMissing(t, missingToPublish(camp));

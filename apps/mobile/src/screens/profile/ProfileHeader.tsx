@@ -9,6 +9,7 @@ import { Fill, Row } from "../../components/layout";
 import { LightStatusBar } from "../../components/LightStatusBar";
 import { Tag } from "../../components/Tag";
 import { Heading, Text } from "../../components/Text";
+import { useRoom } from "../../components/useRoom";
 import { colors, corners, spacing } from "../../theme";
 
 export function ProfileTopBar() {
@@ -22,17 +23,20 @@ export function ProfileTopBar() {
 
 export function ProfileHeader({ account, isGuest }: { account?: Account; isGuest: boolean }) {
   const { t } = useTranslation();
+  const { isCramped } = useRoom();
   return (
     <Row gap={spacing.gutter} style={styles.header}>
-      <View aria-hidden style={styles.ring}>
-        {account ? (
-          <Text variant="headline" color="inverse">
-            {initialOf(account.displayName)}
-          </Text>
-        ) : (
-          <Icon name="person-outline" size={34} color="inverse" />
-        )}
-      </View>
+      {!isCramped && (
+        <View aria-hidden style={styles.ring}>
+          {account ? (
+            <Text variant="headline" color="inverse">
+              {initialOf(account.displayName)}
+            </Text>
+          ) : (
+            <Icon name="person-outline" size={34} color="inverse" />
+          )}
+        </View>
+      )}
       <Fill>
         <Heading variant="figure" color="inverse">
           {account?.displayName ?? t(isGuest ? "profile.guest" : "profile.title")}
