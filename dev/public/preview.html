@@ -22,6 +22,15 @@
         display: flex;
         height: 100%;
       }
+      /* On a phone, text shrinks only when told to, and then even below its longest word. */
+      div {
+        min-width: 0;
+        flex-shrink: 0;
+      }
+      /* In a browser, expo-image's fade can leave a photo unseen if it is redrawn as it loads. */
+      [data-expoimage] img {
+        opacity: 1 !important;
+      }
       input,
       textarea {
         outline: none;

@@ -42,6 +42,7 @@ function PickerMap({ label, focus, pin, onPick }: PickerMapProps) {
   const { projection, onLayout } = useProjection(focus);
   return (
     <Pressable
+      role="button"
       accessibilityLabel={label}
       onLayout={onLayout}
       onPress={({ nativeEvent }) => {

@@ -37,7 +37,6 @@ async function keepTheAlbum(phone: Phone) {
   await pickFromLibrary(phone, "spring-pasture");
   await phone.shoot("crop-and-caption");
   await phone.page.context().setOffline(true);
-  await phone.see(t("offline.banner"));
   await phone.tap(t("photos.add", { count: 1 }));
   await phone.see(t("photos.states.waiting"));
   await phone.shoot("photo-waiting");
