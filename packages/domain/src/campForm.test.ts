@@ -49,3 +49,7 @@ test("opening a camp in the editor and saving it changes nothing", () => {
 test("a field that is filled in wrongly is still missing for publishing", () => {
   expect(missingInForm({ ...campFormOf(sampleCamp()), phone: "0530" })).toEqual(["phone"]);
 });
+
+test.each(["ـــ", "\u064E\u064E\u064E"])("%j has no letters, and is no name", (name) => {
+  expect(campFormSchema.shape.name.safeParse(name).success).toBe(false);
+});

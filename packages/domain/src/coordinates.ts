@@ -14,6 +14,11 @@ const PAIRS_IN_TEXT = new RegExp(String.raw`(?<![\w.°'-])(?=${PAIR}(?![\w°']|\
 /** No price or camp number has a degree sign or a third decimal. */
 const SURELY_AN_ANGLE = /°|\.\d{3}/;
 
+const AXIS_LABEL =
+  /(?:\b(?:lat(?:itude)?|lng|lon(?:g|gitude)?)|خط (?:العرض|الطول)) ?[:=]? ?(?=\d)/gi;
+/** Degrees and decimal minutes, as desert drivers' GPS units show them: "N24 42.816". */
+const HANDHELD_GPS_ANGLE = /\b([NE]) ?(\d{1,3})(?: |° ?)(\d{1,2}\.\d{1,20})(?![\d'])/gi;
+
 function plainNotation(text: string): string {
   return latinNumerals(text)
     .replace(/\u2212/g, "-")
@@ -21,7 +26,9 @@ function plainNotation(text: string): string {
     .replace(/[′‘’]/g, "'")
     .replace(/[″“”]|''/g, '"')
     .replace(/شمال[ا\u064B]{0,2}/g, "N")
-    .replace(/شرق[ا\u064B]{0,2}/g, "E");
+    .replace(/شرق[ا\u064B]{0,2}/g, "E")
+    .replace(AXIS_LABEL, "")
+    .replace(HANDHELD_GPS_ANGLE, "$1$2°$3'");
 }
 
 function degreesOf(angle: string): number {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { ProblemCode } from "./problems";
-import { characterCount, cleanLine, cleanParagraphs } from "./text";
+import { characterCount, cleanLine, cleanParagraphs, withoutMarks } from "./text";
 
 /** Far above every field's limit: longer text is refused before any work is spent on it. */
 const RAW_TEXT_MAX = 20_000;
@@ -14,7 +14,10 @@ export function rawText(problem: ProblemCode) {
 function textField(clean: (text: string) => string, { min = 0, max, problem }: LengthRule) {
   return rawText(problem)
     .transform(clean)
-    .refine((text) => characterCount(text) >= min && characterCount(text) <= max, problem);
+    .refine(
+      (text) => characterCount(withoutMarks(text)) >= min && characterCount(text) <= max,
+      problem,
+    );
 }
 
 export function lineField(rule: LengthRule) {

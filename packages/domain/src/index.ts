@@ -15,6 +15,7 @@ export * from "./limits";
 export * from "./mapLink";
 export * from "./moderation";
 export * from "./normalizeName";
+export * from "./pastedSpot";
 export * from "./phone";
 export * from "./photo";
 export * from "./places";

@@ -19,6 +19,10 @@ test.each([
   "https://waze.com/ul?ll=25.2125%2C46.6375&navigate=yes",
   "https://www.openstreetmap.org/#map=12/25.2125/46.6375",
   "geo:25.2125,46.6375,610;u=20",
+  "N25 12.750 E46 38.250",
+  "N25°12.750 E046°38.250",
+  "lat: 25.2125, lng: 46.6375",
+  "خط العرض 25.2125 خط الطول 46.6375",
   "geo:0,0?q=25.2125,46.6375(Sidra)",
 ])("the link %s gives its spot", (link) => {
   expect(parseMapLink(link)).toEqual(CAMP);

@@ -15,7 +15,8 @@ test.each([
   ["invisible marks", "\u200Fالس\u200Cمر\u202C", "السمر"],
   ["letter case and accents", "CAFÉ Ḩaql", "cafe haql"],
   ["apostrophes", "Ta’if Qi'ba Ra´s", "taif qiba ras"],
-  ["dashes and spaces", " Al-Baha  –  Hills ", "al baha hills"],
+  ["dashes and spaces", " Red-Sand  –  Hills ", "red sand hills"],
+  ["an article written apart", "Al-Baha", "albaha"],
 ])("normalizing evens out %s", (_, typed, normalized) => {
   expect(normalizeName(typed)).toBe(normalized);
 });

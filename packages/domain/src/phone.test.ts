@@ -13,6 +13,8 @@ test.each([
   "\u202A+966\u00A053\u00A0000\u00A07788\u202C",
   "۰۵۳000٧٧٨٨",
   "966530007788+",
+  "tel:+966530007788",
+  "جوال: 0530007788،",
 ])("%j is read as the same mobile number", (typed) => {
   expect(parsePhone(typed)).toBe("+966530007788");
 });

@@ -5,6 +5,8 @@ test.each([
   ["Al Ula", "العلا"],
   ["HA'IL", "حائل"],
   ["جده", "جدة"],
+  ["مكه", "مكة المكرمة"],
+  ["Medina", "المدينة المنورة"],
   ["ابوعريش", "أبو عريش"],
 ])("%s is stored as %s", (typed, stored) => {
   expect(storedCity(typed)).toBe(stored);

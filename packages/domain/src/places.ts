@@ -18,7 +18,19 @@ function spellingKey(name: string): string {
   return normalizeName(name).replace(/ /g, "");
 }
 
-const SPELLINGS = PLACES.map((place) => ({ place, keys: [place.ar, place.en].map(spellingKey) }));
+/** Everyday names, by the English name in the list. */
+const OTHER_NAMES: Record<string, string[]> = {
+  Makkah: ["مكة", "Mecca"],
+  Madinah: ["المدينة", "Medina"],
+  "Al Khobar": ["Khobar"],
+  Hofuf: ["الأحساء", "الحسا", "Al Ahsa"],
+  Jazan: ["جيزان", "Jizan"],
+};
+
+const SPELLINGS = PLACES.map((place) => ({
+  place,
+  keys: [place.ar, place.en, ...(OTHER_NAMES[place.en] ?? [])].map(spellingKey),
+}));
 const PLACE_BY_ARABIC_NAME = new Map(PLACES.map((place) => [place.ar, place]));
 
 /** The Arabic name of the place that `text` names in either language, or else `text`. */

@@ -1,5 +1,6 @@
 import { latinNumerals, parseAmount } from "./amount";
 import { LIMITS } from "./limits";
+import { withoutMarks } from "./text";
 
 const RIYAL = [
   "sar",
@@ -10,10 +11,10 @@ const RIYAL = [
   "\uFDFC", // The word as one ligature.
   "\u20C1", // The Saudi riyal sign.
 ].join("|");
-const RIYAL_AT_EITHER_END = new RegExp(`^(?:${RIYAL})|(?:${RIYAL})$`, "gi");
+const RIYAL_AT_EITHER_END = new RegExp(`^(?:${RIYAL})|(?:${RIYAL})\\.?$`, "gi");
 
 function withoutCurrency(text: string): string {
-  return latinNumerals(text).replace(/\p{M}/gu, "").replace(RIYAL_AT_EITHER_END, "").trim();
+  return withoutMarks(latinNumerals(text)).replace(RIYAL_AT_EITHER_END, "").trim();
 }
 
 /** A price in riyals, typed with or without the currency's name. */

@@ -27,6 +27,7 @@ export const problemCodeSchema = z.enum([
   "captionTooLong",
   "mapLinkShort",
   "mapLinkUnreadable",
+  "spotAbroad",
 
   // Who is asking
   "signInRequired",

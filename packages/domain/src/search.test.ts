@@ -14,6 +14,18 @@ test("part of a word finds a camp, however it is spelled", () => {
   expect(found("اصاله")).toEqual(["مخيم الأصالة"]);
 });
 
+test.each([
+  ["عبدالرحمن", "مخيم عبد الرحمن"],
+  ["أبو تركي", "مخيم ابوتركي"],
+  ["AlWaha", "Al-Waha Camp"],
+  ["vip", "مخيم V.I.P"],
+  ["الهاديء", "المخيم الهادئ"],
+  ["#مخيم_السمر", "مخيم السمر"],
+  ['"السمر". ⛺', "مخيم السمر"],
+])("%s finds %s", (query, name) => {
+  expect(searchCamps([sampleCard({ name })], query)).toHaveLength(1);
+});
+
 test("words match in any order", () => {
   expect(found("الخزامي مخيم")).toEqual(["مخيم روضة الخزامى"]);
 });

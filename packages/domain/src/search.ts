@@ -1,8 +1,9 @@
 import type { Card } from "./card";
 import { normalizeName } from "./normalizeName";
+import { cleanLine, withoutMarks } from "./text";
 
 /** What people write around a camp's number. */
-const NUMBER_LABELS = /camp|number|no|المخيم|مخيم|رقم|[#.:]/g;
+const NUMBER_LABELS = /camp|number|no|المخيم|مخيم|رقم/g;
 
 function campNumberIn(normalizedQuery: string): number | null {
   const rest = normalizedQuery.replace(NUMBER_LABELS, " ").trim();
@@ -11,8 +12,12 @@ function campNumberIn(normalizedQuery: string): number | null {
 
 /** The camps with every typed word in their name, and the camp with the typed number. */
 export function searchCamps(cards: Card[], query: string): Card[] {
-  const normalizedQuery = normalizeName(query);
-  if (normalizedQuery === "") return cards;
+  const typed = cleanLine(query);
+  if (typed === "") return cards;
+  const normalizedQuery = normalizeName(typed);
+  // Normalizing drops signs and emoji, so a query of nothing else is looked for as it is.
+  if (normalizedQuery === "")
+    return cards.filter((card) => card.name.includes(withoutMarks(typed)));
 
   const words = [...new Set(normalizedQuery.split(" "))];
   const campNumber = campNumberIn(normalizedQuery);

@@ -73,3 +73,11 @@ test.each(SORT_ORDERS)("the order %s does not depend on how the cards arrived", 
     expect(sortCamps(shuffled, order, CONTEXT)).toEqual(sortCamps(cards, order, CONTEXT)),
   );
 });
+
+test("the order by name takes no notice of decoration", () => {
+  const cards = ["Zahra", "✨ Amal", "«Badr»"].map((name) => sampleCard({ name }));
+
+  const sorted = sortCamps(cards, "name", { origin: null, priceDay: "weekday" });
+
+  expect(namesOf(sorted)).toEqual(["✨ Amal", "«Badr»", "Zahra"]);
+});

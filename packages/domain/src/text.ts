@@ -38,3 +38,8 @@ export function cleanParagraphs(text: string): string {
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }
+
+/** Drops vowel marks, accents and the tatweel, which say nothing by themselves. */
+export function withoutMarks(text: string): string {
+  return text.replace(/[\p{M}\u0640]/gu, "");
+}

@@ -25,6 +25,7 @@ const problems: Record<ProblemCode, string> = {
   captionTooLong: "A caption can have {{captionMax}} characters at most.",
   mapLinkShort:
     "This short link holds no coordinates. Open it in your map app, then copy the coordinates from there.",
+  spotAbroad: "This spot is outside Saudi Arabia. Check the numbers.",
   mapLinkUnreadable: "No coordinates found. Paste a map link, or numbers like 24.7136, 46.6753.",
 
   signInRequired: "Your sign-in has ended. Sign in again to continue.",
@@ -404,6 +405,7 @@ export const en = {
   report: {
     camp: "Report this camp",
     review: "Report this review",
+    reply: "Report the owner's reply",
     hint: "Only supervisors see your report. The other person is not told who sent it.",
     reason: "Reason",
     send: "Send report",

@@ -1,4 +1,4 @@
-import { parseMapLink, whyNotAMapLink, type ProblemCode, type Spot } from "@mashta/domain";
+import { pastedCampSpot, type ProblemCode, type Spot } from "@mashta/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -12,17 +12,18 @@ export function PastedLocation({ onFound }: { onFound: (spot: Spot) => void }) {
   const [text, setText] = useState("");
   const [problem, setProblem] = useState<ProblemCode>();
 
-  /** The pin follows the text. Half-typed numbers are no error yet, but a short link is. */
+  /** The pin follows the text. A paste is judged at once, and keystrokes only when submitted. */
   function type(typed: string) {
-    const spot = parseMapLink(typed);
+    const isPasted = typed !== "" && Math.abs(typed.length - text.length) !== 1;
+    const { spot, problem: found } = pastedCampSpot(typed);
     setText(typed);
-    setProblem(!spot && whyNotAMapLink(typed) === "mapLinkShort" ? "mapLinkShort" : undefined);
+    setProblem(isPasted ? found : undefined);
     if (spot) onFound(spot);
   }
 
   function submit() {
-    const spot = parseMapLink(text);
-    if (!spot) return setProblem(whyNotAMapLink(text));
+    const { spot, problem: found } = pastedCampSpot(text);
+    if (!spot) return setProblem(found);
     onFound(spot);
     Keyboard.dismiss();
   }
