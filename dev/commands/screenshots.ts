@@ -12,8 +12,10 @@ import { requireProgram } from "../prerequisites";
 import { beforeExit, CommandError, runCommand } from "../runCommand";
 import { loadSamples } from "../samples/loadSamples";
 import { SAMPLE_PASSWORD } from "../samples/people";
-import { takeWalks } from "../screenshots/takeWalks";
+import { signUp } from "../samples/signUp";
+import { EMPTY_WALKS, SAMPLE_WALKS, takeWalks } from "../screenshots/takeWalks";
 import { UNFINISHED_EMAIL } from "../screenshots/walks/newcomer";
+import { PIONEER } from "../screenshots/walks/pioneer";
 
 const FIRST_BUNDLE_MS = 10 * 60_000;
 
@@ -23,12 +25,19 @@ runCommand(async () => {
   const folder = fromRoot("screenshots", size);
   const browser = await openBrowser();
 
-  console.log("Starting the Firebase emulators, and loading the sample data…");
+  console.log("Starting the Firebase emulators…");
   const { address } = await startPrivateEmulators();
-  const [previewUrl] = await Promise.all([buildPreview(browser, address), loadData(address)]);
+  const [previewUrl] = await Promise.all([
+    buildPreview(browser, address),
+    signUp(address, PIONEER),
+  ]);
 
   await rm(folder, { recursive: true, force: true });
-  const errors = await takeWalks(browser, { previewUrl, viewport, folder });
+  const options = { previewUrl, viewport, folder };
+  const errors = await takeWalks(browser, EMPTY_WALKS, options);
+  console.log("Loading the sample data…");
+  await loadData(address);
+  errors.push(...(await takeWalks(browser, SAMPLE_WALKS, options)));
   console.log(`The screenshots are in screenshots/${size}.`);
   if (errors.length > 0) throw new CommandError([...new Set(errors)].join("\n\n"));
 });

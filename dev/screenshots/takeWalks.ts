@@ -4,15 +4,20 @@ import { en } from "@mashta/mobile/src/i18n/en";
 import i18next from "i18next";
 import path from "node:path";
 import type { Browser, ViewportSize } from "playwright-core";
-import { openPhone } from "./phone";
+import { openPhone, type Phone } from "./phone";
 import { walkAsCamper } from "./walks/camper";
 import { walkAsGuest } from "./walks/guest";
 import { walkAsManager } from "./walks/manager";
 import { walkAsNewcomer } from "./walks/newcomer";
+import { walkAsPioneer } from "./walks/pioneer";
 import { walkAsSupervisor } from "./walks/supervisor";
 
-/** Each walk starts on Welcome, and leaves the sample data as it found it. */
-const WALKS = {
+/** Each walk starts on Welcome, and leaves the data as it found it. */
+type Walks = Record<string, (phone: Phone) => Promise<void>>;
+
+export const EMPTY_WALKS: Walks = { pioneer: walkAsPioneer };
+
+export const SAMPLE_WALKS: Walks = {
   newcomer: walkAsNewcomer,
   guest: walkAsGuest,
   camper: walkAsCamper,
@@ -23,13 +28,17 @@ const WALKS = {
 type WalkOptions = { previewUrl: string; viewport: ViewportSize; folder: string };
 
 /** Takes every walk in both languages. Answers with all that went wrong on the way. */
-export async function takeWalks(browser: Browser, { folder, ...options }: WalkOptions) {
+export async function takeWalks(
+  browser: Browser,
+  walks: Walks,
+  { folder, ...options }: WalkOptions,
+) {
   const errors: string[] = [];
   await i18next.init({ resources: { ar: { translation: ar }, en: { translation: en } } });
 
   for (const language of languageSchema.options) {
     await i18next.changeLanguage(language);
-    for (const [walker, walk] of Object.entries(WALKS)) {
+    for (const [walker, walk] of Object.entries(walks)) {
       console.log(`Walking as a ${walker} (${language})…`);
       const fileFor = (shot: string) => path.join(folder, language, `${walker}-${shot}.png`);
       const onError = (message: string) => errors.push(`${walker} (${language}): ${message}`);
