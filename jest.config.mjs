@@ -3,7 +3,10 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 const shared = {
   modulePathIgnorePatterns: ["<rootDir>/(backend/)?dist/"],
-  setupFiles: ["<rootDir>/tests/helpers/workerEmulators.ts"],
+  setupFiles: [
+    "<rootDir>/tests/helpers/workerEmulators.ts",
+    "<rootDir>/tests/helpers/freshConnections.ts",
+  ],
 };
 
 const node = {

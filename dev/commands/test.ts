@@ -8,6 +8,7 @@ runCommand(async () => {
   const emulators = await Promise.all([startPrivateEmulators(), startPrivateEmulators()]);
   const jest = execa("jest", [`--maxWorkers=${emulators.length}`, ...process.argv.slice(2)], {
     env: {
+      ...process.env,
       EMULATORS_BY_WORKER: JSON.stringify(emulators.map(({ address }) => environmentFor(address))),
     },
     stdio: "inherit",

@@ -30,10 +30,6 @@ async function closeApp() {
   closeRunningApp = undefined;
 }
 
-// Real answers come when they come, and no test can wrap them all in `act`.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
 beforeEach(clearEmulators);
 beforeEach(() => {
   // Real answers and real timers arrive between a test's steps, where no `act` can wrap them.

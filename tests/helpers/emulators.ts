@@ -1,5 +1,6 @@
 import { inMemoryPersistence } from "firebase/auth";
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import { LOOPBACK, PROJECT_ID, type EmulatorAddress } from "../../dev/emulators/address";
 import { connectToEmulators } from "../../dev/emulators/connect";
 
@@ -26,8 +27,9 @@ export async function clearEmulators() {
   const { host, ports } = emulatorAddress();
   async function clear(port: number, what: string) {
     const url = `http://${host}:${port}/emulator/v1/projects/${PROJECT_ID}/${what}`;
-    const response = await fetch(url, { method: "DELETE" });
-    if (!response.ok) throw new Error(`Could not clear ${what}: ${await response.text()}`);
+    // Firestore refuses while a transaction of the last test is still open.
+    const isCleared = async () => (await fetch(url, { method: "DELETE" })).ok;
+    while (!(await isCleared())) await sleep(200);
   }
   await Promise.all([
     clear(ports.firestore, "databases/(default)/documents"),
