@@ -45,6 +45,12 @@ describe("a report", () => {
     expect(await outcomeOf(author.reportTarget(complaintAbout(review)))).toBe("ownContent");
   });
 
+  test("of the reply under one's own review is taken", async () => {
+    await owner.saveReply({ reviewId: review.id, reply: "An insult" });
+
+    expect(await outcomeOf(author.reportTarget(complaintAbout(review)))).toBe("accepted");
+  });
+
   describe("that was dismissed", () => {
     beforeEach(async () => {
       await owner.direct.reportTarget(complaintAbout(review));

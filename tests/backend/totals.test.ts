@@ -84,6 +84,7 @@ describe("any sequence of actions", () => {
 
   test("keeps ratings and the directory right after every step, and orphans nothing", async () => {
     const steps = fc.array(anyStep, { minLength: 40, maxLength: 40 });
+    const accepted = new Set();
 
     const staysConsistent = fc.asyncProperty(steps, async (randomSteps) => {
       await clearEmulators();
@@ -91,13 +92,14 @@ describe("any sequence of actions", () => {
       for (const step of OPENING) await take(step, users, moderator);
 
       for (const step of randomSteps) {
-        await take(step, users, moderator);
+        if ((await take(step, users, moderator)) === "accepted") accepted.add(step.action);
         await expectConsistentDatabase();
       }
       expect(await checkTotals()).toEqual(NOTHING_WRONG);
     });
 
     await fc.assert(staysConsistent, { seed: 1, numRuns: 4, endOnFailure: true });
+    expect(accepted).toEqual(new Set(Object.keys(ACTIONS)));
   });
 });
 

@@ -55,6 +55,18 @@ describe("registering", () => {
     expect(await storedIn("users")).toEqual([]);
   });
 
+  test("Retry enters the app after a registration whose answer was lost", async () => {
+    const request = loseAnswersFrom("createAccount");
+    shortenDeadline("call");
+    await submitRegistration("new@example.test");
+    await request.untilArrived();
+    restoreAnswers();
+
+    await tap("Retry");
+
+    await see("No camps yet");
+  });
+
   test("a registration that was cut off halfway finishes when it is sent again", async () => {
     await submitRegistration(await signInWithoutAccount());
 

@@ -164,6 +164,21 @@ describe("the queue", () => {
     expect(store.storedKeys()).toHaveLength(1);
   });
 
+  test("photos upload after a restart when their camp's first save was never answered", async () => {
+    const app = await openAs(owner);
+    await startNewCamp();
+    await fillIn("Camp name", "Second Camp");
+    await addPhotos(await plainPhoto());
+    const request = loseAnswersFrom("saveCamp");
+    await tap("Save");
+    await request.untilArrived();
+
+    await app.restart(restoreAnswers);
+    await tap("My camps");
+
+    await waitFor(() => expect(app.mediaStore.storedKeys()).toHaveLength(1));
+  });
+
   test("a refused photo holds up no other, and its Retry makes no duplicate", async () => {
     const store = createFakeMediaStore();
     const put = jest.fn(store.put).mockRejectedValueOnce(new Problem("imageCutShort"));

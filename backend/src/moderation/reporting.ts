@@ -14,7 +14,8 @@ export function reportTarget(uid: string, { reason, ...target }: CallData<"repor
     const reporter = await readCaller(tx, uid);
     const content = await readContent(tx, reporter, target);
     const item = itemOf(content);
-    if (ownerIdOf(content) === uid) throw new Problem("ownContent");
+    // An author reports their own review only for the reply that stands under it.
+    if (ownerIdOf(content) === uid && !content.review?.reply) throw new Problem("ownContent");
     if (item.status === "hidden") throw new Problem(content.review ? "reviewGone" : "campGone");
 
     const id = reportIdFor(target.targetId, uid);

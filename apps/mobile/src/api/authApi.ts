@@ -37,8 +37,10 @@ export function signOut({ auth }: FirebaseHandles) {
 
 export async function register(firebase: FirebaseHandles, registration: Registration) {
   const { email, password, displayName, role } = registration;
+  const isRetry = firebase.auth.currentUser?.email === email;
   try {
-    await request("call", () => createUserWithEmailAndPassword(firebase.auth, email, password));
+    if (!isRetry)
+      await request("call", () => createUserWithEmailAndPassword(firebase.auth, email, password));
   } catch (error) {
     if (problemOf(error) !== "emailInUse") throw error;
     await resumeRegistration(firebase, registration);

@@ -22,6 +22,9 @@ export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>;
 
 const UNSENT = { mayBeOnServer: false, storageKey: null, problem: null };
 
+const isHeldFor = (campId: string, photo: QueuedPhoto) =>
+  photo.campId === campId && photo.state === "held";
+
 export const queuedFileName = (photoId: string) => `upload-${photoId}.jpg`;
 
 export type UploadQueue = Awaited<ReturnType<typeof openUploadQueue>>;
@@ -58,7 +61,7 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
       store.setState({ photos: [...all(), { ...photo, ...UNSENT }] });
     },
     release(campId: string) {
-      const held = all().filter((photo) => photo.campId === campId && photo.state === "held");
+      const held = all().filter((photo) => isHeldFor(campId, photo));
       for (const photo of held) update(photo.id, { state: "pending" });
     },
     retry: (photoId: string) =>
@@ -69,6 +72,7 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
     },
     drop: (photoId: string) => dropWhere((photo) => photo.id === photoId),
     dropCamp: (campId: string) => dropWhere((photo) => photo.campId === campId),
+    dropHeld: (campId: string) => dropWhere((photo) => isHeldFor(campId, photo)),
     clear: () => dropWhere(() => true),
   };
 }

@@ -1,6 +1,7 @@
 import { problemOf, type ProblemCode } from "@mashta/domain";
 import { onlineManager } from "@tanstack/react-query";
 import noop from "lodash/noop";
+import uniqBy from "lodash/uniqBy";
 import { createStore } from "zustand";
 import type { Services } from "../services/services";
 import type { PhoneCache } from "./phoneCache";
@@ -63,7 +64,8 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   /** Reserving fixes a photo's place in its album, so that comes first and strictly in order. */
   function nextPhoto(stuckIds: Set<string>): QueuedPhoto | undefined {
     const pending = queue.all().filter((photo) => photo.state === "pending");
-    const toReserve = pending.filter((photo) => !photo.storageKey).slice(0, 1);
+    const unreserved = pending.filter((photo) => !photo.storageKey);
+    const toReserve = uniqBy(unreserved, (photo) => photo.campId);
     const toSend = pending.filter((photo) => photo.storageKey);
     return [...toReserve, ...toSend].find((photo) => !stuckIds.has(photo.id));
   }

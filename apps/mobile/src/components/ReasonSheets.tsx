@@ -1,4 +1,4 @@
-import { reasonField, targetOf, type Post } from "@mashta/domain";
+import { isReview, reasonField, targetOf, type Post } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useModerationActions } from "../hooks/useModeration";
@@ -27,10 +27,11 @@ export function ReportSheet({ post }: { post: Post }) {
   const navigation = useNavigation();
   const moderation = useModerationActions();
   const field = useReasonField(post);
-  const isGuest = useUid() === null;
-  const title = t(`report.${targetOf(post).targetKind}`);
+  const uid = useUid();
+  const isOwnReview = isReview(post) && post.authorId === uid;
+  const title = t(isOwnReview ? "report.reply" : `report.${targetOf(post).targetKind}`);
 
-  if (isGuest) {
+  if (uid === null) {
     return (
       <ConfirmSheet
         title={title}

@@ -31,7 +31,7 @@ export function BottomBar({ children }: PropsWithChildren) {
 
 type TitleBarProps = { leading: ReactNode; title: string; action?: ReactNode };
 
-export function TitleBar({ leading, title, action }: TitleBarProps) {
+function TitleBar({ leading, title, action }: TitleBarProps) {
   return (
     <TopBar>
       <Row style={styles.titleRow}>

@@ -32,10 +32,19 @@ const newestFirst = (camps: Camp[]) => [...camps].sort((a, b) => b.campNumber - 
 
 export function useOwnCamps({ enabled } = { enabled: true }) {
   const { firebase } = useServices();
+  const { uploadQueue } = usePhoneCache();
   const uid = useUid();
+
+  async function fetchOwnCamps(ownerId: string) {
+    const camps = await campsApi.fetchOwnCamps(firebase, ownerId);
+    // A first save whose answer was lost has left its photos held.
+    for (const camp of camps) uploadQueue.release(camp.id);
+    return camps;
+  }
+
   return useQuery({
     queryKey: keys.ownCamps(uid),
-    queryFn: uid ? () => campsApi.fetchOwnCamps(firebase, uid) : skipToken,
+    queryFn: uid ? () => fetchOwnCamps(uid) : skipToken,
     select: newestFirst,
     enabled,
   });

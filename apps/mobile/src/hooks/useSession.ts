@@ -51,10 +51,13 @@ export function useSessionActions() {
 
     deleteAccount: async (password: string) => {
       await authApi.confirmDeletion(firebase, password);
+      // Now, because after a lost answer the person could not sign in again to clear them.
+      cache.uploadQueue.clear();
+      cache.unsavedForms.clear();
+      cache.savedCamps.clear();
       try {
         await accountsApi.deleteAccount(firebase);
         await signOut();
-        cache.savedCamps.clear();
         cache.queryClient.removeQueries({ type: "inactive" });
       } finally {
         // Even an interrupted deletion has taken camps and reviews that the phone still shows.

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../components/ConfirmSheet";
 import { useSheet } from "../context/SheetContext";
 
+type LeaveOptions = { onDiscard?: () => void; mustStay?: boolean };
+
 /** Asks before a form with changes is left. Gives a way to leave unasked, for after a save. */
-export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void) {
+export function useLeaveGuard(hasChanges: boolean, { onDiscard, mustStay }: LeaveOptions = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -14,6 +16,7 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void) {
   usePreventRemove(hasChanges, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (mayLeave.current) return leave();
+    if (mustStay) return;
     sheet.open(
       <ConfirmSheet
         isDestructive

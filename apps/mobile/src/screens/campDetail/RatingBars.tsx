@@ -4,8 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Fill, Row } from "../../components/layout";
 import { Stars } from "../../components/Rating";
 import { Caption, Text } from "../../components/Text";
-import { joinFacts } from "../../i18n/format";
+import { formatNumber, joinFacts } from "../../i18n/format";
 import { colors, corners, spacing } from "../../theme";
+
+/** Every count gets the room of the largest, so that the bars end in line. */
+const WIDEST_DIGIT = 12;
 
 /** The average, and how many gave each number of stars. */
 export function RatingBars({ totals }: { totals: RatingTotals }) {
@@ -42,6 +45,9 @@ function Bar({ stars, count, total }: { stars: number; count: number; total: num
       <Fill style={styles.track}>
         <View style={[styles.filled, { width: `${(100 * count) / total}%` }]} />
       </Fill>
+      <Caption style={{ minWidth: formatNumber(total).length * WIDEST_DIGIT }}>
+        {formatNumber(count)}
+      </Caption>
     </Row>
   );
 }

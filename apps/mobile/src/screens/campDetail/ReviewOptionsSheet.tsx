@@ -57,10 +57,10 @@ export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Cam
             onPress={() => sheet.open(<HideSheet post={review} />)}
           />
         )}
-        {!isAuthor && !isSupervisor && (
+        {(!isAuthor || hasReply) && !isSupervisor && (
           <MenuRow
             icon="flag-outline"
-            label={t("report.review")}
+            label={t(isAuthor ? "report.reply" : "report.review")}
             onPress={() => sheet.open(<ReportSheet post={review} />)}
           />
         )}

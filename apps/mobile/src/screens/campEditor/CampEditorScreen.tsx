@@ -30,7 +30,7 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
   const { camp, campId, isNew, form, typed, isRestored, hasChanges, finish, discard } = useCampForm(
     route.params.campId,
   );
-  const leaveUnasked = useLeaveGuard(hasChanges, discard);
+  const leaveUnasked = useLeaveGuard(hasChanges, { onDiscard: discard });
   const missing = missingInForm(typed);
 
   function leave() {

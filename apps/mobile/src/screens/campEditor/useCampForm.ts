@@ -69,7 +69,7 @@ export function useCampForm(existingId: string | undefined) {
 
   function discard() {
     finish();
-    if (hasHeldPhotos) uploadQueue.dropCamp(campId);
+    uploadQueue.dropHeld(campId);
   }
 
   return {

@@ -15,6 +15,7 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { spacing } from "../../theme";
 import { CityFilterSheet } from "./CityFilterSheet";
 import { FilterSheet } from "./FilterSheet";
+import { MapChip } from "./MapChip";
 import { SearchBar } from "./SearchBar";
 import { SortSheet } from "./SortSheet";
 
@@ -24,7 +25,9 @@ export function ListHeader() {
   const navigation = useNavigation();
   const sheet = useSheet();
   const { filters, sort } = useFinder();
-  const chevron = useRoom().isCramped ? undefined : "chevron-down";
+  const { isNarrow, isCramped } = useRoom();
+  const Chips = isNarrow ? Wrap : Row;
+  const chevron = isCramped ? undefined : "chevron-down";
 
   return (
     <TopBar>
@@ -51,7 +54,7 @@ export function ListHeader() {
           />
         </Row>
         <SearchBar onOpenFilters={() => sheet.open(<FilterSheet />)} />
-        <Wrap>
+        <Chips>
           <Chip
             look={filters.city ? "tinted" : "plain"}
             icon="location"
@@ -62,12 +65,14 @@ export function ListHeader() {
           />
           <Chip
             icon="swap-vertical-outline"
+            numberOfLines={1}
             endIcon={chevron}
             label={t(`sort.${sort}`)}
             spokenLabel={`${t("sort.title")}: ${t(`sort.${sort}`)}`}
             onPress={() => sheet.open(<SortSheet />)}
           />
-        </Wrap>
+          {!isNarrow && <MapChip />}
+        </Chips>
       </Column>
     </TopBar>
   );

@@ -5,13 +5,16 @@ import { Chip } from "../../components/Chip";
 import { Column, Wrap } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { Caption, Heading } from "../../components/Text";
+import { useRoom } from "../../components/useRoom";
 import { useFinder } from "../../context/FinderContext";
 import { useAccount } from "../../hooks/useAccount";
+import { MapChip } from "./MapChip";
 
 export function ResultsHeading({ count, isPartial }: { count: number; isPartial?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filters } = useFinder();
+  const { isNarrow } = useRoom();
   const role = useAccount().data?.role;
 
   return (
@@ -20,13 +23,7 @@ export function ResultsHeading({ count, isPartial }: { count: number; isPartial?
         <View style={styles.count}>
           {count > 0 && <Heading>{t("list.count", { count })}</Heading>}
         </View>
-        {count > 0 && (
-          <Chip
-            icon="map-outline"
-            label={t("map.title")}
-            onPress={() => navigation.navigate("CampMap")}
-          />
-        )}
+        {isNarrow && count > 0 && <MapChip />}
         {role === "manager" && (
           <Chip
             look="tinted"

@@ -1,8 +1,6 @@
 import { captionField, WHOLE_PHOTO } from "@mashta/domain";
-import { usePreventRemove } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import noop from "lodash/noop";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip } from "../../components/Chip";
@@ -14,27 +12,25 @@ import { Caption, Text } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import { useLanguage } from "../../hooks/useLanguage";
 import type { ScreenProps } from "../../navigation/routes";
+import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import { CropArea } from "./CropArea";
 import { useFramedPhotos, type FramedPhoto } from "./useFramedPhotos";
 
 const hasLongCaption = (photo: FramedPhoto) => !captionField.safeParse(photo.caption).success;
 
 /** Shows photos just picked, one at a time, to crop and caption before they are added. */
-export function CropScreen({ navigation, route }: ScreenProps<"Crop">) {
+export function CropScreen({ route }: ScreenProps<"Crop">) {
   const { t } = useTranslation();
   const { photos, edit, queueAll } = useFramedPhotos(route.params);
   const queueing = useMutation({ mutationFn: queueAll });
   const [index, setIndex] = useState(0);
 
   // Leaving halfway would look like cancelling, with some of the photos already on their way.
-  usePreventRemove(queueing.isPending, noop);
-  useEffect(() => {
-    if (queueing.isSuccess) navigation.goBack();
-  }, [queueing.isSuccess, navigation]);
+  const leave = useLeaveGuard(true, { mustStay: queueing.isPending });
 
   function add() {
     if (photos.some(hasLongCaption)) setIndex(photos.findIndex(hasLongCaption));
-    else queueing.mutate();
+    else queueing.mutate(undefined, { onSuccess: leave });
   }
 
   const photo = photos[index];
