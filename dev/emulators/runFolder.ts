@@ -37,8 +37,8 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
     // Finds the functions through a file, where it would take a port that another run may want.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
     FUNCTIONS_DISCOVERY_TIMEOUT: "60",
-    // The emulator starts and keeps a Node process for each simultaneous call. The rest queue.
-    FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? "10",
+    // The emulator starts a Node process for each simultaneous call. Queueing is far quicker.
+    FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? "2",
   };
   return { folder, env };
 }

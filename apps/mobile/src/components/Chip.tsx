@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   },
   // Android 15 cuts the last word off text that has no slack.
   label: { flexShrink: 1, paddingHorizontal: 2 },
-  target: { flexShrink: 1, maxWidth: "100%" },
+  target: { maxWidth: "100%" },
 });

@@ -27,8 +27,8 @@ const styles = StyleSheet.create({
   toast: {
     ...cardSurface,
     position: "absolute",
-    start: spacing.gutter,
-    end: spacing.gutter,
+    start: spacing.sm,
+    end: spacing.sm,
     padding: spacing.gap,
     pointerEvents: "none",
   },

@@ -26,7 +26,6 @@ export function ListHeader() {
   const sheet = useSheet();
   const { filters, sort } = useFinder();
   const { isNarrow, isCramped } = useRoom();
-  const Chips = isNarrow ? Wrap : Row;
   const chevron = isCramped ? undefined : "chevron-down";
 
   return (
@@ -54,7 +53,7 @@ export function ListHeader() {
           />
         </Row>
         <SearchBar onOpenFilters={() => sheet.open(<FilterSheet />)} />
-        <Chips>
+        <Wrap>
           <Chip
             look={filters.city ? "tinted" : "plain"}
             icon="location"
@@ -65,14 +64,13 @@ export function ListHeader() {
           />
           <Chip
             icon="swap-vertical-outline"
-            numberOfLines={1}
             endIcon={chevron}
             label={t(`sort.${sort}`)}
             spokenLabel={`${t("sort.title")}: ${t(`sort.${sort}`)}`}
             onPress={() => sheet.open(<SortSheet />)}
           />
           {!isNarrow && <MapChip />}
-        </Chips>
+        </Wrap>
       </Column>
     </TopBar>
   );
