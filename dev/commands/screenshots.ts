@@ -1,5 +1,4 @@
 import { createUserWithEmailAndPassword, inMemoryPersistence } from "firebase/auth";
-import getPort from "get-port";
 import { rm } from "node:fs/promises";
 import { parseArgs } from "node:util";
 import { chromium, type Browser, type ViewportSize } from "playwright-core";
@@ -7,6 +6,7 @@ import type { EmulatorAddress } from "../emulators/address";
 import { connectToEmulators } from "../emulators/connect";
 import { startPrivateEmulators } from "../emulators/start";
 import { startMetro } from "../expo";
+import { freePort } from "../freePort";
 import { fromRoot } from "../paths";
 import { requireProgram } from "../prerequisites";
 import { beforeExit, CommandError, runCommand } from "../runCommand";
@@ -59,7 +59,7 @@ async function openBrowser(): Promise<Browser> {
 }
 
 async function buildPreview(browser: Browser, { ports }: EmulatorAddress): Promise<string> {
-  const metro = await startMetro({ port: await getPort(), emulatorPorts: ports, isPrivate: true });
+  const metro = await startMetro({ port: await freePort(), emulatorPorts: ports, isPrivate: true });
   const page = await browser.newPage();
   await page.goto(metro.previewUrl, { timeout: FIRST_BUNDLE_MS });
   await page.close();

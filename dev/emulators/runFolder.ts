@@ -1,8 +1,8 @@
 import { buildBackend } from "@mashta/backend/build";
-import getPort from "get-port";
 import { mkdir, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 import firebaseJson from "../../firebase.json";
+import { freePort } from "../freePort";
 import { fromRoot } from "../paths";
 import { beforeExit, makeTempFolder } from "../runCommand";
 import { LOOPBACK, type EmulatorAddress } from "./address";
@@ -44,14 +44,14 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
 }
 
 async function configFor({ host, ports }: EmulatorAddress) {
-  const anyFreePort = async () => ({ host: LOOPBACK, port: await getPort() });
+  const anyFreePort = async () => ({ host: LOOPBACK, port: await freePort() });
   return {
     firestore: { rules: fromRoot(firebaseJson.firestore.rules) },
     functions: firebaseJson.functions,
     emulators: {
       ...firebaseJson.emulators,
       auth: { host, port: ports.auth },
-      firestore: { host, port: ports.firestore, websocketPort: await getPort() },
+      firestore: { host, port: ports.firestore, websocketPort: await freePort() },
       functions: { host, port: ports.functions },
       // The CLI starts these four unasked, and runs that start together would race for their ports.
       logging: await anyFreePort(),

@@ -1,8 +1,8 @@
 import { execa } from "execa";
-import getPort from "get-port";
 import { existsSync, openSync, readFileSync } from "node:fs";
 import path from "node:path";
 import pWaitFor from "p-wait-for";
+import { freePort } from "../freePort";
 import { requireProgram } from "../prerequisites";
 import { beforeExit, CommandError } from "../runCommand";
 import { environmentFor, functionUrl, LOOPBACK, PROJECT_ID, type EmulatorAddress } from "./address";
@@ -24,7 +24,11 @@ export type Emulators = {
 
 /** Empty emulators on free loopback ports, for one run of the tests, screenshots or benchmark. */
 export async function startPrivateEmulators(): Promise<Emulators> {
-  const ports = { auth: await getPort(), firestore: await getPort(), functions: await getPort() };
+  const ports = {
+    auth: await freePort(),
+    firestore: await freePort(),
+    functions: await freePort(),
+  };
   return startEmulators({ listenOn: { host: LOOPBACK, ports } });
 }
 
