@@ -1,4 +1,5 @@
 import type { Card } from "@mashta/domain";
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +7,7 @@ import { BackButton } from "../../components/BackButton";
 import { HeartButton } from "../../components/HeartButton";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/layout";
+import { LightStatusBar } from "../../components/LightStatusBar";
 import { Text } from "../../components/Text";
 import { useToast } from "../../context/ToastContext";
 import { sharedMapLink } from "../../device/links";
@@ -23,6 +25,7 @@ export function DetailTopBar({ card, title }: DetailTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   return (
     <Row style={[styles.bar, { paddingTop }, title !== undefined && styles.solid]}>
+      {title === undefined && <StatusBarOverPhoto height={paddingTop} />}
       <BackButton disc={sizes.touch} />
       <Text variant="heading" numberOfLines={1} style={styles.title}>
         {title}
@@ -30,6 +33,19 @@ export function DetailTopBar({ card, title }: DetailTopBarProps) {
       {card && <ShareButton card={card} />}
       {card && <HeartButton card={card} disc={sizes.touch} />}
     </Row>
+  );
+}
+
+/** A shade keeps the clock and the signal bars readable, whatever the photo's colours. */
+function StatusBarOverPhoto({ height }: { height: number }) {
+  return (
+    <>
+      <LightStatusBar />
+      <LinearGradient
+        colors={[colors.scrim, colors.clear]}
+        style={[styles.shade, { height: height * 1.5 }]}
+      />
+    </>
   );
 }
 
@@ -74,5 +90,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     pointerEvents: "auto",
   },
+  shade: { position: "absolute", top: 0, start: 0, end: 0, pointerEvents: "none" },
   title: { flex: 1 },
 });
