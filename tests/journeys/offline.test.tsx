@@ -1,5 +1,8 @@
+import { CALLS } from "@mashta/domain";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setTimeout as sleep } from "node:timers/promises";
+import { changeName } from "../../apps/mobile/src/api/accountsApi";
+import { call } from "../../apps/mobile/src/api/call";
 import { confirmCamp } from "../../apps/mobile/src/api/campsApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
@@ -169,6 +172,23 @@ describe("writes", () => {
 
     await tap("Retry");
     await see("No signal out here");
+  });
+
+  test("offline, no call and no direct write is sent, then or when the signal is back", async () => {
+    await openAsGuest();
+    await see("Sidra Camp");
+    await setSignal("offline");
+    globalThis.fetch = jest.fn(phoneFetch);
+
+    const outcomes = await Promise.allSettled([
+      ...Object.keys(CALLS).map((name) => call(owner, name, {})),
+      changeName(owner, owner.uid, "A new name"),
+    ]);
+
+    await setSignal("online");
+    await seeNo("Offline");
+    expect(new Set(outcomes.map(({ reason }) => reason.code))).toEqual(new Set(["offline"]));
+    expect(fetch).not.toHaveBeenCalled();
   });
 
   test("a save that times out says that it may not have been saved, and Retry is safe", async () => {

@@ -107,6 +107,18 @@ describe("adding", () => {
     expect(await storedPhotos()).toHaveLength(1);
   });
 
+  test("going back from cropping asks before a camera shot is thrown away", async () => {
+    phone.picks = [await plainPhoto()];
+    await openItsEditor();
+    await tap("Camera");
+    await see("Crop");
+
+    await tap("Back");
+    await tap("Discard");
+
+    await see("0 / 20");
+  });
+
   test("a denied camera is explained, with a link to Settings", async () => {
     phone.allows.camera = false;
     await openItsEditor();
