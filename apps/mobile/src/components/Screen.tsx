@@ -29,13 +29,13 @@ export function BottomBar({ children }: PropsWithChildren) {
   return <View style={[styles.bottomBar, { paddingBottom }]}>{children}</View>;
 }
 
-type TitleBarProps = { leading: ReactNode; title: string; action?: ReactNode };
+type TitleBarProps = { title: string; action?: ReactNode };
 
-function TitleBar({ leading, title, action }: TitleBarProps) {
+function TitleBar({ title, action }: TitleBarProps) {
   return (
     <TopBar>
       <Row style={styles.titleRow}>
-        {leading}
+        <BackButton />
         <Wrap style={styles.titleAndAction}>
           <Heading style={styles.title}>{title}</Heading>
           {action}
@@ -45,12 +45,12 @@ function TitleBar({ leading, title, action }: TitleBarProps) {
   );
 }
 
-type ScreenProps = PropsWithChildren<{ title: string; action?: ReactNode; footer?: ReactNode }>;
+type ScreenProps = PropsWithChildren<TitleBarProps & { footer?: ReactNode }>;
 
 export function Screen({ title, action, footer, children }: ScreenProps) {
   return (
     <Page>
-      <TitleBar leading={<BackButton />} title={title} action={action} />
+      <TitleBar title={title} action={action} />
       <Fill>{children}</Fill>
       {footer ? <BottomBar>{footer}</BottomBar> : null}
     </Page>

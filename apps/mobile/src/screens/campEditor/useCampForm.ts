@@ -3,6 +3,7 @@ import {
   BLANK_CAMP_FORM,
   campFormOf,
   campFormSchema,
+  type Camp,
   type CampForm,
   type ParsedCampForm,
 } from "@mashta/domain";
@@ -24,10 +25,9 @@ function changesBetween(saved: CampForm, typed: CampForm): Partial<CampForm> {
 }
 
 /** The camp's id. A new camp takes up the one that was left unsaved, if there is one. */
-function useEditedId(existingId: string | undefined): string {
+function useEditedId(existingId: string | undefined, ownCamps: Camp[]): string {
   const { unsavedForms } = usePhoneCache();
   const uid = useUid() ?? "";
-  const ownCamps = useOwnCamps().data ?? [];
   // A first save may have arrived without its answer. That camp is not new any more.
   const isSaved = (campId: string) => ownCamps.some(({ id }) => id === campId);
   const leftUnsaved = unsavedForms.all().find(({ isNew, campId }) => isNew && !isSaved(campId));
@@ -39,8 +39,9 @@ function useEditedId(existingId: string | undefined): string {
 export function useCampForm(existingId: string | undefined) {
   const { unsavedForms, uploadQueue } = usePhoneCache();
   const isNew = existingId === undefined;
-  const campId = useEditedId(existingId);
-  const camp = useOwnCamps().data?.find(({ id }) => id === campId);
+  const ownCamps = useOwnCamps().data ?? [];
+  const campId = useEditedId(existingId, ownCamps);
+  const camp = ownCamps.find(({ id }) => id === campId);
   const saved = useMemo(() => (camp ? campFormOf(camp) : BLANK_CAMP_FORM), [camp]);
   const [restored] = useState(() => unsavedForms.find(campId)?.changes);
 

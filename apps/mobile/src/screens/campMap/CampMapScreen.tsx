@@ -1,4 +1,3 @@
-import type { Card } from "@mashta/domain";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Fill } from "../../components/layout";
@@ -19,7 +18,7 @@ export function CampMapScreen() {
   const clusters = useMemo(() => clusterCamps(found), [found]);
   const [focus, setFocus] = useState(() => areaAround(found));
   const [visibleArea, setVisibleArea] = useState(focus);
-  const [opened, setOpened] = useState<Card[]>([]);
+  const [openedIds, setOpenedIds] = useState<Set<string> | null>(null);
 
   const pins = clusters.groupsIn(visibleArea).map((group) => ({
     ...group,
@@ -30,13 +29,12 @@ export function CampMapScreen() {
     const group = pins.find((pin) => pin.id === id);
     if (!group) return;
     const result = clusters.open(group);
-    setOpened("cards" in result ? result.cards : []);
+    setOpenedIds("cards" in result ? new Set(result.cards.map((card) => card.id)) : null);
     if ("area" in result) setFocus(result.area);
   }
 
   // Taken from the list afresh, so that a review written from here shows on the card.
-  const openedIds = new Set(opened.map((card) => card.id));
-  const shownCards = opened.length > 0 ? found.filter((card) => openedIds.has(card.id)) : [];
+  const shownCards = openedIds ? found.filter((card) => openedIds.has(card.id)) : [];
 
   return (
     <Screen
@@ -51,7 +49,9 @@ export function CampMapScreen() {
           onPinPress={openPin}
           onAreaChange={setVisibleArea}
         />
-        {shownCards.length > 0 && <PinCards cards={shownCards} onClose={() => setOpened([])} />}
+        {shownCards.length > 0 && (
+          <PinCards cards={shownCards} onClose={() => setOpenedIds(null)} />
+        )}
       </Fill>
     </Screen>
   );
