@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import { t } from "i18next";
+import { PASSWORD } from "./emulators";
 
 type Name = string | RegExp;
 
@@ -16,7 +17,7 @@ export async function fillIn(label: Name, text: string) {
 }
 
 /** From Welcome, or from a guest's Profile, to the camp list. */
-export async function signIn({ email, password = "a long password" }) {
+export async function signIn({ email, password = PASSWORD }) {
   await tap(t("auth.signIn"));
   await fillIn(t("auth.email"), email);
   await fillIn(t("auth.password"), password);

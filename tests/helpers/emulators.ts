@@ -4,6 +4,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { LOOPBACK, PROJECT_ID, type EmulatorAddress } from "../../dev/emulators/address";
 import { connectToEmulators } from "../../dev/emulators/connect";
 
+/** Every sign-in that a test makes has this password. */
+export const PASSWORD = "a long password";
+
 function portIn(variable: string) {
   const hostAndPort = process.env[variable];
   if (!hostAndPort) throw new Error("This test needs the emulators. Run it with `npm test`.");

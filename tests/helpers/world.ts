@@ -20,11 +20,9 @@ import { randomUUID } from "node:crypto";
 import { register } from "../../apps/mobile/src/api/authApi";
 import { call } from "../../apps/mobile/src/api/call";
 import { PROJECT_ID } from "../../dev/emulators/address";
-import { connectClient, emulatorAddress } from "./emulators";
+import { connectClient, emulatorAddress, PASSWORD } from "./emulators";
 
 // What other people have done before a journey starts, through the real functions.
-
-export const PASSWORD = "a long password";
 
 export type Person = Awaited<ReturnType<typeof registered>>;
 

@@ -5,10 +5,10 @@ import { openApp } from "../helpers/app";
 import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
-import { connectClient } from "../helpers/emulators";
+import { connectClient, PASSWORD } from "../helpers/emulators";
 import { loseAnswersFrom, restoreAnswers, shortenDeadline } from "../helpers/interruptions";
 import { openAs, openAsGuest, openCamp, see } from "../helpers/steps";
-import { camper, manager, overwrite, PASSWORD, publishedCamp, storedIn } from "../helpers/world";
+import { camper, manager, overwrite, publishedCamp, storedIn } from "../helpers/world";
 
 async function submitSignIn(email: string, password = PASSWORD) {
   await fillIn("E-mail", email);

@@ -1,4 +1,4 @@
-import { LIMITS, Problem, whyImageIsTooBig, type PhotoSize } from "@mashta/domain";
+import { failAs, LIMITS, Problem, whyImageIsTooBig, type PhotoSize } from "@mashta/domain";
 import sharp from "sharp";
 
 const SMALL_EDGE = 480;
@@ -9,6 +9,9 @@ const DOCUMENT_MAX_BYTES = 1_040_000;
 
 /** The first bytes of JPEG, PNG and WebP, in hex. Nothing else reaches a decoder, SVG least. */
 const PHOTO_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+/** The file starts as a photo does, and cannot be read to its end. */
+const refuseAsCutShort = failAs("imageCutShort");
 
 /** Both sizes of an uploaded file as WebP: upright, and without its metadata. */
 export async function encodePhoto(file: Buffer): Promise<Record<PhotoSize, Buffer>> {
@@ -35,9 +38,4 @@ function toWebp(file: Buffer, longEdge: number): Promise<Buffer> {
     .webp({ quality: WEBP_QUALITY })
     .toBuffer()
     .catch(refuseAsCutShort);
-}
-
-/** The file starts as a photo does, and cannot be read to its end. */
-function refuseAsCutShort(cause: unknown): never {
-  throw new Problem("imageCutShort", { cause });
 }

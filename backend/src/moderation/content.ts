@@ -1,4 +1,4 @@
-import type { Account, Camp, Review, Target } from "@mashta/domain";
+import type { Account, Camp, Post, Review, Target } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readCamp } from "../camps/campAccess";
 import { camps, reviews } from "../collections";
@@ -18,7 +18,7 @@ export async function readContent(
     : { camp: await readCamp(tx, caller, targetId) };
 }
 
-export function itemOf({ camp, review }: Content): Camp | Review {
+export function itemOf({ camp, review }: Content): Post {
   return review ?? camp;
 }
 

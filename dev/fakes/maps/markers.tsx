@@ -1,5 +1,6 @@
+import { ClusterBubble } from "@mashta/mobile/src/components/ClusterBubble";
 import type { MapPin } from "@mashta/mobile/src/services/maps";
-import { Image, Pressable, StyleSheet, Text, View } from "react-native";
+import { Image, Pressable, StyleSheet, View } from "react-native";
 import logo from "@mashta/mobile/assets/logo.png";
 import type { Point } from "./projection";
 
@@ -25,7 +26,7 @@ export function PinButton({ pin, at, onPress }: { pin: MapPin; at: Point; onPres
       {pin.count === 1 ? (
         <Image source={logo} style={styles.logo} />
       ) : (
-        <Text style={styles.cluster}>{pin.count}</Text>
+        <ClusterBubble count={pin.count} />
       )}
     </Pressable>
   );
@@ -36,14 +37,4 @@ const styles = StyleSheet.create({
   centred: { marginTop: -SIZE / 2 },
   untouchable: { pointerEvents: "none" },
   logo: { width: SIZE, height: SIZE },
-  cluster: {
-    width: SIZE,
-    lineHeight: SIZE - 6,
-    borderRadius: SIZE / 2,
-    borderWidth: 3,
-    borderColor: "#FFFFFF",
-    backgroundColor: "#1B7D2C",
-    color: "#FFFFFF",
-    textAlign: "center",
-  },
 });

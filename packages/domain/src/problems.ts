@@ -92,3 +92,10 @@ export function problemOfMessage(message: string | undefined): ProblemCode {
 export function problemOf(error: unknown): ProblemCode {
   return error instanceof Problem ? error.code : "unexpected";
 }
+
+/** For a promise's `catch`: whatever went wrong becomes this problem. */
+export function failAs(code: ProblemCode) {
+  return (cause: unknown): never => {
+    throw new Problem(code, { cause });
+  };
+}

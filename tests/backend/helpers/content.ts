@@ -5,7 +5,7 @@ import {
   targetOf,
   type Camp,
   type CampForm,
-  type Review,
+  type Post,
 } from "@mashta/domain";
 import { plainPhoto } from "./images";
 import { upload } from "./mediaClient";
@@ -41,7 +41,7 @@ export function idsOf(photo: { id: string; campId: string }) {
 }
 
 /** What `reportTarget` and `hideTarget` take. */
-export function complaintAbout(item: Camp | Review, reason = "Abusive") {
+export function complaintAbout(item: Post, reason = "Abusive") {
   return { ...targetOf(item), reason };
 }
 

@@ -4,7 +4,7 @@ import { createUserWithEmailAndPassword } from "firebase/auth";
 import { httpsCallable } from "firebase/functions";
 import * as backend from "../../../backend/src";
 import { setSupervisor } from "../../../backend/src/accounts/setSupervisor";
-import { connectClient } from "../../helpers/emulators";
+import { connectClient, PASSWORD } from "../../helpers/emulators";
 
 type Calls = { [Name in CallName]: (data: CallInput<Name>) => Promise<CallResult<Name>> };
 export type Guest = ReturnType<typeof guest>;
@@ -37,7 +37,7 @@ export function directCalls(uid: string, { signedInAt = Date.now(), instance = b
 export async function signedUp() {
   const phone = guest();
   const email = `${randomUUID()}@example.test`;
-  const { user } = await createUserWithEmailAndPassword(phone.auth, email, "a long password");
+  const { user } = await createUserWithEmailAndPassword(phone.auth, email, PASSWORD);
   const idToken = await user.getIdToken();
   return { ...phone, uid: user.uid, email, idToken, direct: directCalls(user.uid) };
 }

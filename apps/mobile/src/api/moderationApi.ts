@@ -1,11 +1,4 @@
-import {
-  campSchema,
-  reportSchema,
-  reviewSchema,
-  type Camp,
-  type Review,
-  type Target,
-} from "@mashta/domain";
+import { campSchema, reportSchema, reviewSchema, type Post, type Target } from "@mashta/domain";
 import { collection, getCount, limit, orderBy, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { request } from "../services/network";
@@ -20,7 +13,7 @@ export function fetchModerationQueue(
   { db }: FirebaseHandles,
   { targetKind, state }: ModerationQueue,
   after: Cursor | null,
-): Promise<Page<Camp | Review>> {
+): Promise<Page<Post>> {
   const isHidden = where("status", "==", "hidden");
   const isReported = where("reported", "==", true);
   if (targetKind === "review") {

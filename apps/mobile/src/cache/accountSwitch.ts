@@ -16,10 +16,9 @@ function removePrivateQueries(queryClient: QueryClient) {
 }
 
 /** Drops the photos and forms that the last account had not sent yet. */
-export function dropUnsentWork({ uploadQueue, unsavedForms, session }: PhoneCache) {
+export function dropUnsentWork({ uploadQueue, unsavedForms }: PhoneCache) {
   uploadQueue.clear();
   unsavedForms.clear();
-  session.setState({ workOwner: null });
 }
 
 /**

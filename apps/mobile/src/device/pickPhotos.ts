@@ -1,4 +1,5 @@
 import {
+  failAs,
   isCutShort,
   LIMITS,
   Problem,
@@ -43,10 +44,6 @@ export async function filesPickedBeforeRestart(): Promise<PickedFile[]> {
   return result && "assets" in result ? (result.assets ?? []) : [];
 }
 
-function failAs(problem: ProblemCode) {
-  return (cause: unknown) => Promise.reject(new Problem(problem, { cause }));
-}
-
 async function checkFile(folder: PhotoFolder, file: PickedFile): Promise<PickedPhoto> {
   const tooBig = whyImageIsTooBig({ ...file, bytes: file.fileSize ?? 0 });
   if (tooBig) throw new Problem(tooBig);
@@ -62,7 +59,7 @@ async function checkFile(folder: PhotoFolder, file: PickedFile): Promise<PickedP
   return photo;
 }
 
-/** Sorts picked files into at `most` so many photos that can be used, and the reasons why others cannot. */
+/** Takes the first `most` files that are usable photos, and says what was wrong with others. */
 export async function checkFiles(folder: PhotoFolder, files: PickedFile[], most: number) {
   const photos: PickedPhoto[] = [];
   const problems = new Set<ProblemCode>();

@@ -9,7 +9,7 @@ import { usePhoneCache, useServices } from "../context/appContexts";
 import type { FirebaseHandles } from "../services/firebase";
 import { useUid } from "./useSession";
 
-export function campQuery(firebase: FirebaseHandles, cache: PhoneCache, campId: string) {
+function campQuery(firebase: FirebaseHandles, cache: PhoneCache, campId: string) {
   const saved = cache.savedCamps.find(campId);
   return queryOptions({
     queryKey: keys.camp(campId),
@@ -21,6 +21,11 @@ export function campQuery(firebase: FirebaseHandles, cache: PhoneCache, campId: 
     initialData: saved?.camp ?? undefined,
     initialDataUpdatedAt: saved?.fetchedAt,
   });
+}
+
+/** Reads a camp however fresh the cached one is, and shows it on every screen. */
+export function rereadCamp(firebase: FirebaseHandles, cache: PhoneCache, campId: string) {
+  return cache.queryClient.query({ ...campQuery(firebase, cache, campId), staleTime: 0 });
 }
 
 /** Its data is null when the camp is gone. */

@@ -7,7 +7,7 @@ import type { SavedCamp } from "../cache/savedCamps";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
 import { isolated } from "../i18n/format";
-import { campQuery } from "./useCamps";
+import { rereadCamp } from "./useCamps";
 import { useHeldDirectory } from "./useDirectory";
 import { useSavedCamps } from "./useSavedCamps";
 
@@ -27,16 +27,15 @@ export function useKeepSavedCamps() {
   const { firebase, mediaStore } = useServices();
   const cache = usePhoneCache();
   const savedCamps = useSavedCamps();
-  const cards = useHeldDirectory()?.cards;
+  const directory = useHeldDirectory();
+  // With nothing saved, a start need not index the whole list.
+  const cards = savedCamps.length > 0 ? directory?.cards : undefined;
   const listed = useMemo(() => new Map(cards?.map((card) => [card.id, card])), [cards]);
 
   async function keepDetails({ card, fetchedAt }: SavedCamp) {
     const differsFromList = cards !== undefined && !isEqual(card, listed.get(card.id));
     if (!differsFromList && isRecent(fetchedAt)) return;
-    const camp = await cache.queryClient.query({
-      ...campQuery(firebase, cache, card.id),
-      staleTime: 0,
-    });
+    const camp = await rereadCamp(firebase, cache, card.id);
     if (!camp) toast(t("saved.gone", { name: isolated(card.name) }), "warning");
   }
 

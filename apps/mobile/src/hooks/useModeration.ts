@@ -5,7 +5,7 @@ import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { pagedQuery } from "./paging";
-import { campQuery } from "./useCamps";
+import { rereadCamp } from "./useCamps";
 import { useUid } from "./useSession";
 
 export type { ModerationQueue } from "../api/moderationApi";
@@ -43,7 +43,7 @@ export function useModerationActions() {
       keys.ownReview(uid, campId),
     ];
     await Promise.allSettled([
-      queryClient.query({ ...campQuery(firebase, cache, campId), staleTime: 0 }),
+      rereadCamp(firebase, cache, campId),
       ...changed.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
     ]);
   }

@@ -30,6 +30,7 @@ export function useSessionActions() {
     await authApi.signOut(firebase);
     switchAccount(cache, null);
     dropUnsentWork(cache);
+    cache.session.setState({ workOwner: null });
     cache.preferences.setState({ isPastWelcome: false });
   }
 
@@ -52,8 +53,7 @@ export function useSessionActions() {
     deleteAccount: async (password: string) => {
       await authApi.confirmDeletion(firebase, password);
       // Now, because after a lost answer the person could not sign in again to clear them.
-      cache.uploadQueue.clear();
-      cache.unsavedForms.clear();
+      dropUnsentWork(cache);
       cache.savedCamps.clear();
       try {
         await accountsApi.deleteAccount(firebase);

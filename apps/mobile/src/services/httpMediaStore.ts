@@ -1,4 +1,4 @@
-import { DEADLINE_MS, Problem } from "@mashta/domain";
+import { DEADLINE_MS, failAs, Problem } from "@mashta/domain";
 import type { Auth } from "firebase/auth";
 import type { MediaStore } from "./mediaStore";
 import { freshToken, refusalSchema, request } from "./network";
@@ -20,11 +20,13 @@ export function createHttpMediaStore({
     };
     await request(kind, async () => {
       const signal = AbortSignal.timeout(DEADLINE_MS[kind]);
-      const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(unreachable);
+      const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(
+        failAs("offline"),
+      );
       if (response.ok) return;
       if (response.status === 500) throw new Problem("unexpected");
       // Any other error that names no problem comes from a gateway or a busy server.
-      const body: unknown = await response.json().catch(unreachable);
+      const body: unknown = await response.json().catch(failAs("offline"));
       throw new Problem(refusalSchema.safeParse(body).data?.problem ?? "offline");
     });
   }
@@ -37,8 +39,4 @@ export function createHttpMediaStore({
     urlFor: (storageKey, size = "large") => `${urlOf(storageKey)}?size=${size}`,
     remove: (storageKey) => send("call", storageKey, { method: "DELETE" }),
   };
-}
-
-function unreachable(cause: unknown): never {
-  throw new Problem("offline", { cause });
 }
