@@ -1,5 +1,7 @@
 // Expo then leaves Node's `fetch` in place. Its own is native code, and only a stub under Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// Without this, Testing Library rushes the fake clock past the app's deadlines whenever it waits.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "true";
 
 const shared = {
   modulePathIgnorePatterns: ["<rootDir>/(backend/)?dist/"],
@@ -43,6 +45,12 @@ const app = {
   preset: "jest-expo",
   resolver: "<rootDir>/tests/helpers/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/tests/helpers/device/mockDevice.ts"],
+  // The clock runs by itself, and a test can also move it forward.
+  fakeTimers: {
+    enableGlobally: true,
+    advanceTimers: 5,
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
     "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",

@@ -19,6 +19,7 @@ export function emulatedServices(
     firebase,
     mediaStore: createHttpMediaStore({ baseUrl, auth: firebase.auth }),
     geocoder: fakeGeocoder,
+    pagesUrl: functionUrl({ host, ports }, "pages"),
     contactEmail: "contact@mashta.test",
   };
 }

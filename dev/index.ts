@@ -1,6 +1,6 @@
 import { App } from "@mashta/mobile/App";
 import { createDocumentPhotoFolder } from "@mashta/mobile/src/services/documentPhotoFolder";
-import { nativeMaps } from "@mashta/mobile/src/services/nativeMaps";
+import { nativeMaps } from "@mashta/mobile/src/components/maps/nativeMaps";
 import { storedSignIn } from "@mashta/mobile/src/services/storedSignIn";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";

@@ -3,10 +3,10 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { DirectedRoot } from "./src/components/DirectedRoot";
+import { DirectedRoot } from "./src/components/layout/DirectedRoot";
 import { PhoneCacheContext, ServicesContext, UploaderContext } from "./src/context/appContexts";
 import { FinderProvider } from "./src/context/FinderContext";
-import { ToastProvider } from "./src/context/ToastContext";
+import { ToastProvider } from "./src/components/feedback/ToastProvider";
 import { useFollowConnection } from "./src/hooks/useConnection";
 import { useKeepSavedCamps } from "./src/hooks/useKeepSavedCamps";
 import { useFollowSignIn } from "./src/hooks/useSession";

@@ -5,7 +5,7 @@ import {
   campSchema,
   reportSchema,
   reviewSchema,
-  targetSchema,
+  targetRefSchema,
 } from "@mashta/domain";
 import { z } from "zod";
 import { collectionOf } from "./database";
@@ -24,7 +24,7 @@ const reviewBanSchema = z.object({
 });
 
 const decisionSchema = z.object({
-  ...targetSchema.shape,
+  ...targetRefSchema.shape,
   id: z.string(),
   campId: z.string(),
   /** The camp's owner or the review's author. */

@@ -1,6 +1,5 @@
 import { languageSchema } from "@mashta/domain";
-import { ar } from "@mashta/mobile/src/i18n/ar";
-import { en } from "@mashta/mobile/src/i18n/en";
+import { loadTexts } from "@mashta/texts";
 import i18next from "i18next";
 import path from "node:path";
 import type { Browser, ViewportSize } from "playwright-core";
@@ -34,7 +33,7 @@ export async function takeWalks(
   { folder, ...options }: WalkOptions,
 ) {
   const errors: string[] = [];
-  await i18next.init({ resources: { ar: { translation: ar }, en: { translation: en } } });
+  await loadTexts(i18next, "ar");
 
   for (const language of languageSchema.options) {
     await i18next.changeLanguage(language);

@@ -1,4 +1,4 @@
-import { CALLS, LIMITS, targetOf } from "@mashta/domain";
+import { CALLS, LIMITS, targetRefOf } from "@mashta/domain";
 import * as backend from "../../backend/src";
 import { complaintAbout, COMPLETE, editOf, idsOf, newCamp, newPhoto } from "./helpers/content";
 import { overwrite, wholeDatabase } from "./helpers/database";
@@ -68,8 +68,8 @@ function goodCall(name: string): [Person, object] {
     deleteAlbumPhoto: [supervisor, { photoId }],
     reportTarget: [author, complaintAbout(camp)],
     hideTarget: [supervisor, complaintAbout(review)],
-    unhideTarget: [supervisor, targetOf(world.hidden.camp)],
-    dismissReports: [supervisor, targetOf(camp)],
+    unhideTarget: [supervisor, targetRefOf(world.hidden.camp)],
+    dismissReports: [supervisor, targetRefOf(camp)],
   }[name];
 }
 
@@ -137,7 +137,7 @@ describe("another's document", () => {
 
   test.each(["reportTarget", "hideTarget", "unhideTarget", "dismissReports"])(
     "%s says that a draft is gone",
-    (name) => expectRefusal(name, { with: targetOf(world.draft.camp) }, "campGone"),
+    (name) => expectRefusal(name, { with: targetRefOf(world.draft.camp) }, "campGone"),
   );
 
   test.each(["author", "supervisor"])("the %s cannot review a hidden camp", (who) => {
@@ -146,7 +146,7 @@ describe("another's document", () => {
   });
 
   test.each(["camper", "supervisor"])("a %s cannot report a hidden review", (who) => {
-    const hidden = targetOf(world.hiddenReview);
+    const hidden = targetRefOf(world.hiddenReview);
     return expectRefusal("reportTarget", { by: world.people[who], with: hidden }, "reviewGone");
   });
 

@@ -1,4 +1,4 @@
-import { cardOf, NO_RATING, type Camp, type Review, targetOf } from "@mashta/domain";
+import { cardOf, NO_RATING, type Camp, type Review, targetRefOf } from "@mashta/domain";
 import { clearEmulators } from "../helpers/emulators";
 import {
   complaintAbout,
@@ -30,7 +30,7 @@ describe("a report", () => {
 
     expect(await storedReview(review)).toEqual({ ...review, reported: true });
     expect(await storedIn("reports")).toMatchObject([
-      { ...targetOf(review), reporterId: owner.uid, reason: "Never came", open: true },
+      { ...targetRefOf(review), reporterId: owner.uid, reason: "Never came", open: true },
     ]);
   });
 
@@ -54,7 +54,7 @@ describe("a report", () => {
   describe("that was dismissed", () => {
     beforeEach(async () => {
       await owner.direct.reportTarget(complaintAbout(review));
-      await moderator.dismissReports(targetOf(review));
+      await moderator.dismissReports(targetRefOf(review));
     });
 
     test("is closed, and leaves the review as it was", async () => {
@@ -107,8 +107,8 @@ describe("a hidden review", () => {
   });
 
   test("counts once again, however often it is unhidden", async () => {
-    await moderator.unhideTarget(targetOf(review));
-    await moderator.unhideTarget(targetOf(review));
+    await moderator.unhideTarget(targetRefOf(review));
+    await moderator.unhideTarget(targetRefOf(review));
 
     expect(await storedReview(review)).toEqual(review);
     expect(await storedCard(camp)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
@@ -128,7 +128,7 @@ describe("a hidden camp", () => {
   });
 
   test("is listed again when unhidden", async () => {
-    await moderator.unhideTarget(targetOf(camp));
+    await moderator.unhideTarget(targetRefOf(camp));
 
     expect(await storedCard(camp)).toEqual({ ...cardOf(camp), ratingSum: 4, ratingCount: 1 });
   });
@@ -136,7 +136,7 @@ describe("a hidden camp", () => {
   test("is unhidden as a draft if it has lost a required field", async () => {
     await owner.direct.saveCamp(editOf(camp, NAME_ONLY));
 
-    await moderator.unhideTarget(targetOf(camp));
+    await moderator.unhideTarget(targetRefOf(camp));
 
     expect(await storedCamp(camp)).toMatchObject({ status: "draft", hiddenReason: null });
   });
@@ -144,7 +144,7 @@ describe("a hidden camp", () => {
 
 test.each([
   ["hiding", () => moderator.hideTarget(complaintAbout(review))],
-  ["dismissing", () => moderator.dismissReports(targetOf(review))],
+  ["dismissing", () => moderator.dismissReports(targetRefOf(review))],
 ])("%s closes 600 reports and takes the review out of the queue", async (_, decide) => {
   await addReportsOn(review, 600);
 
@@ -168,9 +168,9 @@ test("each decision is recorded once, with who made it and when", async () => {
   const startedAt = Date.now();
 
   for (const decide of [
-    () => moderator.dismissReports(targetOf(review)),
+    () => moderator.dismissReports(targetRefOf(review)),
     () => moderator.hideTarget(complaintAbout(review, "Insults")),
-    () => moderator.unhideTarget(targetOf(review)),
+    () => moderator.unhideTarget(targetRefOf(review)),
     () => moderator.deleteReply({ reviewId: review.id }),
   ]) {
     await decide();
@@ -178,7 +178,7 @@ test("each decision is recorded once, with who made it and when", async () => {
   }
 
   const decisions = (await storedIn("decisions")).sort((a, b) => a.createdAt - b.createdAt);
-  const made = { ...targetOf(review), supervisorId: moderator.uid };
+  const made = { ...targetRefOf(review), supervisorId: moderator.uid };
   expect(decisions).toMatchObject([
     { ...made, action: "dismiss" },
     { ...made, action: "hide", reason: "Insults" },

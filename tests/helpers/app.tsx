@@ -1,11 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, configure, render, screen } from "@testing-library/react-native";
+import { configure, render, screen } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
 import { setLogLevel } from "firebase/firestore/lite";
-import { setTimeout as sleep } from "node:timers/promises";
 import { App } from "../../apps/mobile/App";
 import type { Services } from "../../apps/mobile/src/services/services";
 import { storedSignIn } from "../../apps/mobile/src/services/storedSignIn";
+import { functionUrl } from "../../dev/emulators/address";
 import { connectToEmulators } from "../../dev/emulators/connect";
 import { fakeGeocoder } from "../../dev/fakes/fakeGeocoder";
 import { createFakeMediaStore } from "../../dev/fakes/fakeMediaStore";
@@ -13,9 +13,7 @@ import { drawnMaps } from "../../dev/fakes/maps/drawnMaps";
 import { createMemoryPhotoFolder } from "../../dev/fakes/memoryPhotoFolder";
 import { cutOffStorage } from "./device/storage";
 import { clearEmulators, emulatorAddress } from "./emulators";
-
-/** The app writes its cache at most once a second. */
-const CACHE_WRITE_MS = 1_100;
+import { skipSeconds } from "./interruptions";
 
 // The first call to each function waits for the emulator to start it.
 configure({ asyncUtilTimeout: 20_000 });
@@ -48,6 +46,7 @@ export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}
       firebase,
       geocoder: fakeGeocoder,
       maps: drawnMaps,
+      pagesUrl: functionUrl(emulatorAddress(), "pages"),
       contactEmail: "contact@example.test",
       ...handedIn,
     };
@@ -67,7 +66,8 @@ export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}
     ...fakes,
     /** Kills the app and starts it afresh on the same storage. `meanwhile` runs in between. */
     async restart(meanwhile?: () => unknown) {
-      await act(() => sleep(CACHE_WRITE_MS));
+      // The app writes its query cache at most once per second.
+      await skipSeconds(2);
       await closeApp();
       await meanwhile?.();
       await launch();

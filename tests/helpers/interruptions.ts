@@ -1,35 +1,71 @@
-import { DEADLINE_MS } from "@mashta/domain";
-import { waitFor } from "@testing-library/react-native";
-import { phoneFetch } from "./device/network";
+import { act, waitFor } from "@testing-library/react-native";
+import { interceptors, type Interceptor } from "./device/network";
 
-const DEADLINES = { ...DEADLINE_MS };
+// Each helper takes a text to look for in a request's address or body, such as "saveCamp".
 
-export function restoreAnswers() {
-  globalThis.fetch = phoneFetch;
-  Object.assign(DEADLINE_MS, DEADLINES);
+function interceptEvery(text: string, intercept: Interceptor["intercept"]) {
+  const interceptor = { text, intercept };
+  interceptors.add(interceptor);
+  return () => void interceptors.delete(interceptor);
 }
 
-afterEach(restoreAnswers);
-
-/** Requests to that address reach the server, but their answers never come back. */
-export function loseAnswersFrom(address: string) {
-  let hasArrived = false;
-  globalThis.fetch = async (...request) => {
-    const response = await phoneFetch(...request);
-    if (!String(request[0]).includes(address)) return response;
-    hasArrived = true;
-    return new Promise<Response>(() => {});
-  };
-  return { untilArrived: () => waitFor(() => expect(hasArrived).toBe(true)) };
+function interceptNext(text: string, intercept: Interceptor["intercept"]) {
+  const stop = interceptEvery(text, (send) => {
+    stop();
+    return intercept(send);
+  });
 }
 
-/** So that a test need not wait half a minute for a request that hangs. */
-export function shortenDeadline(kind: keyof typeof DEADLINE_MS) {
-  Object.assign(DEADLINE_MS, { [kind]: 500 });
+const until = (condition: () => unknown) => waitFor(() => expect(condition()).toBeTruthy());
+
+/** The next such request stalls on its way to the server. `release` lets it land. */
+export function holdRequest(text: string) {
+  let land: (() => Promise<void>) | undefined;
+  interceptNext(text, (send) => new Promise((resolve) => (land = () => send().then(resolve))));
+
+  const untilHeld = () => until(() => land);
+  return { untilHeld, release: () => untilHeld().then(() => land()) };
 }
 
-/** For the rest of the test file: a clock that went back would stall timers that are running. */
+/** The next such request reaches the server. Its response is lost, or late if it is released. */
+export function holdResponse(text: string) {
+  let deliver: (() => void) | undefined;
+  interceptNext(text, async (send) => {
+    const response = await send();
+    return new Promise((resolve) => (deliver = () => resolve(response)));
+  });
+
+  const untilArrived = () => until(() => deliver);
+  return { untilArrived, release: () => untilArrived().then(() => deliver()) };
+}
+
+/** Such requests never reach the server, until `stop` is called. */
+export function dropRequests(text: string) {
+  const fail = () => Promise.reject(new TypeError("Network request failed"));
+  return { stop: interceptEvery(text, fail) };
+}
+
+/** Such requests get this HTTP status, as from a crashed or overloaded server. */
+export function respondWithStatus(text: string, status: number) {
+  return { stop: interceptEvery(text, async () => new Response("Error", { status })) };
+}
+
+/** Counts such requests from now on. */
+export function countRequests(text: string) {
+  const counter = { count: 0 };
+  interceptEvery(text, (send) => {
+    counter.count++;
+    return send();
+  });
+  return counter;
+}
+
+/** Moves the phone's clock forward, and runs the timers that come due. */
+export function skipSeconds(seconds: number) {
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+/** Moves the date forward while the app is closed. */
 export function skipDays(days: number) {
-  const earlierNow = Date.now;
-  Date.now = () => earlierNow() + days * 24 * 60 * 60_000;
+  jest.setSystemTime(Date.now() + days * 24 * 60 * 60_000);
 }

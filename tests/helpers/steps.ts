@@ -20,7 +20,7 @@ export async function openAs(person: Person, handedIn?: HandedIn) {
 /** From the list or the saved camps, to a camp whose details have loaded. */
 export async function openCamp(name = "Sidra Camp") {
   await tap(new RegExp(`^${name}`));
-  await see(/Confirmed/);
+  await see(/Confirmed|Updated by the owner/);
 }
 
 export async function openEditor(name = "Sidra Camp") {
@@ -31,6 +31,11 @@ export async function openEditor(name = "Sidra Camp") {
 export async function startNewCamp() {
   await tap("My camps");
   await tap("Add camp");
+}
+
+/** The editor's button is named for what it will do. */
+export function saveCampForm() {
+  return tap(/^(Publish|Save draft|Save)$/);
 }
 
 export async function deletePhoto(label: string) {

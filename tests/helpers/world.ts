@@ -1,10 +1,10 @@
 import {
   BLANK_CAMP_FORM,
   campIdFor,
-  targetOf,
+  targetRefOf,
   type Camp,
   type CampForm,
-  type Post,
+  type Target,
 } from "@mashta/domain";
 import { initializeApp } from "firebase/app";
 import {
@@ -104,12 +104,12 @@ export async function albumPhotoBy(curator: Person, caption: string) {
   return call(curator, "addAlbumPhoto", { photoId, caption });
 }
 
-export async function report(post: Post, reason: string) {
-  await call(await camper(), "reportTarget", { ...targetOf(post), reason });
+export async function report(target: Target, reason: string) {
+  await call(await camper(), "reportTarget", { ...targetRefOf(target), reason });
 }
 
-export async function hide(post: Post, reason = "Against the terms") {
-  await call(await supervisor(), "hideTarget", { ...targetOf(post), reason });
+export async function hide(target: Target, reason = "Against the terms") {
+  await call(await supervisor(), "hideTarget", { ...targetRefOf(target), reason });
 }
 
 export function deleteCamp(owner: Person, camp: Camp) {

@@ -6,7 +6,7 @@ import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import { connectClient, PASSWORD } from "../helpers/emulators";
-import { loseAnswersFrom, restoreAnswers, shortenDeadline } from "../helpers/interruptions";
+import { holdResponse, skipSeconds } from "../helpers/interruptions";
 import { openAs, openAsGuest, openCamp, see } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, storedIn } from "../helpers/world";
 
@@ -56,11 +56,10 @@ describe("registering", () => {
   });
 
   test("Retry enters the app after a registration whose answer was lost", async () => {
-    const request = loseAnswersFrom("createAccount");
-    shortenDeadline("call");
+    const request = holdResponse("createAccount");
     await submitRegistration("new@example.test");
     await request.untilArrived();
-    restoreAnswers();
+    await skipSeconds(31);
 
     await tap("Retry");
 
@@ -228,11 +227,10 @@ test("an account whose deletion was interrupted is offered to finish it", async 
 test("Retry finishes a deletion whose answer was lost", async () => {
   await openAs(await camper());
   await tap("Profile");
-  const request = loseAnswersFrom("deleteAccount");
-  shortenDeadline("call");
+  const request = holdResponse("deleteAccount");
   await deleteAccount(PASSWORD);
   await request.untilArrived();
-  restoreAnswers();
+  await skipSeconds(31);
 
   await tap("Retry");
 

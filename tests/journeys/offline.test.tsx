@@ -3,18 +3,13 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setTimeout as sleep } from "node:timers/promises";
 import { changeName } from "../../apps/mobile/src/api/accountsApi";
 import { call } from "../../apps/mobile/src/api/call";
-import { confirmCamp } from "../../apps/mobile/src/api/campsApi";
+import { confirmCamp } from "../../apps/mobile/src/api/ownCampsApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
 import { phoneFetch, setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
-import {
-  loseAnswersFrom,
-  restoreAnswers,
-  shortenDeadline,
-  skipDays,
-} from "../helpers/interruptions";
+import { holdResponse, skipSeconds, skipDays } from "../helpers/interruptions";
 import {
   openAs,
   openAsGuest,
@@ -135,9 +130,9 @@ describe("the banner", () => {
     await see("Sidra Camp");
 
     await app.restart(() => {
-      shortenDeadline("read");
       return setSignal("hanging");
     });
+    await skipSeconds(16);
 
     await see("Sidra Camp");
     await see("Offline");
@@ -195,13 +190,12 @@ describe("writes", () => {
     await openAs(owner);
     await startNewCamp();
     await fillIn("Camp name", "Second Camp");
-    const request = loseAnswersFrom("saveCamp");
-    shortenDeadline("call");
+    const request = holdResponse("saveCamp");
     await tap("Save");
-    await see(/may not have been saved/);
     await request.untilArrived();
+    await skipSeconds(31);
+    await see(/cannot tell whether this went through/);
 
-    restoreAnswers();
     await tap("Retry");
 
     await see("Saved as a draft");
@@ -212,11 +206,11 @@ describe("writes", () => {
     const app = await openAs(owner);
     await startNewCamp();
     await fillIn("Camp name", "Second Camp");
-    const request = loseAnswersFrom("saveCamp");
+    const request = holdResponse("saveCamp");
     await tap("Save");
     await request.untilArrived();
 
-    await app.restart(restoreAnswers);
+    await app.restart();
 
     await tap("My camps");
     await see("Second Camp");
@@ -246,13 +240,13 @@ describe("writes", () => {
     await tap("Profile");
     await tap("Change name");
     await fillIn("Name", "A new name");
-    shortenDeadline("call");
     await setSignal("hanging");
 
     await tap("Save");
     fireEvent.press(screen.getByLabelText("Close"));
+    await skipSeconds(31);
 
-    await see(/may not have been saved/);
+    await see(/cannot tell whether this went through/);
     expect(await valueOf("Name")).toBe("A new name");
   });
 

@@ -7,13 +7,14 @@ import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import { SETTINGS_LINK } from "../helpers/device/system";
-import { loseAnswersFrom, restoreAnswers } from "../helpers/interruptions";
+import { holdResponse } from "../helpers/interruptions";
 import {
   deletePhoto,
   openAs,
   openAsGuest,
   openCamp,
   openEditor,
+  saveCampForm,
   see,
   seeNo,
   startNewCamp,
@@ -70,7 +71,7 @@ describe("adding", () => {
     await tap("Photo 2 of 2 · After saving");
     await tap("Make it the cover");
 
-    await tap("Save");
+    await saveCampForm();
 
     await see("Saved as a draft");
     await waitFor(() => expect(queuedPhotos()).toEqual([]));
@@ -147,11 +148,11 @@ describe("the queue", () => {
     "an upload cut off after %s ends as exactly one photo after a restart",
     async (step) => {
       const app = await openItsEditor();
-      const request = loseAnswersFrom(step);
+      const request = holdResponse(step);
       await addPhotos(await plainPhoto());
       await request.untilArrived();
 
-      await app.restart(restoreAnswers);
+      await app.restart();
 
       await waitFor(() => expect(queuedPhotos()).toEqual([]));
       expect(await storedPhotos()).toMatchObject([{ uploadState: "uploaded" }]);
@@ -181,11 +182,11 @@ describe("the queue", () => {
     await startNewCamp();
     await fillIn("Camp name", "Second Camp");
     await addPhotos(await plainPhoto());
-    const request = loseAnswersFrom("saveCamp");
-    await tap("Save");
+    const request = holdResponse("saveCamp");
+    await saveCampForm();
     await request.untilArrived();
 
-    await app.restart(restoreAnswers);
+    await app.restart();
     await tap("My camps");
 
     await waitFor(() => expect(app.mediaStore.storedKeys()).toHaveLength(1));
@@ -240,7 +241,7 @@ describe("the queue", () => {
 
   test("deleting a photo whose reservation was never answered frees its place", async () => {
     await openItsEditor();
-    const request = loseAnswersFrom("reserveCampPhoto");
+    const request = holdResponse("reserveCampPhoto");
     await addPhotos(await plainPhoto());
     await request.untilArrived();
 

@@ -18,7 +18,10 @@ import { readOwnCamp, requireOwnCamp } from "./campAccess";
 import { campCountOf, lastCampNumber, readCounter, setCounter } from "./campCounters";
 import { addCamp, changeCamp } from "./campStore";
 
-export function saveCamp(uid: string, { campId, isNew, form }: CallData<"saveCamp">) {
+export function saveCamp(
+  uid: string,
+  { campId, revision, isNew = revision === 0, form }: CallData<"saveCamp">,
+) {
   return transactInTurn(isNew ? lastCampNumber : camps.doc(campId), async (tx) => {
     const caller = await readCaller(tx, uid);
     const existing = await readOne(tx, camps.doc(campId));
@@ -65,11 +68,15 @@ async function createCamp(
     ownerId: owner.id,
     photoKeys: [],
     status: earnedStatus(details),
+    hiddenBy: null,
     hiddenReason: null,
+    paused: false,
     reported: false,
     deleting: false,
     createdAt: now,
     updatedAt: now,
+    revision: 1,
+    changeCount: 0,
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Account, Camp, Post, Review, Target } from "@mashta/domain";
+import type { Account, Camp, Target, Review, TargetRef } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readCamp } from "../camps/campAccess";
 import { camps, reviews } from "../collections";
@@ -11,14 +11,14 @@ export type Content = { camp: Camp; review?: Review };
 export async function readContent(
   tx: Transaction,
   caller: Account,
-  { targetKind, targetId }: Target,
+  { targetKind, targetId }: TargetRef,
 ): Promise<Content> {
   return targetKind === "review"
     ? readReview(tx, caller, targetId)
     : { camp: await readCamp(tx, caller, targetId) };
 }
 
-export function itemOf({ camp, review }: Content): Post {
+export function itemOf({ camp, review }: Content): Target {
   return review ?? camp;
 }
 
@@ -26,11 +26,11 @@ export function ownerIdOf({ camp, review }: Content): string {
   return review ? review.authorId : camp.ownerId;
 }
 
-export function documentOf({ targetKind, targetId }: Target) {
+export function documentOf({ targetKind, targetId }: TargetRef) {
   return db.collection(targetKind === "review" ? reviews.path : camps.path).doc(targetId);
 }
 
 /** No card or rating depends on `reported`, so it is written by itself. */
-export function setReported(tx: Transaction, target: Target, reported: boolean): void {
+export function setReported(tx: Transaction, target: TargetRef, reported: boolean): void {
   tx.update(documentOf(target), { reported });
 }

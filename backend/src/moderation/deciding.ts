@@ -1,4 +1,4 @@
-import { earnedStatus, type Account, type CallData, type Target } from "@mashta/domain";
+import { earnedStatus, type Account, type CallData, type TargetRef } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readSupervisor } from "../accounts/caller";
 import { changeCamp } from "../camps/campStore";
@@ -21,7 +21,7 @@ export function hideTarget(uid: string, { reason, ...target }: CallData<"hideTar
   });
 }
 
-export function dismissReports(uid: string, target: Target) {
+export function dismissReports(uid: string, target: TargetRef) {
   return closeReportsAndDecide(uid, target, (tx, supervisor, content) => {
     if (!itemOf(content).reported) return;
 
@@ -30,7 +30,7 @@ export function dismissReports(uid: string, target: Target) {
   });
 }
 
-export function unhideTarget(uid: string, target: Target) {
+export function unhideTarget(uid: string, target: TargetRef) {
   return transact(async (tx) => {
     const supervisor = await readSupervisor(tx, uid);
     const content = await readContent(tx, supervisor, target);
@@ -54,7 +54,7 @@ export function unhideTarget(uid: string, target: Target) {
  */
 async function closeReportsAndDecide(
   uid: string,
-  target: Target,
+  target: TargetRef,
   decide: (tx: Transaction, supervisor: Account, content: Content) => void,
 ): Promise<null> {
   let decided = false;

@@ -1,11 +1,11 @@
-import { Problem, reportIdFor, type CallData, type Report, type Target } from "@mashta/domain";
+import { Problem, reportIdFor, type CallData, type Report, type TargetRef } from "@mashta/domain";
 import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { reports } from "../collections";
 import { readAll, readOne, transact } from "../database";
 import { documentOf, itemOf, ownerIdOf, readContent, setReported } from "./content";
 
-export function openReportsOn({ targetId }: Target) {
+export function openReportsOn({ targetId }: TargetRef) {
   return reports.where("targetId", "==", targetId).where("open", "==", true);
 }
 

@@ -38,6 +38,8 @@ async function startReview(tx: Transaction, author: Account, campId: string, now
     campId,
     authorId: author.id,
     reply: null,
+    replyRevision: 0,
+    revision: 1,
     status: ban ? "hidden" : "visible",
     hiddenReason: ban?.hiddenReason ?? null,
     reported: false,

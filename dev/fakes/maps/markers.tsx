@@ -1,4 +1,4 @@
-import { ClusterBubble } from "@mashta/mobile/src/components/ClusterBubble";
+import { ClusterBubble } from "@mashta/mobile/src/components/maps/ClusterBubble";
 import type { MapPin } from "@mashta/mobile/src/services/maps";
 import { Image, Pressable, StyleSheet, View } from "react-native";
 import logo from "@mashta/mobile/assets/logo.png";

@@ -29,7 +29,7 @@ async function startANewCamp(phone: Phone) {
 
   await phone.tap(t("common.back"));
   await phone.shoot("discard");
-  await phone.tap(t("editor.discard"));
+  await phone.tap(t("leaving.discard"));
 }
 
 async function editTheDraft(phone: Phone) {
@@ -46,7 +46,7 @@ async function editTheDraft(phone: Phone) {
   await phone.shoot("editor-location");
 
   await phone.tap(t("common.back"));
-  await phone.tap(t("editor.discard"));
+  await phone.tap(t("leaving.discard"));
 }
 
 async function editAPublishedCamp(phone: Phone) {

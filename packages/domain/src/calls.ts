@@ -4,7 +4,7 @@ import { campSchema } from "./camp";
 import { campFormSchema } from "./campForm";
 import { idSchema } from "./ids";
 import { LIMITS } from "./limits";
-import { reasonField, targetSchema } from "./moderation";
+import { reasonField, targetRefSchema } from "./moderation";
 import { albumPhotoSchema, campPhotoSchema, captionField, uploadStateSchema } from "./photo";
 import { replyField, reviewFormSchema, reviewSchema } from "./review";
 
@@ -15,6 +15,8 @@ const oneCamp = z.strictObject({ campId: idSchema });
 const oneReview = z.strictObject({ reviewId: idSchema });
 const oneCampPhoto = oneCamp.extend({ photoId: idSchema });
 const oneAlbumPhoto = z.strictObject({ photoId: idSchema });
+/** The revision that a save was made from. It is 0 for what has never been saved. */
+const revision = z.int().min(0).optional();
 const edge = z.int().min(1).max(LIMITS.photoLongEdge);
 
 const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSchema) });
@@ -29,20 +31,20 @@ export const CALLS = {
   deleteAccount: { takes: nothing, gives: z.null() },
 
   saveCamp: {
-    takes: oneCamp.extend({ isNew: z.boolean(), form: campFormSchema }),
+    takes: oneCamp.extend({ isNew: z.boolean().optional(), revision, form: campFormSchema }),
     gives: campSchema,
   },
   confirmCamp: { takes: oneCamp, gives: campSchema },
   deleteCamp: { takes: oneCamp, gives: z.null() },
 
   saveReview: {
-    takes: oneCamp.extend(reviewFormSchema.shape),
+    takes: oneCamp.extend({ ...reviewFormSchema.shape, revision }),
     gives: z.object({ camp: campSchema, review: reviewSchema }),
   },
   /** Answers with the camp, or with null when the caller may no longer read it. */
-  deleteReview: { takes: oneCamp, gives: campSchema.nullable() },
-  saveReply: { takes: oneReview.extend({ reply: replyField }), gives: reviewSchema },
-  deleteReply: { takes: oneReview, gives: reviewSchema },
+  deleteReview: { takes: oneCamp.extend({ revision }), gives: campSchema.nullable() },
+  saveReply: { takes: oneReview.extend({ reply: replyField, revision }), gives: reviewSchema },
+  deleteReply: { takes: oneReview.extend({ revision }), gives: reviewSchema },
 
   reserveCampPhoto: {
     takes: oneCampPhoto.extend({ width: edge, height: edge }),
@@ -65,10 +67,10 @@ export const CALLS = {
   },
   deleteAlbumPhoto: { takes: oneAlbumPhoto, gives: z.null() },
 
-  reportTarget: { takes: targetSchema.extend({ reason: reasonField }), gives: z.null() },
-  hideTarget: { takes: targetSchema.extend({ reason: reasonField }), gives: z.null() },
-  unhideTarget: { takes: targetSchema, gives: z.null() },
-  dismissReports: { takes: targetSchema, gives: z.null() },
+  reportTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
+  hideTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
+  unhideTarget: { takes: targetRefSchema, gives: z.null() },
+  dismissReports: { takes: targetRefSchema, gives: z.null() },
 };
 
 export type CallName = keyof typeof CALLS;

@@ -27,7 +27,11 @@ export const campSchema = z.object({
   /** The storage keys of the uploaded photos, in album order. The first is the cover. */
   photoKeys: z.array(z.string()),
   status: z.enum(["draft", "published", "hidden"]),
+  /** Why a hidden camp is hidden. A "hold" waits for a supervisor's approval. */
+  hiddenBy: z.enum(["supervisor", "suspension", "hold"]).nullable().default(null),
   hiddenReason: z.string().nullable(),
+  /** A paused camp stays a draft until its owner resumes it. */
+  paused: z.boolean().default(false),
   reported: z.boolean(),
   deleting: z.boolean(),
   ratingSum: z.int(),
@@ -37,6 +41,10 @@ export const campSchema = z.object({
   createdAt: z.number(),
   /** When the owner last saved or confirmed the details. */
   updatedAt: z.number(),
+  /** Raised by each of the owner's saves. A save names the revision that it was made from. */
+  revision: z.int().default(1),
+  /** Raised by every write, so the phone can tell whether a card or the details are newer. */
+  changeCount: z.int().default(0),
 });
 export type Camp = z.infer<typeof campSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { campSchema, type Camp } from "./camp";
 import { isFacilityKey } from "./facilities";
+import { searchTextOf } from "./search";
 
 const CARDS_PER_DIRECTORY_PAGE = 200;
 
@@ -9,8 +10,11 @@ export const cardSchema = campSchema
   .pick({
     id: true,
     campNumber: true,
+    ownerId: true,
     name: true,
     nameNormalized: true,
+    phone: true,
+    addressText: true,
     city: true,
     weekendPriceSar: true,
     priceUnit: true,
@@ -19,17 +23,25 @@ export const cardSchema = campSchema
     ratingSum: true,
     ratingCount: true,
     createdAt: true,
+    changeCount: true,
   })
   .extend({
     priceSar: z.number(),
     lat: z.number(),
     lng: z.number(),
     coverKey: z.string().nullable(),
+    searchText: z.string(),
   });
 export type Card = z.infer<typeof cardSchema>;
 
-/** `directory/{n}`: cards by camp id. */
-export const directoryPageSchema = z.object({ cards: z.record(z.string(), cardSchema) });
+/** `directory/{n}`: cards by camp id. An unreadable card becomes null, and spares the rest. */
+export const directoryPageSchema = z.object({
+  version: z.string().default(""),
+  cards: z.record(z.string(), cardSchema.nullable().catch(null)),
+});
+
+/** `directoryIndex/pages`: each page's version, a random text that every write to it replaces. */
+export const directoryIndexSchema = z.object({ versions: z.record(z.string(), z.string()) });
 
 export function directoryPageOf(campNumber: number): number {
   return Math.floor((campNumber - 1) / CARDS_PER_DIRECTORY_PAGE);
@@ -42,5 +54,6 @@ export function cardOf(camp: Camp): Card | null {
     ...camp,
     facilities: camp.facilities.filter(isFacilityKey),
     coverKey: camp.photoKeys[0] ?? null,
+    searchText: searchTextOf(camp),
   });
 }

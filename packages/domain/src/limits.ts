@@ -27,8 +27,13 @@ export const LIMITS = {
   captionMax: 200,
   photoMegabytes: 10,
   photoMegapixels: 50,
+  originalMegabytes: 100,
+  originalMegapixels: 250,
   photoLongEdge: 1_600,
 
+  cityRadiusKm: 80,
+
+  campsPerDay: 10,
   reviewsPerDay: 50,
   reportsPerDay: 50,
   photosPerDay: 500,

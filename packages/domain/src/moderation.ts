@@ -4,15 +4,15 @@ import { idSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 /** A camp or a review, as the subject of a report or of a supervisor's decision. */
-export const targetSchema = z.strictObject({
+export const targetRefSchema = z.strictObject({
   targetKind: z.enum(["camp", "review"]),
   targetId: idSchema,
 });
-export type Target = z.infer<typeof targetSchema>;
+export type TargetRef = z.infer<typeof targetRefSchema>;
 
 /** `reports/{targetId}_{reporterId}` */
 export const reportSchema = z.object({
-  ...targetSchema.shape,
+  ...targetRefSchema.shape,
   id: z.string(),
   campId: z.string(),
   reporterId: z.string(),

@@ -26,6 +26,7 @@ export const problemCodeSchema = z.enum([
   "reasonLength",
   "captionTooLong",
   "mapLinkShort",
+  "mapLinkNoPin",
   "mapLinkUnreadable",
   "spotAbroad",
 
@@ -34,6 +35,11 @@ export const problemCodeSchema = z.enum([
   "notAllowed",
   "emailInUse",
   "wrongCredentials",
+  "wrongPassword",
+  "accountUnfinished",
+  "accountSuspended",
+  "supervisorNotSuspendable",
+  "ownContentDecision",
   "tooManyAttempts",
   "ownCamp",
   "ownContent",
@@ -43,12 +49,14 @@ export const problemCodeSchema = z.enum([
   "reviewGone",
   "reviewExists",
   "photoGone",
+  "staleRevision",
 
   // Limits
   "tooManyCamps",
   "tooManyPhotos",
   "tooManyBlocked",
   "tooManySaved",
+  "dailyCamps",
   "dailyReviews",
   "dailyReports",
   "dailyPhotos",
@@ -56,6 +64,8 @@ export const problemCodeSchema = z.enum([
   // Image files
   "imageTooLarge",
   "imageTooManyPixels",
+  "originalTooLarge",
+  "photoFileMissing",
   "imageCutShort",
   "notAnImage",
 
@@ -69,6 +79,7 @@ export const problemCodeSchema = z.enum([
   // The network
   "offline",
   "timedOut",
+  "serverError",
   "unexpected",
 ]);
 export type ProblemCode = z.infer<typeof problemCodeSchema>;

@@ -1,3 +1,4 @@
+import type { Camp } from "./camp";
 import type { Card } from "./card";
 import { normalizeName } from "./normalizeName";
 import { cleanLine, withoutMarks } from "./text";
@@ -8,6 +9,11 @@ const NUMBER_LABELS = /camp|number|no|المخيم|مخيم|رقم/g;
 function campNumberIn(normalizedQuery: string): number | null {
   const rest = normalizedQuery.replace(NUMBER_LABELS, " ").trim();
   return /^\d+$/.test(rest) ? Number(rest) : null;
+}
+
+/** What search reads besides the name. The server stores it, as normalizing is slow on a phone. */
+export function searchTextOf(camp: Pick<Camp, "name" | "city" | "addressText">): string {
+  return normalizeName(`${camp.name} ${camp.city} ${camp.addressText}`);
 }
 
 /** The camps with every typed word in their name, and the camp with the typed number. */

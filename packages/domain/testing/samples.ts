@@ -1,4 +1,4 @@
-import { cardSchema, NO_RATING, normalizeName, type Camp, type Card } from "../src";
+import { cardSchema, NO_RATING, normalizeName, searchTextOf, type Camp, type Card } from "../src";
 
 export function sampleCamp(changes: Partial<Camp> = {}): Camp {
   const name = changes.name ?? "مخيم السدرة";
@@ -22,18 +22,23 @@ export function sampleCamp(changes: Partial<Camp> = {}): Camp {
     description: "",
     photoKeys: [],
     status: "published",
+    hiddenBy: null,
     hiddenReason: null,
+    paused: false,
     reported: false,
     deleting: false,
     ...NO_RATING,
     createdAt: 0,
     updatedAt: 0,
+    revision: 1,
+    changeCount: 0,
     ...changes,
   };
 }
 
 export function sampleCard(changes: Partial<Camp> = {}): Card {
-  return cardSchema.parse({ ...sampleCamp(changes), coverKey: null });
+  const camp = sampleCamp(changes);
+  return cardSchema.parse({ ...camp, coverKey: null, searchText: searchTextOf(camp) });
 }
 
 export function namesOf(cards: Card[]): string[] {

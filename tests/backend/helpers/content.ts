@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import {
   BLANK_CAMP_FORM,
   campIdFor,
-  targetOf,
+  targetRefOf,
   type Camp,
   type CampForm,
-  type Post,
+  type Target,
 } from "@mashta/domain";
 import { plainPhoto } from "./images";
 import { upload } from "./mediaClient";
@@ -41,8 +41,8 @@ export function idsOf(photo: { id: string; campId: string }) {
 }
 
 /** What `reportTarget` and `hideTarget` take. */
-export function complaintAbout(item: Post, reason = "Abusive") {
-  return { ...targetOf(item), reason };
+export function complaintAbout(item: Target, reason = "Abusive") {
+  return { ...targetRefOf(item), reason };
 }
 
 export function publishedCamp(owner: Person) {

@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
-import { Linking, Share } from "react-native";
-import { phoneFetch, setSignal } from "./network";
+import { AppState, Linking, Share } from "react-native";
+import { addAppStateListener } from "./appState";
+import { interceptors, phoneFetch, setSignal } from "./network";
 import { phone, resetPhone } from "./phone";
 import { storage } from "./storage";
 
@@ -29,7 +30,11 @@ globalThis.fetch = phoneFetch;
 beforeEach(async () => {
   resetPhone();
   storage.clear();
+  interceptors.clear();
+  globalThis.fetch = phoneFetch;
+  jest.setSystemTime(jest.getRealSystemTime());
   await setSignal("online");
+  jest.spyOn(AppState, "addEventListener").mockImplementation(addAppStateListener);
   jest.spyOn(Linking, "getInitialURL").mockImplementation(async () => phone.startLink);
   jest.spyOn(Share, "share").mockImplementation(async ({ message }) => {
     phone.sharedTexts.push(message);

@@ -14,11 +14,23 @@ export async function setSignal(next: Signal) {
 
 const nodeFetch = fetch;
 
+export type Interceptor = {
+  text: string;
+  intercept: (send: () => Promise<Response>) => Promise<Response>;
+};
+
+/** What `interruptions.ts` has put between the phone and the server. */
+export const interceptors = new Set<Interceptor>();
+
 /** Node's own `fetch`, over the signal that the test has set. */
-export function phoneFetch(...request: Parameters<typeof fetch>) {
-  if (signal === "online" || String(request[0]).startsWith("data:")) return nodeFetch(...request);
+export function phoneFetch(url: RequestInfo | URL, init?: RequestInit) {
+  const send = () => nodeFetch(url, init);
+  if (String(url).startsWith("data:")) return send();
   if (signal === "hanging") return new Promise<Response>(() => {});
-  return Promise.reject(new TypeError("Network request failed"));
+  if (signal !== "online") return Promise.reject(new TypeError("Network request failed"));
+
+  const interceptor = [...interceptors].find(({ text }) => `${url} ${init?.body}`.includes(text));
+  return interceptor ? interceptor.intercept(send) : send();
 }
 
 const netInfo = {

@@ -1,4 +1,10 @@
-import { campSchema, reportSchema, reviewSchema, type Post, type Target } from "@mashta/domain";
+import {
+  campSchema,
+  reportSchema,
+  reviewSchema,
+  type Target,
+  type TargetRef,
+} from "@mashta/domain";
 import { collection, getCount, limit, orderBy, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { request } from "../services/network";
@@ -7,13 +13,13 @@ import { readAll, readPage, type Cursor, type Page } from "./documents";
 
 const REASONS_SHOWN = 5;
 
-export type ModerationQueue = { targetKind: Target["targetKind"]; state: "reported" | "hidden" };
+export type ModerationQueue = { targetKind: TargetRef["targetKind"]; state: "reported" | "hidden" };
 
 export function fetchModerationQueue(
   { db }: FirebaseHandles,
   { targetKind, state }: ModerationQueue,
   after: Cursor | null,
-): Promise<Page<Post>> {
+): Promise<Page<Target>> {
   const isHidden = where("status", "==", "hidden");
   const isReported = where("reported", "==", true);
   if (targetKind === "review") {
@@ -40,18 +46,18 @@ export async function fetchOpenReports({ db }: FirebaseHandles, targetId: string
   return { newest, count: total.data().count };
 }
 
-export function reportTarget(firebase: FirebaseHandles, target: Target, reason: string) {
+export function reportTarget(firebase: FirebaseHandles, target: TargetRef, reason: string) {
   return call(firebase, "reportTarget", { ...target, reason });
 }
 
-export function hideTarget(firebase: FirebaseHandles, target: Target, reason: string) {
+export function hideTarget(firebase: FirebaseHandles, target: TargetRef, reason: string) {
   return call(firebase, "hideTarget", { ...target, reason });
 }
 
-export function unhideTarget(firebase: FirebaseHandles, target: Target) {
+export function unhideTarget(firebase: FirebaseHandles, target: TargetRef) {
   return call(firebase, "unhideTarget", target);
 }
 
-export function dismissReports(firebase: FirebaseHandles, target: Target) {
+export function dismissReports(firebase: FirebaseHandles, target: TargetRef) {
   return call(firebase, "dismissReports", target);
 }

@@ -1,4 +1,4 @@
-import { reviewSchema, type ReviewForm } from "@mashta/domain";
+import { reviewSchema, type Review, type ReviewForm } from "@mashta/domain";
 import { collection, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { call } from "./call";
@@ -20,18 +20,27 @@ export async function fetchOwnReview(firebase: FirebaseHandles, campId: string, 
   return review ?? null;
 }
 
-export function saveReview(firebase: FirebaseHandles, campId: string, form: ReviewForm) {
-  return call(firebase, "saveReview", { campId, ...form });
+export function saveReview(
+  firebase: FirebaseHandles,
+  campId: string,
+  revision: number,
+  form: ReviewForm,
+) {
+  return call(firebase, "saveReview", { campId, revision, ...form });
 }
 
-export function deleteReview(firebase: FirebaseHandles, campId: string) {
-  return call(firebase, "deleteReview", { campId });
+export function deleteReview(firebase: FirebaseHandles, { campId, revision }: Review) {
+  return call(firebase, "deleteReview", { campId, revision });
 }
 
-export function saveReply(firebase: FirebaseHandles, reviewId: string, reply: string) {
-  return call(firebase, "saveReply", { reviewId, reply });
+export function saveReply(firebase: FirebaseHandles, review: Review, reply: string) {
+  return call(firebase, "saveReply", {
+    reviewId: review.id,
+    revision: review.replyRevision,
+    reply,
+  });
 }
 
-export function deleteReply(firebase: FirebaseHandles, reviewId: string) {
-  return call(firebase, "deleteReply", { reviewId });
+export function deleteReply(firebase: FirebaseHandles, review: Review) {
+  return call(firebase, "deleteReply", { reviewId: review.id, revision: review.replyRevision });
 }

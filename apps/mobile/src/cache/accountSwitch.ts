@@ -16,9 +16,10 @@ function removePrivateQueries(queryClient: QueryClient) {
 }
 
 /** Drops the photos and forms that the last account had not sent yet. */
-export function dropUnsentWork({ uploadQueue, unsavedForms }: PhoneCache) {
+export function dropUnsentWork({ uploadQueue, unsavedForms, unsavedReviews }: PhoneCache) {
   uploadQueue.clear();
   unsavedForms.clear();
+  unsavedReviews.clear();
 }
 
 /**

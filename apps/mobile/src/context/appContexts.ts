@@ -1,5 +1,5 @@
 import type { PhoneCache } from "../cache/phoneCache";
-import type { Uploader } from "../cache/uploader";
+import type { Uploader } from "../uploads/uploader";
 import type { Services } from "../services/services";
 import { createRequiredContext } from "./requiredContext";
 

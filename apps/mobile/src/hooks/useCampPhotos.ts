@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import * as photosApi from "../api/photosApi";
 import { showChangedPhotos } from "../cache/campUpdates";
-import { campTiles } from "../cache/photoTiles";
+import { campTiles } from "../uploads/photoTiles";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices, useUploader } from "../context/appContexts";
 import { useQueuedPhotos, useSendingPhotoId } from "./useUploads";

@@ -1,4 +1,4 @@
-import { filterCamps, searchCamps, sortCamps, type Card } from "@mashta/domain";
+import type { Card } from "@mashta/domain";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchCards } from "../api/campsApi";
@@ -6,7 +6,6 @@ import { forgetUnlistedCamps } from "../cache/campUpdates";
 import type { PhoneCache } from "../cache/phoneCache";
 import { keys, type Directory } from "../cache/queryKeys";
 import { usePhoneCache, useServices } from "../context/appContexts";
-import { useFinder } from "../context/FinderContext";
 import type { FirebaseHandles } from "../services/firebase";
 
 const NO_CARDS: Card[] = [];
@@ -46,20 +45,4 @@ export function useCards(): Card[] {
 export function useCard(campId: string): Card | undefined {
   const cards = useCards();
   return useMemo(() => cards.find((card) => card.id === campId), [cards, campId]);
-}
-
-/** The cards that match the search and the filters, in the chosen order. */
-export function useFoundCards(): Card[] {
-  const cards = useCards();
-  const { search, filters, sort, origin } = useFinder();
-  const { priceDay } = filters;
-  // Sorting is the slow step and comes first, so that typing repeats only the quick ones.
-  const sorted = useMemo(
-    () => sortCamps(cards, sort, { origin, priceDay }),
-    [cards, sort, origin, priceDay],
-  );
-  return useMemo(
-    () => searchCamps(filterCamps(sorted, filters), search),
-    [sorted, filters, search],
-  );
 }

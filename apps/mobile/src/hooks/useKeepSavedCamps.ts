@@ -3,11 +3,11 @@ import isEqual from "lodash/isEqual";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
-import type { SavedCamp } from "../cache/savedCamps";
+import type { SavedCamp } from "../stores/savedCamps";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
-import { isolated } from "../i18n/format";
-import { rereadCamp } from "./useCamps";
+import { isolated } from "@mashta/texts";
+import { rereadCamp } from "./useCamp";
 import { useHeldDirectory } from "./useDirectory";
 import { useSavedCamps } from "./useSavedCamps";
 

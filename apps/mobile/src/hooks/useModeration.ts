@@ -1,28 +1,28 @@
-import { campIdOf, targetOf, type Post } from "@mashta/domain";
+import { campIdOf, targetRefOf, type Target } from "@mashta/domain";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import * as moderationApi from "../api/moderationApi";
 import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { pagedQuery } from "./paging";
-import { rereadCamp } from "./useCamps";
+import { rereadCamp } from "./useCamp";
 import { useUid } from "./useSession";
 
 export type { ModerationQueue } from "../api/moderationApi";
 
 export function useModerationQueue(queue: moderationApi.ModerationQueue) {
   const { firebase } = useServices();
-  const posts = pagedQuery([...keys.moderation, "queue", queue], (after) =>
+  const targets = pagedQuery([...keys.moderation, "queue", queue], (after) =>
     moderationApi.fetchModerationQueue(firebase, queue, after),
   );
-  return useInfiniteQuery({ ...posts, staleTime: 0, meta: MEMORY_ONLY });
+  return useInfiniteQuery({ ...targets, staleTime: 0, meta: MEMORY_ONLY });
 }
 
-export function useOpenReports(post: Post) {
+export function useOpenReports(target: Target) {
   const { firebase } = useServices();
   return useQuery({
-    queryKey: [...keys.moderation, "reports", post.id],
-    queryFn: () => moderationApi.fetchOpenReports(firebase, post.id),
+    queryKey: [...keys.moderation, "reports", target.id],
+    queryFn: () => moderationApi.fetchOpenReports(firebase, target.id),
     staleTime: 0,
     meta: MEMORY_ONLY,
   });
@@ -35,8 +35,8 @@ export function useModerationActions() {
   const { queryClient } = cache;
 
   /** The decision stands even if one of these reads fails; that query then retries by itself. */
-  async function showDecision(post: Post) {
-    const campId = campIdOf(post);
+  async function showDecision(target: Target) {
+    const campId = campIdOf(target);
     const changed = [
       [...keys.moderation, "queue"],
       keys.reviews(campId),
@@ -51,22 +51,22 @@ export function useModerationActions() {
   return {
     refresh: () => queryClient.invalidateQueries({ queryKey: keys.moderation }),
 
-    report: (post: Post, reason: string) =>
-      moderationApi.reportTarget(firebase, targetOf(post), reason),
+    report: (target: Target, reason: string) =>
+      moderationApi.reportTarget(firebase, targetRefOf(target), reason),
 
-    hide: async (post: Post, reason: string) => {
-      await moderationApi.hideTarget(firebase, targetOf(post), reason);
-      await showDecision(post);
+    hide: async (target: Target, reason: string) => {
+      await moderationApi.hideTarget(firebase, targetRefOf(target), reason);
+      await showDecision(target);
     },
 
-    unhide: async (post: Post) => {
-      await moderationApi.unhideTarget(firebase, targetOf(post));
-      await showDecision(post);
+    unhide: async (target: Target) => {
+      await moderationApi.unhideTarget(firebase, targetRefOf(target));
+      await showDecision(target);
     },
 
-    dismiss: async (post: Post) => {
-      await moderationApi.dismissReports(firebase, targetOf(post));
-      await showDecision(post);
+    dismiss: async (target: Target) => {
+      await moderationApi.dismissReports(firebase, targetRefOf(target));
+      await showDecision(target);
     },
   };
 }

@@ -38,15 +38,16 @@ export function useReviewActions() {
   }
 
   return {
-    save: async (campId: string, form: ReviewForm) => {
-      const { camp, review } = await reviewsApi.saveReview(firebase, campId, form);
+    save: async (campId: string, revision: number, form: ReviewForm) => {
+      const { camp, review } = await reviewsApi.saveReview(firebase, campId, revision, form);
       replaceQuery(queryClient, keys.ownReview(review.authorId, campId), review);
       showInList(review);
       showChangedCamp(cache, camp);
     },
 
-    delete: async ({ id, campId, authorId }: Review) => {
-      const camp = await reviewsApi.deleteReview(firebase, campId);
+    delete: async (review: Review) => {
+      const { id, campId, authorId } = review;
+      const camp = await reviewsApi.deleteReview(firebase, review);
       replaceQuery(queryClient, keys.ownReview(authorId, campId), null);
       patchQuery(queryClient, keys.reviews(campId), (pages) => pagesWithout(pages, id));
       if (camp) showChangedCamp(cache, camp);
@@ -54,9 +55,9 @@ export function useReviewActions() {
     },
 
     saveReply: async (review: Review, reply: string) =>
-      showInList(await reviewsApi.saveReply(firebase, review.id, reply)),
+      showInList(await reviewsApi.saveReply(firebase, review, reply)),
 
     deleteReply: async (review: Review) =>
-      showInList(await reviewsApi.deleteReply(firebase, review.id)),
+      showInList(await reviewsApi.deleteReply(firebase, review)),
   };
 }

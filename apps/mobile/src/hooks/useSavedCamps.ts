@@ -2,7 +2,7 @@ import { LIMITS, type Card } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { keys } from "../cache/queryKeys";
-import { coverFileName } from "../cache/savedCamps";
+import { coverFileName } from "../stores/savedCamps";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
 

@@ -6,7 +6,7 @@ import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 import { openPhoneCache } from "../cache/phoneCache";
 import { createQueryPersistence } from "../cache/queryPersistence";
-import { createUploader } from "../cache/uploader";
+import { createUploader } from "../uploads/uploader";
 import { startI18n } from "../i18n/startI18n";
 import type { Services } from "../services/services";
 import { fonts } from "../theme";

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import type { QueuedPhoto } from "../cache/uploadQueue";
+import type { QueuedPhoto } from "../uploads/uploadQueue";
 import { usePhoneCache, useUploader } from "../context/appContexts";
 import { useUid } from "./useSession";
 

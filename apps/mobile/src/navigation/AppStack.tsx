@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { usePhoneCache } from "../context/appContexts";
-import { SheetProvider } from "../context/SheetContext";
+import { SheetProvider } from "../components/sheets/SheetProvider";
 import { useLanguage } from "../hooks/useLanguage";
 import { AlbumAdminScreen } from "../screens/album/AlbumAdminScreen";
 import { AlbumScreen } from "../screens/album/AlbumScreen";
@@ -22,7 +22,8 @@ import { MapPickerScreen } from "../screens/mapPicker/MapPickerScreen";
 import { ModerationScreen } from "../screens/moderation/ModerationScreen";
 import { MyCampsScreen } from "../screens/myCamps/MyCampsScreen";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
-import { ReviewScreen } from "../screens/review/ReviewScreen";
+import { AllReviewsScreen } from "../screens/reviews/AllReviewsScreen";
+import { ReviewScreen } from "../screens/reviews/ReviewScreen";
 import { SavedCampsScreen } from "../screens/SavedCampsScreen";
 import { TermsScreen } from "../screens/TermsScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
@@ -37,6 +38,8 @@ const LINKING: LinkingOptions<Routes> = {
 
 /** For screens that may refuse to be left, which iOS's swipe back would not wait for. */
 const NO_SWIPE_BACK = { gestureEnabled: false };
+/** From iOS 26 a swipe anywhere goes back, which would take drags from a map or the carousel. */
+const EDGE_SWIPE_BACK = { fullScreenGestureEnabled: false };
 
 function aroundEachScreen({ children }: { children: ReactElement }) {
   return (
@@ -64,13 +67,14 @@ export function AppStack({ onReady }: { onReady: () => void }) {
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         <Stack.Screen name="FinishAccount" component={FinishAccountScreen} />
         <Stack.Screen name="CampList" component={CampListScreen} />
-        <Stack.Screen name="CampMap" component={CampMapScreen} />
+        <Stack.Screen name="CampMap" component={CampMapScreen} options={EDGE_SWIPE_BACK} />
         <Stack.Screen name="SavedCamps" component={SavedCampsScreen} />
-        <Stack.Screen name="CampDetail" component={CampDetailScreen} />
+        <Stack.Screen name="CampDetail" component={CampDetailScreen} options={EDGE_SWIPE_BACK} />
         <Stack.Screen name="Review" component={ReviewScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="AllReviews" component={AllReviewsScreen} />
         <Stack.Screen name="MyCamps" component={MyCampsScreen} />
         <Stack.Screen name="CampEditor" component={CampEditorScreen} options={NO_SWIPE_BACK} />
-        <Stack.Screen name="MapPicker" component={MapPickerScreen} />
+        <Stack.Screen name="MapPicker" component={MapPickerScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Crop" component={CropScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Album" component={AlbumScreen} />
         <Stack.Screen name="AlbumAdmin" component={AlbumAdminScreen} />

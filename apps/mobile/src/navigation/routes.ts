@@ -26,8 +26,9 @@ export type Routes = {
   SavedCamps: undefined;
   CampDetail: { campId: string };
   Review: { campId: string; campName: string };
+  AllReviews: { campId: string };
   MyCamps: undefined;
-  CampEditor: { campId?: string; picked?: PickedLocation };
+  CampEditor: { campId?: string; copyOf?: string; picked?: PickedLocation };
   MapPicker: { pin: Spot | null };
   Crop: PhotoDestination & { picked: PickedPhoto[] };
   Album: undefined;

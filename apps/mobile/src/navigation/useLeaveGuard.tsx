@@ -1,38 +1,49 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../components/ConfirmSheet";
+import { LeaveSheet } from "../components/sheets/LeaveSheet";
 import { useSheet } from "../context/SheetContext";
+import { useToast } from "../context/ToastContext";
 
-type LeaveOptions = { onDiscard?: () => void; mustStay?: boolean };
+type LeaveOptions = {
+  hasChanges: boolean;
+  /** A screen cannot be left while its save is under way. */
+  isSaving?: boolean;
+  /** What the question says about the changes, if not simply that they are unsaved. */
+  hint?: string;
+  /** Offers "Keep for later", for work that the phone has persisted. */
+  canKeep?: boolean;
+  onDiscard?: () => void;
+};
 
-/** Asks before a form with changes is left. Gives a way to leave unasked, for after a save. */
-export function useLeaveGuard(hasChanges: boolean, { onDiscard, mustStay }: LeaveOptions = {}) {
+/** Asks before a form with changes is left. Returns a function that leaves without asking. */
+export function useLeaveGuard({
+  hasChanges,
+  isSaving = false,
+  hint,
+  canKeep,
+  onDiscard,
+}: LeaveOptions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
+  const toast = useToast();
   const mayLeave = useRef(false);
 
-  usePreventRemove(hasChanges, ({ data }) => {
+  usePreventRemove(hasChanges || isSaving, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (mayLeave.current) return leave();
-    if (mustStay) return;
-    sheet.open(
-      <ConfirmSheet
-        isDestructive
-        title={t("editor.discardQuestion")}
-        hint={t("editor.discardHint")}
-        confirmLabel={t("editor.discard")}
-        cancelLabel={t("editor.keepEditing")}
-        action={() => onDiscard?.()}
-        onDone={leave}
-      />,
-    );
+    if (isSaving) return toast(t("leaving.stillSaving"), "warning");
+
+    function discard() {
+      onDiscard?.();
+      leave();
+    }
+    sheet.open(<LeaveSheet hint={hint} onDiscard={discard} onKeep={canKeep ? leave : undefined} />);
   });
 
-  return function leaveUnasked() {
+  return function leaveWithoutAsking() {
     mayLeave.current = true;
-    // The person may have left already, while the save was under way.
     if (navigation.isFocused()) navigation.goBack();
   };
 }

@@ -1,12 +1,12 @@
 import type { Account } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { ActionChip } from "../components/ActionChip";
-import { Avatar } from "../components/Avatar";
-import { EmptyState } from "../components/EmptyState";
-import { Fill, Panel, Row } from "../components/layout";
-import { QueryList } from "../components/QueryList";
-import { Screen } from "../components/Screen";
-import { Text } from "../components/Text";
+import { ActionChip } from "../components/controls/ActionChip";
+import { Avatar } from "../components/controls/Avatar";
+import { EmptyState } from "../components/feedback/EmptyState";
+import { Fill, Panel, Row } from "../components/layout/containers";
+import { QueryList } from "../components/lists/QueryList";
+import { Screen } from "../components/layout/Screen";
+import { Text } from "../components/controls/Text";
 import { useAccount, useAccountActions } from "../hooks/useAccount";
 import { spacing } from "../theme";
 

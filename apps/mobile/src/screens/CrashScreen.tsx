@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { EmptyState } from "../components/EmptyState";
-import { Fill } from "../components/layout";
-import { Page } from "../components/Screen";
+import { EmptyState } from "../components/feedback/EmptyState";
+import { Fill } from "../components/layout/containers";
+import { Page } from "../components/layout/Screen";
 import { only } from "../navigation/routes";
 
 /** Takes the place of a screen that threw while it was being drawn. */

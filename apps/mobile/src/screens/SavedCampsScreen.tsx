@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { CampCard } from "../components/CampCard";
-import { EmptyState } from "../components/EmptyState";
-import { ItemList } from "../components/ItemList";
-import { Notice } from "../components/Notice";
-import { Screen } from "../components/Screen";
+import { CampCard } from "../components/camps/CampCard";
+import { EmptyState } from "../components/feedback/EmptyState";
+import { ItemList } from "../components/lists/ItemList";
+import { Notice } from "../components/feedback/Notice";
+import { Screen } from "../components/layout/Screen";
 import { useSavedCamps } from "../hooks/useSavedCamps";
-import { isolated } from "../i18n/format";
+import { isolated } from "@mashta/texts";
 import type { ScreenProps } from "../navigation/routes";
 
 export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { Column, Panel } from "../components/layout";
-import { Screen, usePagePadding } from "../components/Screen";
-import { Heading, Text } from "../components/Text";
+import { Column, Panel } from "../components/layout/containers";
+import { Screen, usePagePadding } from "../components/layout/Screen";
+import { Heading, Text } from "../components/controls/Text";
 import { spacing } from "../theme";
 
 const SECTIONS = ["use", "posting", "stored", "seen", "phone", "deleting", "credits"] as const;

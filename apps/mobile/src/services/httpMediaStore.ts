@@ -1,7 +1,8 @@
 import { DEADLINE_MS, failAs, Problem } from "@mashta/domain";
 import type { Auth } from "firebase/auth";
+import { refusalSchema } from "./firebaseErrors";
 import type { MediaStore } from "./mediaStore";
-import { freshToken, refusalSchema, request } from "./network";
+import { freshToken, request } from "./network";
 
 /** The client of the `media` function, whose address is `baseUrl`. */
 export function createHttpMediaStore({

@@ -11,6 +11,8 @@ export type Services = {
   photoFolder: PhotoFolder;
   geocoder: Geocoder;
   maps: MapViews;
+  /** The address of the function that serves shared camps as web pages. */
+  pagesUrl: string;
   /** Where "Contact us" writes to. */
   contactEmail: string;
 };

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { usePickPhotos } from "../../hooks/usePickPhotos";
 import type { PhotoDestination } from "../../navigation/routes";
-import { Button } from "../Button";
-import { FailureNotice } from "../FailureNotice";
-import { Column, Row } from "../layout";
-import { Notice } from "../Notice";
+import { Button } from "../controls/Button";
+import { FailureNotice } from "../feedback/FailureNotice";
+import { Column, Row } from "../layout/containers";
+import { Notice } from "../feedback/Notice";
 
 /** The Camera and Library buttons. `room` is how many more photos the destination takes. */
 export function AddPhotos({ room, ...destination }: PhotoDestination & { room: number }) {

@@ -1,16 +1,16 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { PhotoTile } from "../../cache/photoTiles";
-import { queuedFileName } from "../../cache/uploadQueue";
+import type { PhotoTile } from "../../uploads/photoTiles";
+import { queuedFileName } from "../../uploads/uploadQueue";
 import { useServices } from "../../context/appContexts";
-import { joinFacts } from "../../i18n/format";
+import { joinFacts } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
-import { Icon } from "../Icon";
-import { SmallPhoto } from "../StoredPhoto";
-import { Tag } from "../Tag";
-import { Touchable } from "../Touchable";
-import { useRoom } from "../useRoom";
+import { Icon } from "../controls/Icon";
+import { SmallPhoto } from "./StoredPhoto";
+import { Tag } from "../controls/Tag";
+import { Touchable } from "../controls/Touchable";
+import { useRoom } from "../layout/useRoom";
 
 const STATE_TONES = {
   held: "overPhoto",

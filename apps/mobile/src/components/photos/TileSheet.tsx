@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { PhotoTile } from "../../cache/photoTiles";
+import type { PhotoTile } from "../../uploads/photoTiles";
 import { usePhoneCache, useUploader } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
-import { ConfirmSheet } from "../ConfirmSheet";
-import { Menu, MenuRow } from "../Menu";
-import { SheetBody } from "../SheetBody";
+import { ConfirmSheet } from "../sheets/ConfirmSheet";
+import { Menu, MenuRow } from "../controls/Menu";
+import { SheetBody } from "../sheets/SheetBody";
 
 type TileSheetProps = {
   /** Null for the general album. */

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Chip } from "../../components/Chip";
-import { EmptyState } from "../../components/EmptyState";
-import { FullScreenPhotos } from "../../components/FullScreenPhotos";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
+import { Chip } from "../../components/controls/Chip";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { FullScreenPhotos } from "../../components/photos/FullScreenPhotos";
+import { QueryList } from "../../components/lists/QueryList";
+import { Screen } from "../../components/layout/Screen";
 import { useIsSupervisor } from "../../hooks/useAccount";
 import { useAlbum } from "../../hooks/useAlbum";
 import type { ScreenProps } from "../../navigation/routes";

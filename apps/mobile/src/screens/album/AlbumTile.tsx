@@ -1,9 +1,9 @@
 import type { AlbumPhoto } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { CampCover } from "../../components/CampCover";
-import { Caption } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { CampCover } from "../../components/camps/CampCover";
+import { Caption } from "../../components/controls/Text";
+import { Touchable } from "../../components/controls/Touchable";
 import { cardSurface, spacing } from "../../theme";
 
 export const ALBUM_TILE_HEIGHT = 200;

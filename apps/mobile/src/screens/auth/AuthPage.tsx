@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BackButton } from "../../components/BackButton";
-import { FormScroll } from "../../components/FormScroll";
-import { Panel } from "../../components/layout";
-import { Logo } from "../../components/Logo";
-import { Page, usePagePadding } from "../../components/Screen";
-import { Heading, Text } from "../../components/Text";
+import { BackButton } from "../../components/controls/BackButton";
+import { FormScroll } from "../../components/forms/FormScroll";
+import { Panel } from "../../components/layout/containers";
+import { Logo } from "../../components/controls/Logo";
+import { Page, usePagePadding } from "../../components/layout/Screen";
+import { Heading, Text } from "../../components/controls/Text";
 import { corners, spacing } from "../../theme";
 
 type AuthPageProps = PropsWithChildren<{ title: string; hint?: string; below?: ReactNode }>;

@@ -1,10 +1,10 @@
 import type { NewAccount } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, IconTile } from "../../components/Icon";
-import { Row } from "../../components/layout";
-import { Caption, Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { Icon, IconTile } from "../../components/controls/Icon";
+import { Row } from "../../components/layout/containers";
+import { Caption, Text } from "../../components/controls/Text";
+import { Touchable } from "../../components/controls/Touchable";
 import { colors, corners, spacing } from "../../theme";
 
 const CHOICES = [

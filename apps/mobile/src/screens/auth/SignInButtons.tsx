@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
-import { Row } from "../../components/layout";
+import { Button } from "../../components/controls/Button";
+import { Row } from "../../components/layout/containers";
 
 export function SignInButtons() {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
-import { facilityName, type Camp } from "@mashta/domain";
+import { facilityName, type KnownCamp } from "@mashta/domain";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Pill } from "../../components/Chip";
-import { Icon } from "../../components/Icon";
-import { Column, Fill, Row, Wrap } from "../../components/layout";
-import { Heading, Text } from "../../components/Text";
+import { Pill } from "../../components/controls/Chip";
+import { Icon } from "../../components/controls/Icon";
+import { Column, Fill, Row, Wrap } from "../../components/layout/containers";
+import { Heading, Text } from "../../components/controls/Text";
 import { useLanguage } from "../../hooks/useLanguage";
 import { spacing } from "../../theme";
 
-export function CampAbout({ camp }: { camp: Camp }) {
+export function CampAbout({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   return (
@@ -22,9 +22,9 @@ export function CampAbout({ camp }: { camp: Camp }) {
           </Wrap>
         </Section>
       )}
-      {camp.features.length > 0 && (
+      {camp.details && camp.details.features.length > 0 && (
         <Section title={t("camp.features")}>
-          {camp.features.map((feature) => (
+          {camp.details.features.map((feature) => (
             <Row key={feature}>
               <Icon name="checkmark-circle" size={18} color="primary" />
               <Fill>
@@ -34,9 +34,9 @@ export function CampAbout({ camp }: { camp: Camp }) {
           ))}
         </Section>
       )}
-      {camp.description !== "" && (
+      {camp.details && camp.details.description !== "" && (
         <Section title={t("camp.description")}>
-          <Text selectable>{camp.description}</Text>
+          <Text selectable>{camp.details.description}</Text>
         </Section>
       )}
     </>

@@ -1,26 +1,22 @@
-import type { Camp } from "@mashta/domain";
+import type { KnownCamp } from "@mashta/domain";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { I18nManager, StyleSheet, useWindowDimensions } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
-import { CampCover } from "../../components/CampCover";
-import { FullScreenPhotos } from "../../components/FullScreenPhotos";
-import { PhotoCounter } from "../../components/PhotoCounter";
-import { LargePhoto } from "../../components/StoredPhoto";
-import { Touchable } from "../../components/Touchable";
+import { CampCover } from "../../components/camps/CampCover";
+import { FullScreenPhotos } from "../../components/photos/FullScreenPhotos";
+import { PhotoCounter } from "../../components/photos/PhotoCounter";
+import { LargePhoto } from "../../components/photos/StoredPhoto";
+import { Touchable } from "../../components/controls/Touchable";
 import { useLanguage } from "../../hooks/useLanguage";
 import { spacing } from "../../theme";
 
-type CampCarouselProps = {
-  camp: Camp | undefined;
-  coverKey: string | null | undefined;
-  height: number;
-};
+type CampCarouselProps = { camp: KnownCamp | undefined; height: number };
 
 /** The card's cover at once, and all of the photos over it when the camp has loaded. */
-export function CampCarousel({ camp, coverKey, height }: CampCarouselProps) {
+export function CampCarousel({ camp, height }: CampCarouselProps) {
   return (
-    <CampCover coverKey={coverKey} style={{ height }}>
+    <CampCover coverKey={camp?.photoKeys[0]} style={{ height }}>
       {camp && camp.photoKeys.length > 0 && (
         <Slides key={camp.photoKeys.join()} camp={camp} height={height} />
       )}
@@ -28,7 +24,7 @@ export function CampCarousel({ camp, coverKey, height }: CampCarouselProps) {
   );
 }
 
-function Slides({ camp, height }: { camp: Camp; height: number }) {
+function Slides({ camp, height }: { camp: KnownCamp; height: number }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [current, setCurrent] = useState(0);

@@ -1,10 +1,10 @@
 import type { Camp } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
-import { HiddenNotice } from "../../components/HiddenNotice";
-import { Notice } from "../../components/Notice";
-import { HideSheet, ReportSheet } from "../../components/ReasonSheets";
-import { UnhideChip } from "../../components/UnhideChip";
+import { Button } from "../../components/controls/Button";
+import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { Notice } from "../../components/feedback/Notice";
+import { HideSheet, ReportSheet } from "../../components/moderation/ReasonSheets";
+import { UnhideChip } from "../../components/moderation/UnhideChip";
 import { useSheet } from "../../context/SheetContext";
 import { useIsSupervisor } from "../../hooks/useAccount";
 import { useUid } from "../../hooks/useSession";
@@ -16,8 +16,8 @@ export function StatusNotice({ camp }: { camp: Camp }) {
   if (camp.status === "draft") return <Notice tone="warning" message={t("camp.draftNotice")} />;
   return (
     <>
-      <HiddenNotice post={camp} />
-      {isSupervisor && camp.status === "hidden" && <UnhideChip post={camp} />}
+      <HiddenNotice target={camp} />
+      {isSupervisor && camp.status === "hidden" && <UnhideChip target={camp} />}
     </>
   );
 }
@@ -35,14 +35,14 @@ export function CampOversight({ camp }: { camp: Camp }) {
       look="plainDanger"
       icon="eye-off-outline"
       label={t("moderation.hideCamp")}
-      onPress={() => sheet.open(<HideSheet post={camp} />)}
+      onPress={() => sheet.open(<HideSheet target={camp} />)}
     />
   ) : (
     <Button
       look="plainDanger"
       icon="flag-outline"
       label={t("report.camp")}
-      onPress={() => sheet.open(<ReportSheet post={camp} />)}
+      onPress={() => sheet.open(<ReportSheet target={camp} />)}
     />
   );
 }

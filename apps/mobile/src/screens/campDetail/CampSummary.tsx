@@ -1,15 +1,16 @@
-import type { Camp, Card } from "@mashta/domain";
+import type { KnownCamp } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Wrap } from "../../components/layout";
-import { Price } from "../../components/Price";
-import { Rating } from "../../components/Rating";
-import { Tag } from "../../components/Tag";
-import { Caption, Heading } from "../../components/Text";
-import { timeAgo } from "../../i18n/timeAgo";
+import { Wrap } from "../../components/layout/containers";
+import { Price } from "../../components/camps/Price";
+import { Rating } from "../../components/reviews/Rating";
+import { Tag } from "../../components/controls/Tag";
+import { Caption, Heading } from "../../components/controls/Text";
+import { timeAgo } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
 
-export function CampSummary({ camp, confirmedAt }: { camp: Camp | Card; confirmedAt?: number }) {
+export function CampSummary({ camp }: { camp: KnownCamp }) {
+  const confirmedAt = camp.details?.updatedAt;
   const { t } = useTranslation();
   return (
     <>
@@ -35,7 +36,7 @@ export function CampSummary({ camp, confirmedAt }: { camp: Camp | Card; confirme
   );
 }
 
-function Prices({ camp: { priceSar, weekendPriceSar, priceUnit } }: { camp: Camp | Card }) {
+function Prices({ camp: { priceSar, weekendPriceSar, priceUnit } }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   if (priceSar === null) return null;
   return (

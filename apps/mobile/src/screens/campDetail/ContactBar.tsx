@@ -1,8 +1,8 @@
 import { spotOf, type Camp } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
-import { Row } from "../../components/layout";
-import { BottomBar } from "../../components/Screen";
+import { Button } from "../../components/controls/Button";
+import { Row } from "../../components/layout/containers";
+import { BottomBar } from "../../components/layout/Screen";
 import { dialLink, directionsLink } from "../../device/links";
 import { useOpenLink } from "../../hooks/useOpenLink";
 

@@ -3,15 +3,15 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BackButton } from "../../components/BackButton";
-import { HeartButton } from "../../components/HeartButton";
-import { IconButton } from "../../components/IconButton";
-import { Row } from "../../components/layout";
-import { LightStatusBar } from "../../components/LightStatusBar";
-import { Text } from "../../components/Text";
+import { BackButton } from "../../components/controls/BackButton";
+import { HeartButton } from "../../components/camps/HeartButton";
+import { IconButton } from "../../components/controls/IconButton";
+import { Row } from "../../components/layout/containers";
+import { LightStatusBar } from "../../components/layout/LightStatusBar";
+import { Text } from "../../components/controls/Text";
 import { useToast } from "../../context/ToastContext";
 import { sharedMapLink } from "../../device/links";
-import { formatPrice } from "../../i18n/format";
+import { formatPrice } from "@mashta/texts";
 import { colors, sizes, spacing } from "../../theme";
 
 type DetailTopBarProps = {

@@ -1,24 +1,24 @@
-import { cityName, formatLocalPhone, spotOf, type Camp, type Spot } from "@mashta/domain";
+import { cityName, formatLocalPhone, spotOf, type KnownCamp, type Spot } from "@mashta/domain";
 import * as Clipboard from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../components/Chip";
-import { IconTile } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
-import { Fill, Row, Wrap } from "../../components/layout";
-import { Menu } from "../../components/Menu";
-import { Caption, Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { Chip } from "../../components/controls/Chip";
+import { IconTile } from "../../components/controls/Icon";
+import { IconButton } from "../../components/controls/IconButton";
+import { Fill, Row, Wrap } from "../../components/layout/containers";
+import { Menu } from "../../components/controls/Menu";
+import { Caption, Text } from "../../components/controls/Text";
+import { Touchable } from "../../components/controls/Touchable";
 import { useServices } from "../../context/appContexts";
 import { useToast } from "../../context/ToastContext";
 import { dialLink, whatsAppLink } from "../../device/links";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useOpenLink } from "../../hooks/useOpenLink";
-import { formatCoordinates, leftToRight } from "../../i18n/format";
+import { formatCoordinates, leftToRight } from "@mashta/texts";
 import { colors, corners, sizes, spacing } from "../../theme";
 
 /** Where the camp is, and how to reach its owner. A draft may lack any of it. */
-export function PlaceCard({ camp }: { camp: Camp }) {
+export function PlaceCard({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const { maps } = useServices();
   const spot = spotOf(camp);
@@ -41,7 +41,7 @@ export function PlaceCard({ camp }: { camp: Camp }) {
   );
 }
 
-function AddressRow({ camp }: { camp: Camp }) {
+function AddressRow({ camp }: { camp: KnownCamp }) {
   const { language } = useLanguage();
   return (
     <Row style={styles.row}>
@@ -54,7 +54,7 @@ function AddressRow({ camp }: { camp: Camp }) {
   );
 }
 
-function PhoneRow({ camp }: { camp: Camp }) {
+function PhoneRow({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const phone = formatLocalPhone(camp.phone);

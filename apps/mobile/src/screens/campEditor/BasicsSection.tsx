@@ -1,10 +1,10 @@
 import { priceUnitSchema } from "@mashta/domain";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FieldPair } from "../../components/FieldPair";
-import { FormField } from "../../components/FormField";
-import { Panel } from "../../components/layout";
-import { RadioChips } from "../../components/RadioChips";
+import { FieldPair } from "../../components/forms/FieldPair";
+import { FormField } from "../../components/forms/FormField";
+import { Panel } from "../../components/layout/containers";
+import { RadioChips } from "../../components/controls/RadioChips";
 import type { EditorForm } from "./useCampForm";
 
 export function BasicsSection({ control }: Pick<EditorForm, "control">) {

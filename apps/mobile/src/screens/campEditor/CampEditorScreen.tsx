@@ -1,18 +1,18 @@
 import { missingInForm, type Camp } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { FormScroll } from "../../components/FormScroll";
-import { HiddenNotice } from "../../components/HiddenNotice";
-import { Notice } from "../../components/Notice";
-import { Screen } from "../../components/Screen";
-import { SubmitButton } from "../../components/SubmitButton";
-import { STATUS_TONES, Tag } from "../../components/Tag";
+import { Button } from "../../components/controls/Button";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { FormScroll } from "../../components/forms/FormScroll";
+import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { Notice } from "../../components/feedback/Notice";
+import { Screen } from "../../components/layout/Screen";
+import { SubmitButton } from "../../components/forms/SubmitButton";
+import { STATUS_TONES, Tag } from "../../components/controls/Tag";
 import { useSheet } from "../../context/SheetContext";
 import { useToast } from "../../context/ToastContext";
-import { useCampActions } from "../../hooks/useCamps";
-import { formatMissing, joinFacts } from "../../i18n/format";
+import { useCampActions } from "../../hooks/useOwnCamps";
+import { formatMissing, joinFacts } from "@mashta/texts";
 import type { ScreenProps } from "../../navigation/routes";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import { BasicsSection } from "./BasicsSection";
@@ -30,7 +30,7 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
   const { camp, campId, isNew, form, typed, isRestored, hasChanges, finish, discard } = useCampForm(
     route.params.campId,
   );
-  const leaveUnasked = useLeaveGuard(hasChanges, { onDiscard: discard });
+  const leaveUnasked = useLeaveGuard({ hasChanges, onDiscard: discard });
   const missing = missingInForm(typed);
 
   function leave() {
@@ -39,7 +39,8 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
   }
 
   const saving = useMutation({
-    mutationFn: () => actions.save({ campId, isNew, form: form.getValues() }),
+    mutationFn: () =>
+      actions.save({ campId, revision: camp?.revision ?? 0, form: form.getValues() }),
     onSuccess(saved) {
       toast(t(`editor.saved.${saved.status}`));
       leave();
@@ -84,7 +85,7 @@ export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor"
     >
       <FormScroll isLocked={saving.isPending}>
         <PublishChecklist missing={missing} />
-        {camp && <HiddenNotice post={camp} />}
+        {camp && <HiddenNotice target={camp} />}
         {isRestored && <Notice tone="primary" message={t("editor.restored")} />}
         <BasicsSection control={form.control} />
         <LocationSection form={form} picked={route.params.picked} />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import type { PhotoTile } from "../../cache/photoTiles";
-import { FailureNotice } from "../../components/FailureNotice";
-import { MenuRow } from "../../components/Menu";
+import type { PhotoTile } from "../../uploads/photoTiles";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { MenuRow } from "../../components/controls/Menu";
 import { TileSheet } from "../../components/photos/TileSheet";
 import { useCampPhotos } from "../../hooks/useCampPhotos";
 import { useSheetAction } from "../../hooks/useSheetAction";

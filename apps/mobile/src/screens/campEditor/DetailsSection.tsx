@@ -2,10 +2,10 @@ import { campFormSchema, isFacilityKey } from "@mashta/domain";
 import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FacilityChoices } from "../../components/FacilityChoices";
-import { FormField } from "../../components/FormField";
-import { Panel } from "../../components/layout";
-import { Heading } from "../../components/Text";
+import { FacilityChoices } from "../../components/camps/FacilityChoices";
+import { FormField } from "../../components/forms/FormField";
+import { Panel } from "../../components/layout/containers";
+import { Heading } from "../../components/controls/Text";
 import { TagsField } from "./TagsField";
 import type { EditorForm } from "./useCampForm";
 

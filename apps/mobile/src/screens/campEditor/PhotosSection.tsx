@@ -1,15 +1,15 @@
 import { LIMITS } from "@mashta/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { FailureNotice } from "../../components/FailureNotice";
-import { Fill, Panel, Row } from "../../components/layout";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { Fill, Panel, Row } from "../../components/layout/containers";
 import { AddPhotos } from "../../components/photos/AddPhotos";
 import { TileGrid } from "../../components/photos/TileGrid";
-import { Skeleton } from "../../components/Skeleton";
-import { Caption, Heading } from "../../components/Text";
+import { Skeleton } from "../../components/feedback/Skeleton";
+import { Caption, Heading } from "../../components/controls/Text";
 import { useSheet } from "../../context/SheetContext";
 import { useCampPhotos } from "../../hooks/useCampPhotos";
-import { leftToRight } from "../../i18n/format";
+import { leftToRight } from "@mashta/texts";
 import { CampPhotoSheet } from "./CampPhotoSheet";
 
 type PhotosSectionProps = { campId: string; isNew: boolean; isPrivate: boolean };

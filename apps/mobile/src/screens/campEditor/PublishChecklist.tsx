@@ -1,10 +1,10 @@
 import { REQUIREMENTS, type Requirement } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "../../components/Icon";
-import { Column, Wrap } from "../../components/layout";
-import { Caption } from "../../components/Text";
-import { formatMissing } from "../../i18n/format";
+import { Icon, type IconName } from "../../components/controls/Icon";
+import { Column, Wrap } from "../../components/layout/containers";
+import { Caption } from "../../components/controls/Text";
+import { formatMissing } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
 
 const ICONS: Record<Requirement, IconName> = {

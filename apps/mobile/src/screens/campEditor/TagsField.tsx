@@ -3,10 +3,10 @@ import { useState } from "react";
 import type { UseControllerReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
-import { Chip } from "../../components/Chip";
-import { IconButton } from "../../components/IconButton";
-import { Wrap } from "../../components/layout";
-import { TextField } from "../../components/TextField";
+import { Chip } from "../../components/controls/Chip";
+import { IconButton } from "../../components/controls/IconButton";
+import { Wrap } from "../../components/layout/containers";
+import { TextField } from "../../components/forms/TextField";
 
 type TagsFieldProps = {
   list: UseControllerReturn<CampForm, "facilities" | "features">;

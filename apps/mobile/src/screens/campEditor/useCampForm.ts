@@ -11,7 +11,7 @@ import isEqual from "lodash/isEqual";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { usePhoneCache } from "../../context/appContexts";
-import { newCampId, useOwnCamps } from "../../hooks/useCamps";
+import { newCampId, useOwnCamps } from "../../hooks/useOwnCamps";
 import { useUid } from "../../hooks/useSession";
 import { useQueuedPhotos } from "../../hooks/useUploads";
 

@@ -1,8 +1,8 @@
 import { citiesOf, cityName } from "@mashta/domain";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { OptionList } from "../../components/OptionList";
-import { SheetTitle } from "../../components/SheetBody";
+import { OptionList } from "../../components/controls/OptionList";
+import { SheetTitle } from "../../components/sheets/SheetBody";
 import { useFinder } from "../../context/FinderContext";
 import { useCards } from "../../hooks/useDirectory";
 import { useLanguage } from "../../hooks/useLanguage";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../components/controls/Chip";
 
 export function MapChip() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { problemOfMessage } from "@mashta/domain";
 import { useState } from "react";
 import type { z } from "zod";
-import { TextField } from "../../components/TextField";
+import { TextField } from "../../components/forms/TextField";
 
 type NumberFilterProps = {
   label: string;

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../components/Chip";
-import { Column, Wrap } from "../../components/layout";
-import { Notice } from "../../components/Notice";
-import { Caption, Heading } from "../../components/Text";
-import { useRoom } from "../../components/useRoom";
+import { Chip } from "../../components/controls/Chip";
+import { Column, Wrap } from "../../components/layout/containers";
+import { Notice } from "../../components/feedback/Notice";
+import { Caption, Heading } from "../../components/controls/Text";
+import { useRoom } from "../../components/layout/useRoom";
 import { useFinder } from "../../context/FinderContext";
 import { useAccount } from "../../hooks/useAccount";
 import { MapChip } from "./MapChip";

@@ -3,12 +3,12 @@ import debounce from "lodash/debounce";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Icon } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
-import { Row } from "../../components/layout";
-import { Text } from "../../components/Text";
-import { BareInput } from "../../components/TextField";
-import { Touchable } from "../../components/Touchable";
+import { Icon } from "../../components/controls/Icon";
+import { IconButton } from "../../components/controls/IconButton";
+import { Row } from "../../components/layout/containers";
+import { Text } from "../../components/controls/Text";
+import { BareInput } from "../../components/forms/TextField";
+import { Touchable } from "../../components/controls/Touchable";
 import { useFinder } from "../../context/FinderContext";
 import { colors, corners, sizes, spacing } from "../../theme";
 

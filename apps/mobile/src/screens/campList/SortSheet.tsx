@@ -1,9 +1,9 @@
 import { SORT_ORDERS, type SortOrder, type Spot } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { FailureNotice } from "../../components/FailureNotice";
-import { Menu, OptionRow } from "../../components/Menu";
-import { SheetBody } from "../../components/SheetBody";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { Menu, OptionRow } from "../../components/controls/Menu";
+import { SheetBody } from "../../components/sheets/SheetBody";
 import { useFinder } from "../../context/FinderContext";
 import { useSheet } from "../../context/SheetContext";
 import { locateMe } from "../../device/location";

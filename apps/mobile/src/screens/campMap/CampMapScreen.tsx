@@ -1,11 +1,12 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Fill } from "../../components/layout";
-import { OfflineBanner } from "../../components/OfflineBanner";
-import { Screen } from "../../components/Screen";
-import { Tag } from "../../components/Tag";
+import { Fill } from "../../components/layout/containers";
+import { OfflineBanner } from "../../components/feedback/OfflineBanner";
+import { Screen } from "../../components/layout/Screen";
+import { Tag } from "../../components/controls/Tag";
 import { useServices } from "../../context/appContexts";
-import { useDirectory, useFoundCards } from "../../hooks/useDirectory";
+import { useDirectory } from "../../hooks/useDirectory";
+import { useFoundCards } from "../../hooks/useFoundCards";
 import type { MapPin } from "../../services/maps";
 import { areaAround, clusterCamps } from "./clusters";
 import { PinCards } from "./PinCards";

@@ -2,12 +2,12 @@ import { priceOn, type Card } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CampTitle } from "../../components/CampTitle";
-import { IconButton } from "../../components/IconButton";
-import { ItemList } from "../../components/ItemList";
-import { Price } from "../../components/Price";
-import { Rating } from "../../components/Rating";
-import { WideCard } from "../../components/WideCard";
+import { CampTitle } from "../../components/camps/CampTitle";
+import { IconButton } from "../../components/controls/IconButton";
+import { ItemList } from "../../components/lists/ItemList";
+import { Price } from "../../components/camps/Price";
+import { Rating } from "../../components/reviews/Rating";
+import { WideCard } from "../../components/camps/WideCard";
 import { useFinder } from "../../context/FinderContext";
 import { spacing } from "../../theme";
 

@@ -3,13 +3,13 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Chip } from "../../components/Chip";
-import { IconButton } from "../../components/IconButton";
-import { Row } from "../../components/layout";
-import { Screen } from "../../components/Screen";
-import { SubmitButton } from "../../components/SubmitButton";
-import { Caption, Text } from "../../components/Text";
-import { TextField } from "../../components/TextField";
+import { Chip } from "../../components/controls/Chip";
+import { IconButton } from "../../components/controls/IconButton";
+import { Row } from "../../components/layout/containers";
+import { Screen } from "../../components/layout/Screen";
+import { SubmitButton } from "../../components/forms/SubmitButton";
+import { Caption, Text } from "../../components/controls/Text";
+import { TextField } from "../../components/forms/TextField";
 import { useLanguage } from "../../hooks/useLanguage";
 import type { ScreenProps } from "../../navigation/routes";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
@@ -26,7 +26,7 @@ export function CropScreen({ route }: ScreenProps<"Crop">) {
   const [index, setIndex] = useState(0);
 
   // Leaving halfway would look like cancelling, with some of the photos already on their way.
-  const leave = useLeaveGuard(true, { mustStay: queueing.isPending });
+  const leave = useLeaveGuard({ hasChanges: true, isSaving: queueing.isPending });
 
   function add() {
     if (photos.some(hasLongCaption)) setIndex(photos.findIndex(hasLongCaption));

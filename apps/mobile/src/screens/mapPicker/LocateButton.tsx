@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../components/Chip";
-import { FailureNotice } from "../../components/FailureNotice";
+import { Chip } from "../../components/controls/Chip";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
 import { spacing } from "../../theme";
 import type { MyLocation } from "./useMyLocation";
 

@@ -2,8 +2,8 @@ import { pastedCampSpot, type ProblemCode, type Spot } from "@mashta/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { IconButton } from "../../components/IconButton";
-import { TextField } from "../../components/TextField";
+import { IconButton } from "../../components/controls/IconButton";
+import { TextField } from "../../components/forms/TextField";
 import { colors, spacing } from "../../theme";
 
 /** Takes coordinates or a map link, for when the map is blank or the spot is hard to find. */

@@ -1,20 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { EmptyState } from "../../components/EmptyState";
-import { Row } from "../../components/layout";
-import { QueryList } from "../../components/QueryList";
-import { RadioChips } from "../../components/RadioChips";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { Row } from "../../components/layout/containers";
+import { QueryList } from "../../components/lists/QueryList";
+import { RadioChips } from "../../components/controls/RadioChips";
+import { Screen } from "../../components/layout/Screen";
+import { Text } from "../../components/controls/Text";
+import { Touchable } from "../../components/controls/Touchable";
 import {
   useModerationActions,
   useModerationQueue,
   type ModerationQueue,
 } from "../../hooks/useModeration";
 import { colors, sizes } from "../../theme";
-import { QueuedPost } from "./QueuedPost";
+import { ModerationCard } from "./ModerationCard";
 
 const STATES = ["reported", "hidden"] as const;
 const KINDS = ["review", "camp"] as const;
@@ -22,7 +22,7 @@ const KINDS = ["review", "camp"] as const;
 export function ModerationScreen() {
   const { t } = useTranslation();
   const [queue, setQueue] = useState<ModerationQueue>({ state: "reported", targetKind: "review" });
-  const posts = useModerationQueue(queue);
+  const targets = useModerationQueue(queue);
   const { refresh } = useModerationActions();
 
   return (
@@ -38,8 +38,8 @@ export function ModerationScreen() {
         ))}
       </Row>
       <QueryList
-        query={posts}
-        items={posts.data}
+        query={targets}
+        items={targets.data}
         refresh={refresh}
         itemHeight={180}
         header={
@@ -57,7 +57,7 @@ export function ModerationScreen() {
             hint={t("moderation.emptyHint")}
           />
         }
-        renderItem={(post) => <QueuedPost post={post} />}
+        renderItem={(target) => <ModerationCard target={target} />}
       />
     </Screen>
   );

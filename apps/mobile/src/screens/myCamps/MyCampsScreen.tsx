@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Chip } from "../../components/Chip";
-import { EmptyState } from "../../components/EmptyState";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
-import { useOwnCamps } from "../../hooks/useCamps";
+import { Chip } from "../../components/controls/Chip";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { QueryList } from "../../components/lists/QueryList";
+import { Screen } from "../../components/layout/Screen";
+import { useOwnCamps } from "../../hooks/useOwnCamps";
 import type { ScreenProps } from "../../navigation/routes";
 import { OwnedCampCard } from "./OwnedCampCard";
 

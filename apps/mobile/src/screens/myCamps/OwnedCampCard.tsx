@@ -2,17 +2,17 @@ import { missingToPublish, needsConfirming, type Camp } from "@mashta/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionChip } from "../../components/ActionChip";
-import { CampTitle } from "../../components/CampTitle";
-import { Wrap } from "../../components/layout";
-import { Price } from "../../components/Price";
-import { Rating } from "../../components/Rating";
-import { STATUS_TONES, Tag } from "../../components/Tag";
-import { Caption } from "../../components/Text";
-import { WideCard } from "../../components/WideCard";
-import { useCampActions } from "../../hooks/useCamps";
+import { ActionChip } from "../../components/controls/ActionChip";
+import { CampTitle } from "../../components/camps/CampTitle";
+import { Wrap } from "../../components/layout/containers";
+import { Price } from "../../components/camps/Price";
+import { Rating } from "../../components/reviews/Rating";
+import { STATUS_TONES, Tag } from "../../components/controls/Tag";
+import { Caption } from "../../components/controls/Text";
+import { WideCard } from "../../components/camps/WideCard";
+import { useCampActions } from "../../hooks/useOwnCamps";
 import { useQueuedPhotos } from "../../hooks/useUploads";
-import { formatHiddenReason, formatMissing } from "../../i18n/format";
+import { formatHiddenReason, formatMissing } from "@mashta/texts";
 
 export function OwnedCampCard({ camp, onPress }: { camp: Camp; onPress: () => void }) {
   const { t } = useTranslation();

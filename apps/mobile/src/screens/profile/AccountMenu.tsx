@@ -1,9 +1,9 @@
 import { displayNameFormSchema, type Account } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { Menu, MenuRow } from "../../components/Menu";
-import { TextSheet } from "../../components/TextSheet";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { Menu, MenuRow } from "../../components/controls/Menu";
+import { TextSheet } from "../../components/sheets/TextSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useAccountActions } from "../../hooks/useAccount";
 

@@ -1,8 +1,8 @@
 import { languageSchema, type Language } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Menu, MenuRow, OptionRow } from "../../components/Menu";
-import { SheetBody } from "../../components/SheetBody";
+import { Menu, MenuRow, OptionRow } from "../../components/controls/Menu";
+import { SheetBody } from "../../components/sheets/SheetBody";
 import { useServices } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
 import { mailLink } from "../../device/links";

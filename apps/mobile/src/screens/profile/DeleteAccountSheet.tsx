@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordFormSchema } from "@mashta/domain";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { PasswordField } from "../../components/FormField";
-import { SheetBody } from "../../components/SheetBody";
-import { SubmitButton } from "../../components/SubmitButton";
+import { PasswordField } from "../../components/forms/FormField";
+import { SheetBody } from "../../components/sheets/SheetBody";
+import { SubmitButton } from "../../components/forms/SubmitButton";
 import { useSessionActions } from "../../hooks/useSession";
 import { useSheetAction } from "../../hooks/useSheetAction";
 

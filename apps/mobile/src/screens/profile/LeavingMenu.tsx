@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { FailureNotice } from "../../components/FailureNotice";
-import { Menu, MenuRow } from "../../components/Menu";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { Menu, MenuRow } from "../../components/controls/Menu";
 import { usePhoneCache } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
 import { useSessionActions } from "../../hooks/useSession";

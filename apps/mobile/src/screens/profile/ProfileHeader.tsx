@@ -2,14 +2,14 @@ import type { Account } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { initialOf } from "../../components/Avatar";
-import { BackButton } from "../../components/BackButton";
-import { Icon } from "../../components/Icon";
-import { Fill, Row } from "../../components/layout";
-import { LightStatusBar } from "../../components/LightStatusBar";
-import { Tag } from "../../components/Tag";
-import { Heading, Text } from "../../components/Text";
-import { useRoom } from "../../components/useRoom";
+import { initialOf } from "../../components/controls/Avatar";
+import { BackButton } from "../../components/controls/BackButton";
+import { Icon } from "../../components/controls/Icon";
+import { Fill, Row } from "../../components/layout/containers";
+import { LightStatusBar } from "../../components/layout/LightStatusBar";
+import { Tag } from "../../components/controls/Tag";
+import { Heading, Text } from "../../components/controls/Text";
+import { useRoom } from "../../components/layout/useRoom";
 import { colors, corners, spacing } from "../../theme";
 
 export function ProfileTopBar() {

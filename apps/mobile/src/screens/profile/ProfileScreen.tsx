@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { Column, Panel } from "../../components/layout";
-import { Notice } from "../../components/Notice";
-import { NotLoaded } from "../../components/NotLoaded";
-import { Page, usePagePadding } from "../../components/Screen";
+import { Column, Panel } from "../../components/layout/containers";
+import { Notice } from "../../components/feedback/Notice";
+import { NotLoaded } from "../../components/feedback/NotLoaded";
+import { Page, usePagePadding } from "../../components/layout/Screen";
 import { useAccount } from "../../hooks/useAccount";
 import { useUid } from "../../hooks/useSession";
 import { spacing } from "../../theme";

@@ -2,11 +2,11 @@ import type { Role } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { IconTile, type IconName } from "../../components/Icon";
-import { Panel } from "../../components/layout";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
-import { useOwnCamps } from "../../hooks/useCamps";
+import { IconTile, type IconName } from "../../components/controls/Icon";
+import { Panel } from "../../components/layout/containers";
+import { Text } from "../../components/controls/Text";
+import { Touchable } from "../../components/controls/Touchable";
+import { useOwnCamps } from "../../hooks/useOwnCamps";
 import { spacing } from "../../theme";
 
 export function Shortcuts({ role }: { role: Role | undefined }) {

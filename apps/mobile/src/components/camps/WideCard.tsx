@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { corners, spacing } from "../../theme";
+import { CampCover } from "./CampCover";
+import { Fill, Panel } from "../layout/containers";
+import { Touchable } from "../controls/Touchable";
+import { useRoom } from "../layout/useRoom";
+
+type WideCardProps = PropsWithChildren<{
+  coverKey: string | null | undefined;
+  isPrivate?: boolean;
+  onPress: () => void;
+  /** Buttons of their own, under the part that is tapped as a whole. */
+  footer?: ReactNode;
+}>;
+
+/** A card with a square photo at its start and facts beside it. */
+export function WideCard({ coverKey, isPrivate, onPress, footer, children }: WideCardProps) {
+  const side = useRoom().isCramped ? 64 : 104;
+  return (
+    <Panel gap={spacing.sm} style={styles.card}>
+      <Touchable onPress={onPress} style={styles.body}>
+        <CampCover
+          coverKey={coverKey}
+          isPrivate={isPrivate}
+          style={[styles.cover, { width: side, height: side }]}
+        />
+        <Fill>{children}</Fill>
+      </Touchable>
+      {footer}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 10 },
+  body: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  cover: { borderRadius: corners.input },
+});

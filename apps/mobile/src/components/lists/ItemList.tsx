@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
+import { spacing } from "../../theme";
+import { usePagePadding } from "../layout/Screen";
+import { useRoom } from "../layout/useRoom";
+
+export type ItemListProps<Item> = Pick<FlatListProps<Item>, "refreshing" | "onRefresh"> & {
+  ref?: Ref<FlatList<Item>>;
+  items: Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement;
+  columns?: 1 | 2;
+  header?: ReactElement | null;
+  footer?: ReactElement;
+  empty: ReactElement | null;
+};
+
+/** A page of cards, in one column or two. Large text always gets one. */
+export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>) {
+  const { items, renderItem, columns: wanted = 1, header, footer, empty, ...rest } = props;
+  const columns = useRoom().isCramped ? 1 : wanted;
+  const padding = usePagePadding();
+  const room = useWindowDimensions().width - 2 * spacing.gutter;
+  const cell = columns === 2 && { width: (room - spacing.gap) / 2 };
+
+  return (
+    <FlatList
+      // A FlatList cannot change its number of columns.
+      key={columns}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      numColumns={columns}
+      columnWrapperStyle={columns === 2 ? styles.gap : undefined}
+      // Spacing by `gap` would be left out of the list's sums for the rows that it has unmounted.
+      ItemSeparatorComponent={RowGap}
+      contentContainerStyle={padding}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      ListEmptyComponent={empty}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...rest}
+    />
+  );
+}
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+const styles = StyleSheet.create({
+  gap: { gap: spacing.gap },
+  rowGap: { height: spacing.gap },
+  header: { paddingBottom: spacing.gap },
+  footer: { paddingTop: spacing.gap },
+});

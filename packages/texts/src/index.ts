@@ -1,0 +1,3 @@
+export * from "./format";
+export * from "./loadTexts";
+export * from "./timeAgo";
