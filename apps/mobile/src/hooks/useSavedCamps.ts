@@ -42,3 +42,19 @@ export function useKeptCoverUri(storageKey: string): string | null {
   const name = coverFileName(storageKey);
   return isKept && photoFolder.open(name) ? photoFolder.uriOf(name) : null;
 }
+
+export type ShortlistEntry = {
+  id: string;
+  name: string;
+  card: Card | undefined;
+  isUnlisted: boolean;
+};
+
+export function useShortlist(): ShortlistEntry[] {
+  return useSavedCamps().map(({ card }) => ({
+    id: card.id,
+    name: card.name,
+    card,
+    isUnlisted: false,
+  }));
+}
