@@ -34,6 +34,11 @@ export const en = {
     hideHint: "Whoever posted it will see this reason.",
     hiddenDone: "It is now hidden",
     hiddenBecause: "Hidden by a supervisor: {{reason}}",
+    hiddenBy: {
+      supervisor: "Hidden by a supervisor: {{reason}}",
+      suspension: "Hidden because the account is suspended: {{reason}}",
+      hold: "Waiting for review. Campers will see this camp once a supervisor approves it.",
+    },
     unhide: "Unhide",
     unhiddenDone: "It is no longer hidden",
     dismiss: "Dismiss",
@@ -91,6 +96,11 @@ export const ar: InArabic<typeof en> = {
     hideHint: "سيظهر هذا السبب لصاحب المحتوى.",
     hiddenDone: "تم الإخفاء",
     hiddenBecause: "أخفاه المشرف: {{reason}}",
+    hiddenBy: {
+      supervisor: "أخفاه المشرف: {{reason}}",
+      suspension: "مخفي لأن الحساب موقوف: {{reason}}",
+      hold: "بانتظار المراجعة. سيظهر المخيم للناس بعد موافقة المشرف.",
+    },
     unhide: "إظهار",
     unhiddenDone: "تم إلغاء الإخفاء",
     dismiss: "رفض البلاغ",

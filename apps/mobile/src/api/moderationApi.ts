@@ -32,6 +32,14 @@ export function fetchModerationQueue(
   return readPage(query(collection(db, "camps"), ...conditions), campSchema, after);
 }
 
+export async function countReported({ db }: FirebaseHandles) {
+  const isReported = where("reported", "==", true);
+  const reviews = query(collection(db, "reviews"), isReported);
+  const camps = query(collection(db, "camps"), isReported, where("status", "==", "published"));
+  const counts = await request("read", () => Promise.all([getCount(reviews), getCount(camps)]));
+  return counts.reduce((sum, snapshot) => sum + snapshot.data().count, 0);
+}
+
 /** How many reports are open against a camp or review, and the newest of them. */
 export async function fetchOpenReports({ db }: FirebaseHandles, targetId: string) {
   const open = query(

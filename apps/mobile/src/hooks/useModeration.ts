@@ -5,6 +5,7 @@ import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { pagedQuery } from "./paging";
+import { useIsSupervisor } from "./useAccount";
 import { rereadCamp } from "./useCamp";
 import { useUid } from "./useSession";
 
@@ -16,6 +17,18 @@ export function useModerationQueue(queue: moderationApi.ModerationQueue) {
     moderationApi.fetchModerationQueue(firebase, queue, after),
   );
   return useInfiniteQuery({ ...targets, staleTime: 0, meta: MEMORY_ONLY });
+}
+
+/** How many decisions are waiting. It is 0, at no cost, for anyone but a supervisor. */
+export function useModerationCount(): number {
+  const { firebase } = useServices();
+  const { data = 0 } = useQuery({
+    queryKey: [...keys.moderation, "queue", "count"],
+    queryFn: () => moderationApi.countReported(firebase),
+    enabled: useIsSupervisor(),
+    meta: MEMORY_ONLY,
+  });
+  return data;
 }
 
 export function useOpenReports(target: Target) {

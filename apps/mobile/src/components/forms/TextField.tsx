@@ -1,4 +1,5 @@
-import type { ProblemCode } from "@mashta/domain";
+import { characterCount, cleanParagraphs, type ProblemCode } from "@mashta/domain";
+import { formatNumber, leftToRight } from "@mashta/texts";
 import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -6,7 +7,10 @@ import { colors, corners, fonts, sizes, spacing, typography } from "../../theme"
 import { RevealFieldContext } from "./FormScroll";
 import { Icon, type IconName } from "../controls/Icon";
 import { InlineError } from "./InlineError";
-import { LARGEST_TEXT_SCALE, Text } from "../controls/Text";
+import { Caption, LARGEST_TEXT_SCALE, Text } from "../controls/Text";
+
+/** How much of its limit a text must use before the counter appears. */
+const NEAR_LIMIT = 0.8;
 
 /** A text input in the app's type, with no box around it. */
 export function BareInput({ style, ...rest }: TextInputProps & { ref?: Ref<TextInput> }) {
@@ -29,6 +33,8 @@ export type TextFieldProps = TextInputProps & {
   label: string;
   icon?: IconName;
   problem?: ProblemCode;
+  /** The most characters allowed. A counter appears as the text nears it. */
+  limit?: number;
   /** A button at the end of the box. */
   trailing?: ReactNode;
   /** A form focuses its first wrong field through this, which also scrolls to it. */
@@ -39,6 +45,7 @@ export function TextField({
   label,
   icon,
   problem,
+  limit,
   trailing,
   ref,
   onBlur,
@@ -73,8 +80,20 @@ export function TextField({
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
+      {limit !== undefined && <Counter text={rest.value ?? ""} limit={limit} />}
       {problem && <InlineError problem={problem} />}
     </View>
+  );
+}
+
+/** Counts as the server does: without invisible marks or extra spaces. */
+function Counter({ text, limit }: { text: string; limit: number }) {
+  const count = characterCount(cleanParagraphs(text));
+  if (count < limit * NEAR_LIMIT) return null;
+  return (
+    <Caption color={count > limit ? "error" : "secondary"} style={styles.counter}>
+      {leftToRight(`${formatNumber(count)} / ${formatNumber(limit)}`)}
+    </Caption>
   );
 }
 
@@ -94,6 +113,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   focused: { borderColor: colors.primary },
   wrong: { borderColor: colors.error },
+  counter: { alignSelf: "flex-end" },
   trailing: { marginEnd: -spacing.sm },
   input: {
     flex: 1,

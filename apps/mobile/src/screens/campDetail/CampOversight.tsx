@@ -1,6 +1,6 @@
 import type { Camp } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/controls/Button";
+import { IconButton } from "../../components/controls/IconButton";
 import { HiddenNotice } from "../../components/moderation/HiddenNotice";
 import { Notice } from "../../components/feedback/Notice";
 import { HideSheet, ReportSheet } from "../../components/moderation/ReasonSheets";
@@ -8,6 +8,7 @@ import { UnhideChip } from "../../components/moderation/UnhideChip";
 import { useSheet } from "../../context/SheetContext";
 import { useIsSupervisor } from "../../hooks/useAccount";
 import { useUid } from "../../hooks/useSession";
+import { sizes } from "../../theme";
 
 /** Tells an owner or a supervisor why campers cannot see this camp. */
 export function StatusNotice({ camp }: { camp: Camp }) {
@@ -22,7 +23,7 @@ export function StatusNotice({ camp }: { camp: Camp }) {
   );
 }
 
-/** Hide for a supervisor, and Report for everyone else but the owner. */
+/** The top bar's button: Hide for a supervisor, and Report for everyone else but the owner. */
 export function CampOversight({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
   const sheet = useSheet();
@@ -31,16 +32,16 @@ export function CampOversight({ camp }: { camp: Camp }) {
   if (camp.status !== "published" || isOwner) return null;
 
   return isSupervisor ? (
-    <Button
-      look="plainDanger"
-      icon="eye-off-outline"
+    <IconButton
+      icon="shield-outline"
+      disc={sizes.touch}
       label={t("moderation.hideCamp")}
       onPress={() => sheet.open(<HideSheet target={camp} />)}
     />
   ) : (
-    <Button
-      look="plainDanger"
+    <IconButton
       icon="flag-outline"
+      disc={sizes.touch}
       label={t("report.camp")}
       onPress={() => sheet.open(<ReportSheet target={camp} />)}
     />
