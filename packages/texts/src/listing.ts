@@ -15,6 +15,8 @@ export const en = {
     finishDeleting: "Finish deleting",
     photosWaiting: "Photos are waiting to upload",
     photosFailed: "A photo could not be uploaded",
+    newReviews_one: "1 new review",
+    newReviews_other: "{{count}} new reviews",
   },
   requirements: {
     name: "Name",
@@ -99,6 +101,12 @@ export const ar: InArabic<typeof en> = {
     finishDeleting: "إكمال الحذف",
     photosWaiting: "صور تنتظر الرفع",
     photosFailed: "تعذّر رفع صورة",
+    newReviews_zero: "لا تقييمات جديدة",
+    newReviews_one: "تقييم جديد",
+    newReviews_two: "تقييمان جديدان",
+    newReviews_few: "{{count}} تقييمات جديدة",
+    newReviews_many: "{{count}} تقييمًا جديدًا",
+    newReviews_other: "{{count}} تقييم جديد",
   },
   requirements: {
     name: "الاسم",

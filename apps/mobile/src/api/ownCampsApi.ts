@@ -1,11 +1,26 @@
-import { campSchema, type CallInput } from "@mashta/domain";
-import { collection, query, where } from "firebase/firestore/lite";
+import { campSchema, reviewSchema, type CallInput } from "@mashta/domain";
+import { collection, limit, orderBy, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { call } from "./call";
 import { readAll } from "./documents";
 
+/** A badge counts no further. */
+const MOST_NEW_REVIEWS = 100;
+
 export function fetchOwnCamps({ db }: FirebaseHandles, uid: string) {
   return readAll(query(collection(db, "camps"), where("ownerId", "==", uid)), campSchema);
+}
+
+export function fetchReviewsAfter({ db }: FirebaseHandles, campId: string, createdAt: number) {
+  const newer = query(
+    collection(db, "reviews"),
+    where("campId", "==", campId),
+    where("status", "==", "visible"),
+    where("createdAt", ">", createdAt),
+    orderBy("createdAt", "desc"),
+    limit(MOST_NEW_REVIEWS),
+  );
+  return readAll(newer, reviewSchema);
 }
 
 export function saveCamp(firebase: FirebaseHandles, input: CallInput<"saveCamp">) {
