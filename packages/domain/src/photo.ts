@@ -47,3 +47,6 @@ export function whyImageIsTooBig(image: {
   if (image.width * image.height > PHOTO_MAX_PIXELS) return "imageTooManyPixels";
   return null;
 }
+
+/** A key as `MediaStore.put` returns it, perhaps with a folder or an extension of the store's. */
+export const storageKeySchema = z.string().regex(/^\w[\w./-]{0,63}$/);

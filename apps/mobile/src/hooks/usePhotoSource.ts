@@ -5,7 +5,6 @@ import { fetchIdToken } from "../api/authApi";
 import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { useServices } from "../context/appContexts";
-import { useKeptCoverUri } from "./useSavedCamps";
 import { useUid } from "./useSession";
 
 /** Where to load a stored photo from. Null while a private one waits for the reader's token. */
@@ -15,7 +14,6 @@ export function usePhotoSource(
   isPrivate: boolean,
 ): ImageSource | null {
   const { firebase, mediaStore } = useServices();
-  const keptUri = useKeptCoverUri(storageKey);
   const uid = useUid();
   const { data: token } = useQuery({
     queryKey: keys.idToken(isPrivate ? uid : null),
@@ -26,7 +24,6 @@ export function usePhotoSource(
     meta: MEMORY_ONLY,
   });
 
-  if (keptUri) return { uri: keptUri };
   const uri = mediaStore.urlFor(storageKey, size);
   if (!isPrivate) return { uri };
   return token ? { uri, headers: { Authorization: `Bearer ${token}` } } : null;

@@ -1,3 +1,4 @@
+import type { Camp } from "@mashta/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
@@ -42,4 +43,24 @@ export function useQueuedPhotos(campId: string | null): QueuedPhoto[] {
 
 export function useSendingPhotoId(): string | null {
   return useStore(useUploader().progress, (progress) => progress.sendingId);
+}
+
+/** The photos that wait on the phone for a new camp's first save. */
+export function useHeldPhotos(campId: string) {
+  const { uploadQueue } = usePhoneCache();
+  const held = useQueuedPhotos(campId).filter((photo) => photo.state === "held");
+  return { count: held.length, discard: () => held.forEach(({ id }) => uploadQueue.drop(id)) };
+}
+
+/** How many of a camp's photos are uploaded. Null when none is left in the queue. */
+export function useUploadProgress({ id, photoKeys }: Pick<Camp, "id" | "photoKeys">) {
+  const left = useQueuedPhotos(id).filter(
+    ({ storageKey }) => storageKey === null || !photoKeys.includes(storageKey),
+  );
+  if (left.length === 0) return null;
+  return {
+    uploaded: photoKeys.length,
+    total: photoKeys.length + left.length,
+    hasFailed: left.some((photo) => photo.problem !== null),
+  };
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from "@mashta/domain";
+import { LIMITS, type Camp } from "@mashta/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { FailureNotice } from "../../components/feedback/FailureNotice";
@@ -12,12 +12,13 @@ import { useCampPhotos } from "../../hooks/useCampPhotos";
 import { leftToRight } from "@mashta/texts";
 import { CampPhotoSheet } from "./CampPhotoSheet";
 
-type PhotosSectionProps = { campId: string; isNew: boolean; isPrivate: boolean };
+type PhotosSectionProps = { campId: string; camp?: Camp; isNew?: boolean; isPrivate?: boolean };
 
 export const PhotosSection = memo(function PhotosSection({
   campId,
-  isNew,
-  isPrivate,
+  camp,
+  isNew = !camp,
+  isPrivate = camp?.status !== "published",
 }: PhotosSectionProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
