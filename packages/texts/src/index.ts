@@ -1,3 +1,5 @@
 export * from "./format";
 export * from "./loadTexts";
+export * from "./phonesInText";
+export * from "./prices";
 export * from "./timeAgo";

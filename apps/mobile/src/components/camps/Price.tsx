@@ -1,7 +1,46 @@
-import type { PriceUnit } from "@mashta/domain";
+import type { PriceDay, PriceUnit } from "@mashta/domain";
+import {
+  formatPrice,
+  priceLabelOn,
+  priceLabels,
+  type PricedCamp,
+  type PriceLabel,
+} from "@mashta/texts";
 import { useTranslation } from "react-i18next";
-import { formatPrice } from "@mashta/texts";
+import { StyleSheet, View } from "react-native";
 import { Caption, Text } from "../controls/Text";
+import { Wrap } from "../layout/containers";
+
+/** What a camp costs on one day. If it has two prices, this says which days the price is for. */
+export function DayPrice({ camp, day }: { camp: PricedCamp; day: PriceDay }) {
+  const { t } = useTranslation();
+  const price = priceLabelOn(t, camp, day);
+  return price && <PriceLine price={price} />;
+}
+
+/** One line for each price that a camp has. */
+export function BothPrices({ camp }: { camp: PricedCamp }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.lines}>
+      {priceLabels(t, camp).map((price) => (
+        <PriceLine key={price.days} price={price} />
+      ))}
+    </View>
+  );
+}
+
+/** On a narrow card, the days wrap under the amount. */
+function PriceLine({ price }: { price: PriceLabel }) {
+  return (
+    <Wrap>
+      <Text variant="strong" color="primary">
+        {price.amount} <Caption>{price.unit}</Caption>
+      </Text>
+      {price.days !== null && <Caption>{price.days}</Caption>}
+    </Wrap>
+  );
+}
 
 type PriceProps = { riyals: number; unit: PriceUnit; isLarge?: boolean };
 
@@ -13,3 +52,7 @@ export function Price({ riyals, unit, isLarge }: PriceProps) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { maxWidth: "100%" },
+});
