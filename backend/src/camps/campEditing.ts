@@ -67,6 +67,7 @@ async function createCamp(
     campNumber,
     ownerId: owner.id,
     photoKeys: [],
+    deletedPhotoIds: [],
     status: earnedStatus(details),
     hiddenBy: null,
     hiddenReason: null,

@@ -5,7 +5,13 @@ import { campFormSchema } from "./campForm";
 import { idSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { reasonField, targetRefSchema } from "./moderation";
-import { albumPhotoSchema, campPhotoSchema, captionField, uploadStateSchema } from "./photo";
+import {
+  albumPhotoSchema,
+  campPhotoSchema,
+  captionField,
+  storageKeySchema,
+  uploadStateSchema,
+} from "./photo";
 import { replyField, reviewFormSchema, reviewSchema } from "./review";
 
 export const FUNCTIONS_REGION = "me-central1";
@@ -18,6 +24,9 @@ const oneAlbumPhoto = z.strictObject({ photoId: idSchema });
 /** The revision that a save was made from. It is 0 for what has never been saved. */
 const revision = z.int().min(0).optional();
 const edge = z.int().min(1).max(LIMITS.photoLongEdge);
+const photoIds = z.array(idSchema).max(LIMITS.photosPerCamp);
+/** What `MediaStore.put` returned. Without it, the photo keeps its reserved key. */
+const storageKey = storageKeySchema.optional();
 
 const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSchema) });
 
@@ -51,18 +60,19 @@ export const CALLS = {
     gives: campPhotoSchema,
   },
   settleCampPhoto: {
-    takes: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]) }),
+    takes: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]), storageKey }),
     gives: campAndPhotos,
   },
+  /** `previousIds` is the order that the move was made from. */
   reorderCampPhotos: {
-    takes: oneCamp.extend({ photoIds: z.array(idSchema).max(LIMITS.photosPerCamp) }),
+    takes: oneCamp.extend({ photoIds, previousIds: photoIds.default([]) }),
     gives: campAndPhotos,
   },
   deleteCampPhoto: { takes: oneCampPhoto, gives: campAndPhotos },
 
   reserveAlbumPhoto: { takes: oneAlbumPhoto, gives: z.object({ storageKey: z.string() }) },
   addAlbumPhoto: {
-    takes: oneAlbumPhoto.extend({ caption: captionField }),
+    takes: oneAlbumPhoto.extend({ caption: captionField, storageKey }),
     gives: albumPhotoSchema,
   },
   deleteAlbumPhoto: { takes: oneAlbumPhoto, gives: z.null() },

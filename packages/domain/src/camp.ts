@@ -26,6 +26,8 @@ export const campSchema = z.object({
   description: z.string(),
   /** The storage keys of the uploaded photos, in album order. The first is the cover. */
   photoKeys: z.array(z.string()),
+  /** The photos deleted last, so that a stalled request cannot bring one back. */
+  deletedPhotoIds: z.array(z.string()).default([]),
   status: z.enum(["draft", "published", "hidden"]),
   /** Why a hidden camp is hidden. A "hold" waits for a supervisor's approval. */
   hiddenBy: z.enum(["supervisor", "suspension", "hold"]).nullable().default(null),

@@ -21,6 +21,7 @@ export function sampleCamp(changes: Partial<Camp> = {}): Camp {
     features: [],
     description: "",
     photoKeys: [],
+    deletedPhotoIds: [],
     status: "published",
     hiddenBy: null,
     hiddenReason: null,
