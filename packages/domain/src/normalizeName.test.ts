@@ -1,5 +1,6 @@
 import { anyText, forAll } from "../testing/properties";
 import { normalizeName } from "./normalizeName";
+import { characterCount } from "./text";
 
 test.each([
   ["alef forms", "أصايل إبل آفاق ٱلبر", "اصايل ابل افاق البر"],
@@ -17,6 +18,8 @@ test.each([
   ["apostrophes", "Ta’if Qi'ba Ra´s", "taif qiba ras"],
   ["dashes and spaces", " Red-Sand  –  Hills ", "red sand hills"],
   ["an article written apart", "Al-Baha", "albaha"],
+  ["a word written as one sign", "عبد ﷲ", "عبدالله"],
+  ["a phrase written as one sign", "مدينة الرسولﷺ", "مدينه الرسول"],
 ])("normalizing evens out %s", (_, typed, normalized) => {
   expect(normalizeName(typed)).toBe(normalized);
 });
@@ -32,4 +35,12 @@ test.each([
 
 test("normalizing changes nothing the second time", () => {
   forAll(anyText.map(normalizeName), (name) => expect(normalizeName(name)).toBe(name));
+});
+
+test("no character grows to more than four", () => {
+  const everyCharacter = Array.from({ length: 0x110000 }, (_, code) => String.fromCodePoint(code));
+  // Only decomposing and changing case can add characters.
+  const changing = everyCharacter.filter((sign) => sign.normalize("NFKD").toLowerCase() !== sign);
+
+  expect(changing.filter((sign) => characterCount(normalizeName(`ب${sign}ب`)) > 2 + 4)).toEqual([]);
 });

@@ -2,6 +2,8 @@ import { cleanLine, latinDigits, withoutMarks } from "./text";
 
 /** Marks with a width of their own. Decomposing one would leave a space inside the word. */
 const SPACING_MARKS = /[\u00B4\uFC5E-\uFC63\uFE70-\uFE7F]/g;
+/** Signs such as ﷺ that stand for a phrase. Decomposing would make each up to 18 characters. */
+const PHRASE_SIGNS = /[\uFDFA\uFDFB\u3200-\u33FF]/g;
 const APOSTROPHES = /['`‘’ʻʼʾʿ]/g;
 /** As in "V.I.P". */
 const DOTS_IN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
@@ -12,7 +14,7 @@ const JOINING_WORDS = /(?<=^| )(عبد|ابو|al) /g;
 /** The form in which names are compared, so that every usual spelling of a name is the same. */
 export function normalizeName(text: string): string {
   // Decomposing sorts each run of marks, which takes quadratic time, so they go before it too.
-  const unmarked = withoutMarks(text.replace(SPACING_MARKS, ""));
+  const unmarked = withoutMarks(text.replace(SPACING_MARKS, "").replace(PHRASE_SIGNS, " "));
   // Decomposing undoes presentation forms, and splits a hamza or an accent from its letter.
   const decomposed = unmarked.normalize("NFKD");
   const unified = withoutMarks(latinDigits(decomposed).toLowerCase())
