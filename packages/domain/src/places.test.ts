@@ -1,4 +1,4 @@
-import { cityName, nearestPlace, PLACES, placesMatching, storedCity } from "./places";
+import { cityName, PLACES, placesMatching, storedCity, suggestedCity } from "./places";
 
 test.each([
   ["al-ula", "العلا"],
@@ -25,8 +25,21 @@ test.each(["ar", "en"])("every place comes back under its own name in %s", (lang
   expect(names.map((name) => cityName(storedCity(name), language))).toEqual(names);
 });
 
-test("a pin in the desert suggests the nearest town", () => {
-  expect(nearestPlace({ lat: 26.75, lng: 38.05 }).en).toBe("AlUla");
+test.each([
+  ["in Thumamah", "Riyadh", { lat: 25.142, lng: 46.648 }],
+  ["in Banban", "Riyadh", { lat: 25.0, lng: 46.55 }],
+  ["on Dhahban's beach", "Jeddah", { lat: 21.93, lng: 39.05 }],
+  ["at the edge of a town near Riyadh", "Al Muzahimiyah", { lat: 24.45, lng: 46.25 }],
+  ["far from any large city", "AlUla", { lat: 26.75, lng: 38.05 }],
+])("a pin %s suggests %s", (_, city, spot) => {
+  expect(suggestedCity(spot).en).toBe(city);
+});
+
+test.each([
+  ["Dubai", { lat: 25.2, lng: 55.27 }],
+  ["the Empty Quarter", { lat: 20, lng: 51 }],
+])("a pin in %s suggests no city", (_, spot) => {
+  expect(suggestedCity(spot)).toBeNull();
 });
 
 test.each(["حوطه", "HOTAT"])("%s finds the places with it in their name", (query) => {

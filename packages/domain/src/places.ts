@@ -1,5 +1,6 @@
 import { distanceKm } from "./distance";
 import type { Language } from "./language";
+import { LIMITS } from "./limits";
 import { normalizeName } from "./normalizeName";
 import placeList from "./places.json";
 import type { Spot } from "./spot";
@@ -27,11 +28,17 @@ const OTHER_NAMES: Record<string, string[]> = {
   Jazan: ["جيزان", "Jizan"],
 };
 
-const SPELLINGS = PLACES.map((place) => ({
-  place,
-  keys: [place.ar, place.en, ...(OTHER_NAMES[place.en] ?? [])].map(spellingKey),
-}));
+export function allNamesOf(place: Place): string[] {
+  return [place.ar, place.en, ...(OTHER_NAMES[place.en] ?? [])];
+}
+
+const SPELLINGS = PLACES.map((place) => ({ place, keys: allNamesOf(place).map(spellingKey) }));
 const PLACE_BY_ARABIC_NAME = new Map(PLACES.map((place) => [place.ar, place]));
+
+/** Undefined for a city that its owner typed and the list lacks. */
+export function placeOf(stored: string): Place | undefined {
+  return PLACE_BY_ARABIC_NAME.get(stored);
+}
 
 /** The Arabic name of the place that `text` names in either language, or else `text`. */
 export function storedCity(text: string): string {
@@ -40,13 +47,7 @@ export function storedCity(text: string): string {
 }
 
 export function cityName(stored: string, language: Language): string {
-  return PLACE_BY_ARABIC_NAME.get(stored)?.[language] ?? stored;
-}
-
-export function nearestPlace(spot: Spot): Place {
-  return PLACES.reduce((nearest, place) =>
-    distanceKm(spot, place) < distanceKm(spot, nearest) ? place : nearest,
-  );
+  return placeOf(stored)?.[language] ?? stored;
 }
 
 /** The places with `query` in their Arabic or English name. A blank query gives them all. */
@@ -54,4 +55,51 @@ export function placesMatching(query: string): Place[] {
   const wanted = spellingKey(query);
   const matches = SPELLINGS.filter(({ keys }) => keys.some((key) => key.includes(wanted)));
   return matches.map(({ place }) => place);
+}
+
+export function nearestPlace(spot: Spot, places = PLACES): Place {
+  return places.reduce((nearest, place) =>
+    distanceKm(spot, place) < distanceKm(spot, nearest) ? place : nearest,
+  );
+}
+
+/** The regions' capitals, and the other cities that lend their name to the desert around them. */
+const LARGE_CITY_NAMES = [
+  "Riyadh",
+  "Jeddah",
+  "Makkah",
+  "Taif",
+  "Madinah",
+  "Yanbu",
+  "Buraidah",
+  "Unaizah",
+  "Dammam",
+  "Al Khobar",
+  "Hofuf",
+  "Jubail",
+  "Hafar Al Batin",
+  "Al Kharj",
+  "Abha",
+  "Khamis Mushait",
+  "Tabuk",
+  "Hail",
+  "Arar",
+  "Jazan",
+  "Najran",
+  "Al Baha",
+  "Sakaka",
+];
+const LARGE_CITIES = PLACES.filter((place) => LARGE_CITY_NAMES.includes(place.en));
+/** People name the large city unless a town is this many times nearer. */
+const LARGE_CITY_PULL = 3;
+
+/** The city that people would say a spot belongs to, or null when none is near. */
+export function suggestedCity(spot: Spot): Place | null {
+  const town = nearestPlace(spot);
+  const townKm = distanceKm(spot, town);
+  if (townKm > LIMITS.cityRadiusKm) return null;
+
+  const city = nearestPlace(spot, LARGE_CITIES);
+  const reachKm = Math.min(townKm * LARGE_CITY_PULL, LIMITS.cityRadiusKm);
+  return distanceKm(spot, city) <= reachKm ? city : town;
 }
