@@ -1,0 +1,52 @@
+import { normalizeName } from "./normalizeName";
+import { cleanLine, withoutMarks } from "./text";
+
+/** "The", "in the" and "for the". Normalizing attaches the English "Al" too. */
+const ARTICLE = /^(?:ال|بال|لل|al(?=..))/;
+/** "In", as in بجدة. */
+const ATTACHED_IN = /^ب(?=...)/;
+/** "On". Once normalized, it cannot be told from the name Ali. */
+const ON = /(?:^| )على(?= |$)/g;
+const ALI = "علي";
+
+/** Words that say nothing about which camp is meant. */
+const FILLERS = new Set([
+  ..."مخيم مخيمات ايجار في ب من قرب قريب قريبه عند حول".split(" "),
+  ..."camp camps campsite campsites camping for rent in at on of near the al".split(" "),
+]);
+
+export function withoutArticle(word: string): string {
+  return word.replace(ARTICLE, "");
+}
+
+/** The normalized words and numbers of `text`, without fillers. */
+export function keywordsOf(text: string): string[] {
+  const normalized = normalizeName(cleanLine(withoutMarks(text)).replace(ON, ""));
+  const words = normalized.match(/\d+|[^\d ]+/g) ?? [];
+  return words.filter((word) => !FILLERS.has(withoutArticle(word)));
+}
+
+/** A final ى, which normalizing turns into ي, sounds like ا: الغضى is الغضا. Ali is not العلا. */
+function withOtherEnding(stem: string): string {
+  const other = stem.replace(/[اي]$/, (last) => (last === "ا" ? "ي" : "ا"));
+  return other === ALI ? stem : other;
+}
+
+/** Normalized text has no punctuation, so `start` is safe inside a pattern. */
+function wordTest(start: string, end = ""): (text: string) => boolean {
+  const pattern = new RegExp(`(?:^|[ \\d])(?:[وب]?ال|لل|al)?${start}${end}`);
+  // `includes` rules out most camps, several times as fast as the pattern.
+  return (text) => text.includes(start) && pattern.test(text);
+}
+
+/** Tests of normalized text, one for each way in which `keyword` may be written there. */
+export function spellingTests(keyword: string): ((text: string) => boolean)[] {
+  if (/^\d/.test(keyword)) return [(text) => ` ${text} `.includes(` ${keyword} `)];
+
+  const stem = withoutArticle(keyword);
+  const tests = [wordTest(stem)];
+  if (stem === keyword && ATTACHED_IN.test(stem)) tests.push(wordTest(stem.slice(1)));
+  const other = withOtherEnding(stem);
+  if (other !== stem && keyword !== ALI) tests.push(wordTest(other, "(?: |$)"));
+  return tests;
+}
