@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, corners, sizes, spacing, type ColorName } from "../../theme";
+import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -18,10 +19,20 @@ type PillProps = {
   endIcon?: IconName;
   isBusy?: boolean;
   numberOfLines?: number;
+  /** How many things wait behind the chip. Say what they are in `spokenLabel`. */
+  badge?: number;
 };
 
 /** A chip that is only read. */
-export function Pill({ label, look = "plain", icon, endIcon, isBusy, numberOfLines }: PillProps) {
+export function Pill({
+  label,
+  look = "plain",
+  icon,
+  endIcon,
+  isBusy,
+  numberOfLines,
+  badge = 0,
+}: PillProps) {
   const { ink, fill, edge } = LOOKS[look];
   const iconColor = look === "filled" ? "inverse" : "primary";
   return (
@@ -34,6 +45,7 @@ export function Pill({ label, look = "plain", icon, endIcon, isBusy, numberOfLin
       <Text variant="chip" color={ink} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </Text>
+      <Badge count={badge} />
       {endIcon && <Icon name={endIcon} size={15} color={ink} />}
     </View>
   );
