@@ -5,11 +5,11 @@ import firebaseJson from "../../firebase.json";
 import { freePort } from "../freePort";
 import { fromRoot } from "../paths";
 import { beforeExit, makeTempFolder } from "../runCommand";
-import { LOOPBACK, type EmulatorAddress } from "./address";
+import { functionUrl, LOOPBACK, type EmulatorAddress } from "./address";
 
 /**
  * Gives one run of the Firebase CLI a folder, a config and a backend build of its own, so that
- * any number of runs can go at once. Answers with the folder and the CLI's environment.
+ * any number of runs can go at once. Returns the folder and the CLI's environment.
  */
 export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: boolean) {
   const folder = await makeTempFolder();
@@ -23,6 +23,7 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
   await symlink(fromRoot("node_modules"), path.join(folder, "node_modules"));
   const outDir = path.join(folder, config.functions.source);
   beforeExit(await buildBackend({ outDir, watch: watchBackend }));
+  await writeFile(path.join(outDir, ".env.local"), backendSettings(listenOn));
 
   const env = {
     TMPDIR: folder,
@@ -41,6 +42,12 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
     FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? "2",
   };
   return { folder, env };
+}
+
+/** The emulator would prompt for any parameter of the backend that is missing here. */
+function backendSettings({ ports }: EmulatorAddress): string {
+  const pagesUrl = functionUrl({ host: LOOPBACK, ports }, "pages");
+  return ["CONTACT_EMAIL=contact@mashta.test", `PAGES_URL=${pagesUrl}`].join("\n");
 }
 
 async function configFor({ host, ports }: EmulatorAddress) {
