@@ -13,6 +13,7 @@ export * from "./imageFile";
 export * from "./knownCamp";
 export * from "./language";
 export * from "./limits";
+export * from "./links";
 export * from "./mapLink";
 export * from "./moderation";
 export * from "./normalizeName";

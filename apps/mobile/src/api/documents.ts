@@ -40,11 +40,12 @@ export async function readPage<Item extends Cursor>(
   documents: Query,
   schema: z.ZodType<Item>,
   after: Cursor | null,
+  size = ITEMS_PER_PAGE,
 ): Promise<Page<Item>> {
   const ordered = query(documents, orderBy("createdAt", "desc"), orderBy(documentId(), "desc"));
   const rest = after ? query(ordered, startAfter(after.createdAt, after.id)) : ordered;
-  const items = await readAll(query(rest, limit(ITEMS_PER_PAGE)), schema);
-  const last = items[ITEMS_PER_PAGE - 1];
+  const items = await readAll(query(rest, limit(size)), schema);
+  const last = items[size - 1];
   return { items, next: last ? { id: last.id, createdAt: last.createdAt } : null };
 }
 

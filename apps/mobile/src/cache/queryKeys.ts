@@ -19,6 +19,7 @@ export const keys = {
   directory: key<Directory>("directory"),
   album: key<Pages<AlbumPhoto>>("album"),
   camp: (campId: string) => key<Camp | null>("camp", campId),
+  newestReviews: (campId: string) => key<Review[]>("reviews", campId, "newest"),
   reviews: (campId: string) => key<Pages<Review>>("reviews", campId),
 
   account: (uid: string | null) => key<Account | null>(PRIVATE, "account", uid),

@@ -1,11 +1,10 @@
-import { languageSchema, type Language } from "@mashta/domain";
+import { languageSchema, mailLink, type Language } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Menu, MenuRow, OptionRow } from "../../components/controls/Menu";
 import { SheetBody } from "../../components/sheets/SheetBody";
 import { useServices } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
-import { mailLink } from "../../device/links";
 import { useChangeLanguage, useLanguage } from "../../hooks/useLanguage";
 import { useOpenLink } from "../../hooks/useOpenLink";
 import { LANGUAGE_NAMES } from "../../i18n/languageNames";
