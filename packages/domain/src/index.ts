@@ -16,6 +16,7 @@ export * from "./limits";
 export * from "./links";
 export * from "./mapLink";
 export * from "./moderation";
+export * from "./newCamps";
 export * from "./normalizeName";
 export * from "./pastedSpot";
 export * from "./phone";
