@@ -1,5 +1,6 @@
 export * from "./format";
 export * from "./loadTexts";
+export * from "./messages";
 export * from "./phonesInText";
 export * from "./prices";
 export * from "./timeAgo";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
-import { joinFacts } from "@mashta/texts";
+import { joinFacts, withPhonesInOrder } from "@mashta/texts";
 import { Wrap } from "../layout/containers";
 import { Caption, Text } from "../controls/Text";
 
@@ -17,7 +17,7 @@ export function CampTitle({ camp, tag }: CampTitleProps) {
     <>
       <Wrap style={styles.firstLine}>
         <Text variant="strong" numberOfLines={2} style={styles.name}>
-          {camp.name}
+          {withPhonesInOrder(camp.name)}
         </Text>
         {tag}
       </Wrap>

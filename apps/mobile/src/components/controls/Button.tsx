@@ -13,6 +13,8 @@ const LOOKS = {
   plainDanger: { ink: "error", fill: "clear", edge: "clear" },
 } satisfies Record<string, Record<string, ColorName>>;
 
+const STACKED_LABEL = { variant: "chip", numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+
 type ButtonProps = {
   label: string;
   onPress: () => unknown;
@@ -22,13 +24,15 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** Shares a row evenly with the buttons beside it. */
   grows?: boolean;
+  /** Puts the icon above a small label, so that three buttons fit in a row. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 export function Button(props: ButtonProps) {
   const { label, onPress, look = "filled", icon, isBusy = false, isDisabled = false } = props;
   const { ink, fill, edge } = LOOKS[look];
-  const isSqueezed = useRoom().isCramped && props.grows;
+  const isSqueezed = useRoom().isCramped && props.grows && !props.isStacked;
 
   return (
     <Touchable
@@ -40,6 +44,7 @@ export function Button(props: ButtonProps) {
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[edge] },
         props.grows && styles.growing,
+        props.isStacked && styles.stacked,
         isDisabled && styles.disabled,
         props.style,
       ]}
@@ -49,7 +54,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && !isSqueezed && <Icon name={icon} color={ink} />
       )}
-      <Text variant="action" color={ink} isCentred style={styles.label}>
+      <Text
+        variant="action"
+        color={ink}
+        isCentred
+        style={styles.label}
+        {...(props.isStacked && STACKED_LABEL)}
+      >
         {label}
       </Text>
     </Touchable>
@@ -70,5 +81,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   growing: { flex: 1 },
+  stacked: { flexDirection: "column", gap: 0, paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.45 },
 });

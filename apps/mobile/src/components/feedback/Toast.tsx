@@ -1,35 +1,33 @@
-import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { cardSurface, colors, spacing, type Tone } from "../../theme";
+import { use } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { CurrentToastContext } from "../../context/ToastContext";
+import { colors, spacing } from "../../theme";
 import { Icon } from "../controls/Icon";
-import { Fill, Row } from "../layout/containers";
 import { Text } from "../controls/Text";
+import { Fill, Row } from "../layout/containers";
 
-export type ToastProps = { message: string; tone: Tone };
+/** The current toast, if any. It takes a strip of the layout, so it can never cover a control. */
+export function Toast({ style }: { style?: ViewStyle }) {
+  const toast = use(CurrentToastContext);
+  if (!toast) return null;
 
-export function Toast({ message, tone }: ToastProps) {
-  const top = useSafeAreaInsets().top + spacing.xs;
-  useAnnouncement(message);
+  const icon = toast.tone === "primary" ? "checkmark-circle" : "alert-circle";
+  // The buttons' green would make the strip look like one more button.
+  const backgroundColor = toast.tone === "primary" ? colors.night : colors[toast.tone];
   return (
-    <Row role="status" style={[styles.toast, { top, backgroundColor: colors[tone] }]}>
-      <Icon name={tone === "primary" ? "checkmark-circle" : "alert-circle"} color="inverse" />
-      <Fill>
-        <Text variant="label" color="inverse">
-          {message}
-        </Text>
-      </Fill>
-    </Row>
+    <View accessible role="status" style={[{ backgroundColor }, style]}>
+      <Row style={styles.content}>
+        <Icon name={icon} color="inverse" />
+        <Fill>
+          <Text variant="label" color="inverse">
+            {toast.message}
+          </Text>
+        </Fill>
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    ...cardSurface,
-    position: "absolute",
-    start: spacing.sm,
-    end: spacing.sm,
-    padding: spacing.gap,
-    pointerEvents: "none",
-  },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
 });

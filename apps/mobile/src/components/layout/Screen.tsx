@@ -1,20 +1,23 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing, type ColorName } from "../../theme";
 import { BackButton } from "../controls/BackButton";
-import { Fill, Row, Wrap } from "./containers";
 import { Heading } from "../controls/Text";
+import { Toast } from "../feedback/Toast";
+import { AboveKeyboard, Fill, Row, Wrap } from "./containers";
 
-/** The whole window. It shrinks for the keyboard, which would cover it on Android too. */
-export function Page({ color = "page", children }: PropsWithChildren<{ color?: ColorName }>) {
+type PageProps = PropsWithChildren<{ color?: ColorName; footer?: ReactNode }>;
+
+/** The root of every screen: its content, then the toast, then the footer in a bottom bar. */
+export function Page({ color = "page", footer, children }: PageProps) {
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, { backgroundColor: colors[color] }]}
-    >
-      {children}
-    </KeyboardAvoidingView>
+    <AboveKeyboard color={color}>
+      <Fill>{children}</Fill>
+      <Toast style={{ paddingBottom: footer ? 0 : insets.bottom }} />
+      {footer ? <BottomBar>{footer}</BottomBar> : null}
+    </AboveKeyboard>
   );
 }
 
@@ -24,7 +27,7 @@ export function TopBar({ children }: PropsWithChildren) {
 }
 
 /** The white band at the bottom, for a screen's main action. */
-export function BottomBar({ children }: PropsWithChildren) {
+function BottomBar({ children }: PropsWithChildren) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.gap);
   return <View style={[styles.bottomBar, { paddingBottom }]}>{children}</View>;
 }
@@ -49,10 +52,9 @@ type ScreenProps = PropsWithChildren<TitleBarProps & { footer?: ReactNode }>;
 
 export function Screen({ title, action, footer, children }: ScreenProps) {
   return (
-    <Page>
+    <Page footer={footer}>
       <TitleBar title={title} action={action} />
       <Fill>{children}</Fill>
-      {footer ? <BottomBar>{footer}</BottomBar> : null}
     </Page>
   );
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { cardSurface, colors, spacing } from "../../theme";
+import type { PropsWithChildren } from "react";
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from "react-native";
+import { cardSurface, colors, spacing, type ColorName } from "../../theme";
 
 type SpacedProps = ViewProps & { gap?: number };
 
@@ -11,14 +12,26 @@ export function Column({ gap = spacing.sm, style, ...rest }: SpacedProps) {
   return <View style={[{ gap }, style]} {...rest} />;
 }
 
-/** A row that runs on to further lines. */
+/** A row that wraps. */
 export function Wrap({ style, ...rest }: SpacedProps) {
   return <Row style={[styles.wrap, style]} {...rest} />;
 }
 
-/** Takes the room that its siblings leave. */
+/** Takes the space that its siblings leave. */
 export function Fill({ style, ...rest }: ViewProps) {
   return <View style={[styles.fill, style]} {...rest} />;
+}
+
+/** Fills the window, and shrinks for the keyboard, which would cover it on Android too. */
+export function AboveKeyboard({ color, children }: PropsWithChildren<{ color: ColorName }>) {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors[color] }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
 }
 
 /** A white card on the page. */

@@ -1,4 +1,5 @@
 import { facilityName, type KnownCamp } from "@mashta/domain";
+import { withPhonesInOrder } from "@mashta/texts";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { Pill } from "../../components/controls/Chip";
@@ -28,7 +29,7 @@ export function CampAbout({ camp }: { camp: KnownCamp }) {
             <Row key={feature}>
               <Icon name="checkmark-circle" size={18} color="primary" />
               <Fill>
-                <Text>{feature}</Text>
+                <Text>{withPhonesInOrder(feature)}</Text>
               </Fill>
             </Row>
           ))}
@@ -36,7 +37,7 @@ export function CampAbout({ camp }: { camp: KnownCamp }) {
       )}
       {camp.details && camp.details.description !== "" && (
         <Section title={t("camp.description")}>
-          <Text selectable>{camp.details.description}</Text>
+          <Text selectable>{withPhonesInOrder(camp.details.description)}</Text>
         </Section>
       )}
     </>

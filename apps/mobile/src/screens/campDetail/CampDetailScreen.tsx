@@ -1,21 +1,20 @@
 import { useState } from "react";
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { CampGone } from "../../components/camps/CampGone";
-import { NotLoaded } from "../../components/feedback/NotLoaded";
 import { OfflineBanner } from "../../components/feedback/OfflineBanner";
 import { Column } from "../../components/layout/containers";
 import { Page } from "../../components/layout/Screen";
 import { useCamp, useRefreshCamp } from "../../hooks/useCamp";
-import { useCard } from "../../hooks/useDirectory";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import type { ScreenProps } from "../../navigation/routes";
 import { spacing } from "../../theme";
 import { ReviewsSection } from "../reviews/ReviewsSection";
 import { CampAbout } from "./CampAbout";
 import { CampCarousel } from "./CampCarousel";
-import { CampOversight, StatusNotice } from "./CampOversight";
+import { CampNotLoaded, DetailsNotLoaded } from "./CampNotLoaded";
+import { StatusNotice } from "./CampOversight";
 import { CampSummary } from "./CampSummary";
-import { ContactBar } from "./ContactBar";
+import { ContactButtons } from "./ContactButtons";
 import { DetailTopBar } from "./DetailTopBar";
 import { PlaceCard } from "./PlaceCard";
 
@@ -24,34 +23,32 @@ const PHOTO_RATIO = 0.72;
 export function CampDetailScreen({ route }: ScreenProps<"CampDetail">) {
   const { campId } = route.params;
   const { camp, query } = useCamp(campId);
-  const card = useCard(campId);
   const pullToRefresh = usePullToRefresh(useRefreshCamp(campId));
   const photoHeight = useWindowDimensions().width * PHOTO_RATIO;
-  const [isPastPhoto, setIsPastPhoto] = useState(false);
+  const [isOverPhoto, setIsOverPhoto] = useState(true);
 
   if (camp === null) return <CampGone />;
+  if (camp === undefined) return <CampNotLoaded query={query} />;
 
   return (
-    <Page color="card">
+    <Page color="card" footer={<ContactButtons camp={camp} />}>
       <ScrollView
         refreshControl={<RefreshControl {...pullToRefresh} />}
         scrollEventThrottle={16}
-        onScroll={(event) => setIsPastPhoto(event.nativeEvent.contentOffset.y > photoHeight / 2)}
+        onScroll={(event) => setIsOverPhoto(event.nativeEvent.contentOffset.y < photoHeight / 2)}
       >
         <CampCarousel camp={camp} height={photoHeight} />
         <OfflineBanner query={query} />
         <Column gap={spacing.gap} style={styles.padded}>
-          {camp && <CampSummary camp={camp} />}
-          {camp?.details && <StatusNotice camp={camp.details} />}
-          {camp && <PlaceCard camp={camp} />}
-          {camp && <CampAbout camp={camp} />}
-          {!camp?.details && <NotLoaded query={query} skeleton={{ rows: 1, height: 120 }} />}
-          {camp && <ReviewsSection camp={camp} />}
-          {camp?.details && <CampOversight camp={camp.details} />}
+          {camp.details && <StatusNotice camp={camp.details} />}
+          <CampSummary camp={camp} />
+          <PlaceCard camp={camp} />
+          <CampAbout camp={camp} />
+          {!camp.details && <DetailsNotLoaded query={query} />}
+          <ReviewsSection camp={camp} />
         </Column>
       </ScrollView>
-      <DetailTopBar card={card} title={isPastPhoto ? camp?.name : undefined} />
-      <ContactBar phone={camp?.phone} place={camp} />
+      <DetailTopBar camp={camp} isOverPhoto={isOverPhoto} />
     </Page>
   );
 }

@@ -1,69 +1,84 @@
 import type { KnownCamp } from "@mashta/domain";
+import {
+  formatCapacity,
+  priceLabels,
+  timeAgo,
+  withPhonesInOrder,
+  type PriceLabel,
+} from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Wrap } from "../../components/layout/containers";
-import { Price } from "../../components/camps/Price";
-import { Rating } from "../../components/reviews/Rating";
+import { Icon } from "../../components/controls/Icon";
 import { Tag } from "../../components/controls/Tag";
-import { Caption, Heading } from "../../components/controls/Text";
-import { timeAgo } from "@mashta/texts";
+import { Caption, Heading, Text } from "../../components/controls/Text";
+import { Row, Wrap } from "../../components/layout/containers";
+import { Rating } from "../../components/reviews/Rating";
 import { colors, corners, spacing } from "../../theme";
 
 export function CampSummary({ camp }: { camp: KnownCamp }) {
-  const confirmedAt = camp.details?.updatedAt;
   const { t } = useTranslation();
+  const capacity = formatCapacity(t, camp);
   return (
     <>
       <View>
-        <Wrap style={styles.firstLine}>
+        <Wrap style={styles.spread}>
           <Heading variant="title" style={styles.name}>
-            {camp.name}
+            {withPhonesInOrder(camp.name)}
           </Heading>
           <Tag tone="primary" label={t("camp.number", { number: camp.campNumber })} />
         </Wrap>
         <Wrap gap={spacing.gap}>
           <Rating totals={camp} />
-          {camp.capacity !== null && (
-            <Caption>{t("camp.capacity", { count: camp.capacity })}</Caption>
-          )}
-          {confirmedAt !== undefined && (
-            <Caption>{t("camp.confirmed", { ago: timeAgo(t, confirmedAt) })}</Caption>
+          {camp.details && (
+            <Caption>{t("camp.updated", { ago: timeAgo(t, camp.details.updatedAt) })}</Caption>
           )}
         </Wrap>
       </View>
-      <Prices camp={camp} />
+      <Wrap style={styles.tiles}>
+        {priceLabels(t, camp).map((price) => (
+          <PriceTile key={price.days} price={price} />
+        ))}
+        {capacity !== null && <CapacityTile capacity={capacity} />}
+      </Wrap>
     </>
   );
 }
 
-function Prices({ camp: { priceSar, weekendPriceSar, priceUnit } }: { camp: KnownCamp }) {
+function PriceTile({ price }: { price: PriceLabel }) {
   const { t } = useTranslation();
-  if (priceSar === null) return null;
   return (
-    <Wrap style={styles.prices}>
-      <View style={styles.price}>
-        <Caption>{t(weekendPriceSar === null ? "camp.everyDay" : "camp.weekday")}</Caption>
-        <Price isLarge riyals={priceSar} unit={priceUnit} />
-      </View>
-      {weekendPriceSar !== null && (
-        <View style={styles.price}>
-          <Caption>{t("camp.weekend")}</Caption>
-          <Price isLarge riyals={weekendPriceSar} unit={priceUnit} />
-        </View>
-      )}
+    <View accessible style={styles.tile}>
+      <Caption>{price.days ?? t("camp.everyDay")}</Caption>
+      <Text variant="figure" color="primary">
+        {price.amount} <Caption>{price.unit}</Caption>
+      </Text>
+    </View>
+  );
+}
+
+function CapacityTile({ capacity }: { capacity: string }) {
+  const { t } = useTranslation();
+  return (
+    <Wrap accessible style={[styles.tile, styles.spread, styles.fullWidth]}>
+      <Row>
+        <Icon name="people" color="primary" />
+        <Caption>{t("camp.capacityTitle")}</Caption>
+      </Row>
+      <Text variant="strong">{capacity}</Text>
     </Wrap>
   );
 }
 
 const styles = StyleSheet.create({
-  firstLine: { justifyContent: "space-between" },
+  spread: { justifyContent: "space-between" },
   name: { maxWidth: "100%" },
-  prices: { alignItems: "stretch", rowGap: spacing.sm },
-  price: {
+  tiles: { alignItems: "stretch", rowGap: spacing.sm },
+  tile: {
     flexGrow: 1,
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: corners.input,
     backgroundColor: colors.primaryWash,
   },
+  fullWidth: { width: "100%" },
 });

@@ -1,36 +1,35 @@
-import type { Card } from "@mashta/domain";
+import type { KnownCamp } from "@mashta/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { Share, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BackButton } from "../../components/controls/BackButton";
 import { HeartButton } from "../../components/camps/HeartButton";
+import { BackButton } from "../../components/controls/BackButton";
 import { IconButton } from "../../components/controls/IconButton";
+import { Text } from "../../components/controls/Text";
 import { Row } from "../../components/layout/containers";
 import { LightStatusBar } from "../../components/layout/LightStatusBar";
-import { Text } from "../../components/controls/Text";
-import { useToast } from "../../context/ToastContext";
-import { sharedMapLink } from "../../device/links";
-import { formatPrice } from "@mashta/texts";
+import { useCard } from "../../hooks/useDirectory";
+import { useShareCamp } from "../../hooks/useShare";
 import { colors, sizes, spacing } from "../../theme";
+import { CampOversight } from "./CampOversight";
 
-type DetailTopBarProps = {
-  /** Missing for a camp that is not published, which can be neither shared nor saved. */
-  card: Card | null | undefined;
-  /** Given once the photo has scrolled away, which turns the bar white. */
-  title: string | undefined;
-};
+type DetailTopBarProps = { camp: KnownCamp; isOverPhoto: boolean };
 
-export function DetailTopBar({ card, title }: DetailTopBarProps) {
+/** Floats over the photo. Once that has scrolled away, it turns white and shows the name. */
+export function DetailTopBar({ camp, isOverPhoto }: DetailTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
+  const card = useCard(camp.id);
+  const isPublished = camp.status === "published";
   return (
-    <Row style={[styles.bar, { paddingTop }, title !== undefined && styles.solid]}>
-      {title === undefined && <StatusBarOverPhoto height={paddingTop} />}
+    <Row gap={spacing.xs} style={[styles.bar, { paddingTop }, !isOverPhoto && styles.solid]}>
+      {isOverPhoto && <StatusBarOverPhoto height={paddingTop} />}
       <BackButton disc={sizes.touch} />
       <Text variant="heading" numberOfLines={1} style={styles.title}>
-        {title}
+        {!isOverPhoto && camp.name}
       </Text>
-      {card && <ShareButton card={card} />}
+      {camp.details && <CampOversight camp={camp.details} />}
+      {isPublished && <ShareButton camp={camp} />}
       {card && <HeartButton card={card} disc={sizes.touch} />}
     </Row>
   );
@@ -49,27 +48,15 @@ function StatusBarOverPhoto({ height }: { height: number }) {
   );
 }
 
-function ShareButton({ card }: { card: Card }) {
+function ShareButton({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
-  const toast = useToast();
-
-  function share() {
-    const lines = [
-      t("camp.shareText", { name: card.name, number: card.campNumber }),
-      `${formatPrice(t, card.priceSar)} ${t(`camp.${card.priceUnit}`)}`,
-      sharedMapLink(card),
-    ];
-    Share.share({ message: lines.join("\n") }).catch(() =>
-      toast(t("problems.noAppForLink"), "error"),
-    );
-  }
-
+  const shareCamp = useShareCamp();
   return (
     <IconButton
       icon="share-social-outline"
       label={t("camp.share")}
       disc={sizes.touch}
-      onPress={share}
+      onPress={() => void shareCamp(camp)}
     />
   );
 }

@@ -1,43 +1,51 @@
 import { cityName, formatLocalPhone, spotOf, type KnownCamp, type Spot } from "@mashta/domain";
-import * as Clipboard from "expo-clipboard";
+import { leftToRight, withPhonesInOrder } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../components/controls/Chip";
 import { IconTile } from "../../components/controls/Icon";
-import { IconButton } from "../../components/controls/IconButton";
-import { Fill, Row, Wrap } from "../../components/layout/containers";
 import { Menu } from "../../components/controls/Menu";
+import { Tag } from "../../components/controls/Tag";
 import { Caption, Text } from "../../components/controls/Text";
 import { Touchable } from "../../components/controls/Touchable";
+import { Fill, Row } from "../../components/layout/containers";
 import { useServices } from "../../context/appContexts";
-import { useToast } from "../../context/ToastContext";
-import { dialLink, whatsAppLink } from "../../device/links";
+import { useSheet } from "../../context/SheetContext";
 import { useLanguage } from "../../hooks/useLanguage";
-import { useOpenLink } from "../../hooks/useOpenLink";
-import { formatCoordinates, leftToRight } from "@mashta/texts";
-import { colors, corners, sizes, spacing } from "../../theme";
+import { useDial } from "../../hooks/useOpenLink";
+import { colors, corners, spacing } from "../../theme";
+import { LocationSheet } from "./LocationSheet";
 
 /** Where the camp is, and how to reach its owner. A draft may lack any of it. */
 export function PlaceCard({ camp }: { camp: KnownCamp }) {
-  const { t } = useTranslation();
-  const { maps } = useServices();
   const spot = spotOf(camp);
   const hasAddress = camp.city !== "" || camp.addressText !== "";
-  if (!spot && !hasAddress && !camp.phone) return null;
+  const hasPhone = camp.phone !== "";
+  if (!spot && !hasAddress && !hasPhone) return null;
 
   return (
     <View style={styles.card}>
-      {spot && (
-        <View style={styles.map}>
-          <maps.SmallMap label={t("camp.onMap")} pin={spot} />
-        </View>
-      )}
+      {spot && <MapButton spot={spot} />}
       <Menu>
         {hasAddress && <AddressRow camp={camp} />}
-        {camp.phone !== "" && <PhoneRow camp={camp} />}
-        {spot && <CoordinatesRow spot={spot} />}
+        {hasPhone && <PhoneRow phone={camp.phone} />}
       </Menu>
     </View>
+  );
+}
+
+function MapButton({ spot }: { spot: Spot }) {
+  const { t } = useTranslation();
+  const { maps } = useServices();
+  const sheet = useSheet();
+  return (
+    <Touchable
+      aria-label={t("camp.coordinates")}
+      onPress={() => sheet.open(<LocationSheet spot={spot} />)}
+      style={styles.map}
+    >
+      <maps.SmallMap label={t("camp.onMap")} pin={spot} />
+      <Tag tone="overPhoto" label={t("camp.coordinates")} style={styles.mapTag} />
+    </Touchable>
   );
 }
 
@@ -48,63 +56,35 @@ function AddressRow({ camp }: { camp: KnownCamp }) {
       <IconTile name="location-outline" />
       <Fill>
         <Text variant="label">{cityName(camp.city, language)}</Text>
-        {camp.addressText ? <Caption selectable>{camp.addressText}</Caption> : null}
+        {camp.addressText !== "" && (
+          <Caption selectable>{withPhonesInOrder(camp.addressText)}</Caption>
+        )}
       </Fill>
     </Row>
   );
 }
 
-function PhoneRow({ camp }: { camp: KnownCamp }) {
+function PhoneRow({ phone }: { phone: string }) {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
-  const phone = formatLocalPhone(camp.phone);
-  const message = t("camp.whatsAppText", { name: camp.name, number: camp.campNumber });
+  const dial = useDial();
+  const localPhone = formatLocalPhone(phone);
   return (
-    <Wrap style={styles.row}>
-      <Touchable
-        role="link"
-        aria-label={t("camp.callNumber", { phone })}
-        onPress={() => openLink(dialLink(camp.phone))}
-        style={styles.phone}
-      >
+    <Touchable
+      role="link"
+      aria-label={t("camp.callNumber", { phone: localPhone })}
+      accessibilityHint={t("camp.moneyAdvice")}
+      onPress={() => dial(phone)}
+    >
+      <Row style={styles.row}>
         <IconTile name="call-outline" />
-        <Text variant="strong" color="primary">
-          {leftToRight(phone)}
-        </Text>
-      </Touchable>
-      <Chip
-        look="tinted"
-        icon="logo-whatsapp"
-        label={t("camp.whatsApp")}
-        onPress={() => openLink(whatsAppLink(camp.phone, message))}
-      />
-    </Wrap>
-  );
-}
-
-function CoordinatesRow({ spot }: { spot: Spot }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const coordinates = formatCoordinates(spot);
-
-  async function copy() {
-    await Clipboard.setStringAsync(coordinates);
-    toast(t("camp.copied"));
-  }
-
-  return (
-    <Row style={styles.row}>
-      <IconTile name="compass-outline" />
-      <Fill>
-        <Text variant="label">{leftToRight(coordinates)}</Text>
-      </Fill>
-      <IconButton
-        icon="copy-outline"
-        color="primary"
-        label={t("camp.copyCoordinates")}
-        onPress={() => void copy()}
-      />
-    </Row>
+        <Fill>
+          <Text variant="strong" color="primary">
+            {leftToRight(localPhone)}
+          </Text>
+          <Caption>{t("camp.moneyAdvice")}</Caption>
+        </Fill>
+      </Row>
+    </Touchable>
   );
 }
 
@@ -116,12 +96,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   map: { height: 104, backgroundColor: colors.sand },
+  mapTag: { position: "absolute", end: spacing.sm, bottom: spacing.sm },
   row: { paddingHorizontal: spacing.gap, paddingVertical: 6 },
-  phone: {
-    flexGrow: 1,
-    minHeight: sizes.touch,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-  },
 });

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/controls/Button";
+import { Caption } from "../../components/controls/Text";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { Screen } from "../../components/layout/Screen";
+import { ItemList } from "../../components/lists/ItemList";
+import { useShortlist } from "../../hooks/useSavedCamps";
+import { useShareShortlist } from "../../hooks/useShare";
+import type { ScreenProps } from "../../navigation/routes";
+import { ShortlistRow } from "./ShortlistRow";
+
+export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {
+  const { t } = useTranslation();
+  const shortlist = useShortlist();
+  const shareShortlist = useShareShortlist();
+  const cards = shortlist.map((entry) => entry.card).filter((card) => card !== undefined);
+  const hasCards = cards.length > 0;
+
+  const shareButton = (
+    <Button
+      icon="share-social-outline"
+      label={t("saved.shareList")}
+      onPress={() => shareShortlist(cards)}
+    />
+  );
+
+  return (
+    <Screen title={t("saved.title")} footer={hasCards && shareButton}>
+      <ItemList
+        items={shortlist}
+        renderItem={(entry) => <ShortlistRow entry={entry} />}
+        footer={hasCards ? <Caption isCentred>{t("saved.hint")}</Caption> : undefined}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title={t("saved.empty")}
+            hint={t("saved.emptyHint")}
+            action={{ label: t("saved.browse"), onPress: () => navigation.popToTop() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
