@@ -1,23 +1,45 @@
-import { reviewSchema, type Review, type ReviewForm } from "@mashta/domain";
-import { collection, query, where } from "firebase/firestore/lite";
+import { deletedReviewSchema, reviewSchema, type Review, type ReviewForm } from "@mashta/domain";
+import { collection, doc, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { call } from "./call";
-import { readAll, readPage, type Cursor } from "./documents";
+import { readAll, readOne, readPage, type Cursor } from "./documents";
 
-function reviewsOf({ db }: FirebaseHandles, campId: string) {
-  return query(collection(db, "reviews"), where("campId", "==", campId));
+export const REVIEWS_ON_CAMP_PAGE = 3;
+
+function visibleReviews({ db }: FirebaseHandles, campId: string) {
+  const reviews = collection(db, "reviews");
+  return query(reviews, where("campId", "==", campId), where("status", "==", "visible"));
+}
+
+/** A query, because the rules refuse to get a document that does not exist. */
+function byAuthor({ db }: FirebaseHandles, path: string, campId: string, uid: string) {
+  return query(collection(db, path), where("campId", "==", campId), where("authorId", "==", uid));
+}
+
+export async function fetchNewestReviews(firebase: FirebaseHandles, campId: string) {
+  const visible = visibleReviews(firebase, campId);
+  const { items } = await readPage(visible, reviewSchema, null, REVIEWS_ON_CAMP_PAGE);
+  return items;
 }
 
 export function fetchReviews(firebase: FirebaseHandles, campId: string, after: Cursor | null) {
-  const visible = query(reviewsOf(firebase, campId), where("status", "==", "visible"));
-  return readPage(visible, reviewSchema, after);
+  return readPage(visibleReviews(firebase, campId), reviewSchema, after);
 }
 
-/** A query, because the rules refuse to get a review that does not exist. */
+export function fetchReview({ db }: FirebaseHandles, reviewId: string) {
+  return readOne(doc(db, "reviews", reviewId), reviewSchema);
+}
+
 export async function fetchOwnReview(firebase: FirebaseHandles, campId: string, uid: string) {
-  const own = query(reviewsOf(firebase, campId), where("authorId", "==", uid));
-  const [review] = await readAll(own, reviewSchema);
+  const [review] = await readAll(byAuthor(firebase, "reviews", campId, uid), reviewSchema);
   return review ?? null;
+}
+
+/** The revision that a new review is made from: 0, unless the author has deleted one before. */
+export async function fetchFirstRevision(firebase: FirebaseHandles, campId: string, uid: string) {
+  const tombstones = byAuthor(firebase, "deletedReviews", campId, uid);
+  const [tombstone] = await readAll(tombstones, deletedReviewSchema);
+  return tombstone?.revision ?? 0;
 }
 
 export function saveReview(
