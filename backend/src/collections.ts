@@ -3,8 +3,10 @@ import {
   albumPhotoSchema,
   campPhotoSchema,
   campSchema,
+  deletedReviewSchema,
   reportSchema,
   reviewSchema,
+  suspensionSchema,
   targetRefSchema,
 } from "@mashta/domain";
 import { z } from "zod";
@@ -16,20 +18,28 @@ import { db } from "./firebase";
 const counterSchema = z.object({ name: z.string(), value: z.int() });
 export type Counter = z.infer<typeof counterSchema>;
 
-/** All that stays of a hidden review that its author deleted, so that the next starts hidden. */
-const reviewBanSchema = z.object({
+/** `deletedCamps/{campId}`: a tombstone, so that a stalled first save cannot bring a camp back. */
+const deletedCampSchema = z.object({ ownerId: z.string() });
+
+/** `clearances/{campId}`: what lets a camp be published without waiting for a supervisor. */
+const clearanceSchema = z.object({
   campId: z.string(),
-  authorId: z.string(),
-  hiddenReason: z.string().nullable(),
+  /** Every number that the camp has been published or approved with. */
+  phones: z.array(z.string()),
+  approved: z.boolean().default(false),
 });
 
+/** `heldPhones/{uid}`: the numbers that were on an account's camps when it was suspended. */
+const heldPhonesSchema = z.object({ phones: z.array(z.string()) });
+
 const decisionSchema = z.object({
-  ...targetRefSchema.shape,
   id: z.string(),
-  campId: z.string(),
-  /** The camp's owner or the review's author. */
+  targetKind: z.enum([...targetRefSchema.shape.targetKind.options, "account"]),
+  targetId: z.string(),
+  /** Null for a decision about an account. */
+  campId: z.string().nullable(),
   targetOwnerId: z.string(),
-  action: z.enum(["hide", "unhide", "dismiss", "removeReply"]),
+  action: z.enum(["hide", "unhide", "approve", "dismiss", "removeReply", "suspend", "lift"]),
   reason: z.string().nullable(),
   supervisorId: z.string(),
   createdAt: z.number(),
@@ -45,7 +55,7 @@ const reservationSchema = z.object({
   photoId: z.string(),
   /** Stays false when another MediaStore holds the bytes. */
   hasBytes: z.boolean(),
-  /** True once the photo is on show, from when its upload can no longer be given up. */
+  /** True once the photo is in its album. The upload can then no longer be cancelled. */
   finished: z.boolean(),
 });
 export type Reservation = z.infer<typeof reservationSchema>;
@@ -55,16 +65,21 @@ const pictureSchema = z.object({ campId: z.string().nullable(), bytes: z.instanc
 
 export const users = collectionOf("users", accountSchema);
 export const camps = collectionOf("camps", campSchema);
+export const deletedCamps = collectionOf("deletedCamps", deletedCampSchema);
+export const clearances = collectionOf("clearances", clearanceSchema);
 export const counters = collectionOf("counters", counterSchema);
 export const reviews = collectionOf("reviews", reviewSchema);
-export const reviewBans = collectionOf("reviewBans", reviewBanSchema);
+export const deletedReviews = collectionOf("deletedReviews", deletedReviewSchema);
 export const reports = collectionOf("reports", reportSchema);
 export const decisions = collectionOf("decisions", decisionSchema);
+export const suspensions = collectionOf("suspensions", suspensionSchema);
+export const heldPhones = collectionOf("heldPhones", heldPhonesSchema);
 export const albumPhotos = collectionOf("albumPhotos", albumPhotoSchema);
 export const media = collectionOf("media", reservationSchema);
 
-/** Not parsed: the server reads a page only to find out whether it is broken. */
+// Not parsed: the server reads these two only to find out whether they are broken.
 export const directory = db.collection("directory");
+export const directoryIndex = db.doc("directoryIndex/pages");
 
 export function photosOf(campId: string) {
   return collectionOf(`camps/${campId}/photos`, campPhotoSchema);

@@ -12,6 +12,8 @@ import { db } from "./firebase";
 /** Keeps a commit far below Firestore's 10 MiB, in which deleted documents count too. */
 export const DOCUMENTS_PER_COMMIT = 300;
 
+const DOCUMENTS_PER_READ = 2_000;
+
 /** A collection whose documents are parsed as they are read. */
 export function collectionOf<Stored extends DocumentData>(
   path: string,
@@ -52,6 +54,16 @@ export async function readAll<Stored>(tx: Transaction, query: Query<Stored>): Pr
   return (await tx.get(query)).docs.map((snapshot) => snapshot.data());
 }
 
+/** Reads whatever matches, a page at a time. */
+export async function* everyDocument<Stored>(query: Query<Stored>): AsyncGenerator<Stored> {
+  const firstPage = query.limit(DOCUMENTS_PER_READ);
+  let page = await firstPage.get();
+  while (!page.empty) {
+    for (const snapshot of page.docs) yield snapshot.data();
+    page = await firstPage.startAfter(page.docs.at(-1)).get();
+  }
+}
+
 /** Deletes whatever matches, however much that is. */
 export async function deleteAll(query: Query): Promise<void> {
   const nextPage = () => query.select().limit(DOCUMENTS_PER_COMMIT).get();
@@ -63,7 +75,7 @@ export async function deleteAll(query: Query): Promise<void> {
   }
 }
 
-/** Like `deleteAll`, for documents that take more than a delete. `remove` must delete its one. */
+/** Like `deleteAll`, for documents that take more than a delete. `remove` must delete it. */
 export async function removeEach<Stored>(
   query: Query<Stored>,
   remove: (document: Stored) => Promise<unknown>,

@@ -7,8 +7,10 @@ import { callable } from "./callable";
 import * as campDeletion from "./camps/campDeletion";
 import * as campEditing from "./camps/campEditing";
 import { handleMediaRequest } from "./media/mediaRequest";
+import * as accountSummaries from "./moderation/accountSummaries";
 import * as deciding from "./moderation/deciding";
 import * as reporting from "./moderation/reporting";
+import * as suspending from "./moderation/suspending";
 import * as campPhotos from "./photos/campPhotos";
 import * as replies from "./reviews/replies";
 import * as reviewDeletion from "./reviews/reviewDeletion";
@@ -22,6 +24,7 @@ export const becomeManager = callable("becomeManager", registration.becomeManage
 export const deleteAccount = callable("deleteAccount", accountDeletion.deleteAccount, SWEEPING);
 
 export const saveCamp = callable("saveCamp", campEditing.saveCamp);
+export const setCampPaused = callable("setCampPaused", campEditing.setCampPaused);
 export const confirmCamp = callable("confirmCamp", campEditing.confirmCamp);
 export const deleteCamp = callable("deleteCamp", campDeletion.deleteCamp, SWEEPING);
 
@@ -43,6 +46,10 @@ export const reportTarget = callable("reportTarget", reporting.reportTarget);
 export const hideTarget = callable("hideTarget", deciding.hideTarget);
 export const unhideTarget = callable("unhideTarget", deciding.unhideTarget);
 export const dismissReports = callable("dismissReports", deciding.dismissReports);
+export const approveCamp = callable("approveCamp", deciding.approveCamp);
+export const suspendAccount = callable("suspendAccount", suspending.suspendAccount, SWEEPING);
+export const liftSuspension = callable("liftSuspension", suspending.liftSuspension, SWEEPING);
+export const describeAccounts = callable("describeAccounts", accountSummaries.describeAccounts);
 
 // Any origin may ask, since a request proves itself with a bearer token and never with a cookie.
 export const media = onRequest(
@@ -51,7 +58,7 @@ export const media = onRequest(
     region: FUNCTIONS_REGION,
     memory: "2GiB",
     concurrency: 20,
-    maxInstances: 20,
+    maxInstances: 10,
     timeoutSeconds: 120,
   },
   handleMediaRequest,

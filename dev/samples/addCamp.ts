@@ -9,7 +9,7 @@ export function addCamp(owner: Client, sample: SampleCamp, serial: number): Prom
   const { name, city, addressText, location, facilities, features, price } = sample;
   return call(owner, "saveCamp", {
     campId: campIdFor(owner.uid, `sample${serial}`),
-    isNew: true,
+    revision: 0,
     form: {
       name,
       city,

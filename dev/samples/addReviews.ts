@@ -1,4 +1,3 @@
-import type { Review } from "@mashta/domain";
 import { call } from "@mashta/mobile/src/api/call";
 import type { SampleCamp } from "./camps";
 import type { Client } from "./signUp";
@@ -33,13 +32,11 @@ const REMARKS_BY_STARS: Record<SampleCamp["stars"][number], { comment: string; r
       },
       { comment: "مقبول على سعره. صوت المولّد مزعج آخر الليل." },
     ],
-    1: [{ comment: "لا تجونهم، عندنا مخيمات أرخص. تواصلوا معنا على الخاص." }],
   };
 
 type Reviewed = { campId: string; owner: Client; stars: SampleCamp["stars"] };
 
 export async function addReviews({ campId, owner, stars }: Reviewed, reviewers: Client[]) {
-  const reviews: Review[] = [];
   for (const [index, given] of stars.entries()) {
     const remarks = REMARKS_BY_STARS[given];
     const remark = remarks[index % remarks.length];
@@ -47,9 +44,8 @@ export async function addReviews({ campId, owner, stars }: Reviewed, reviewers: 
     if (!remark || !author) throw new Error("A sample camp has more reviews than reviewers.");
 
     const { comment, reply } = remark;
-    const { review } = await call(author, "saveReview", { campId, stars: given, comment });
-    if (reply) await call(owner, "saveReply", { reviewId: review.id, reply });
-    reviews.push(review);
+    const save = { campId, revision: 0, stars: given, comment };
+    const { review } = await call(author, "saveReview", save);
+    if (reply) await call(owner, "saveReply", { reviewId: review.id, revision: 0, reply });
   }
-  return reviews;
 }

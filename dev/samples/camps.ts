@@ -14,17 +14,22 @@ export type SampleCamp = {
   /** Its album, cover first. */
   scenes: Scene[];
   /** One entry for each review. */
-  stars: (1 | 3 | 4 | 5)[];
+  stars: (3 | 4 | 5)[];
 };
 
-/** The manager's login owns one camp in each state that My camps can show. */
+/** None is hidden, so a camp that the manager's login adds is published at once. */
 export const MANAGERS_CAMPS = {
   popular: "مخيم الأمل",
   unconfirmed: "مخيم الرمال",
   draft: "مخيم الخزامى",
-  hidden: "مخيم السمر",
 };
 
+/** These have one owner, so hiding the first makes the second wait for a supervisor. */
+export const HELD_OWNERS_CAMPS = { hidden: "مخيم الفياض", waiting: "مخيم السمر" };
+
+export const SUSPENDED_OWNERS_CAMP = "مخيم الطلح";
+
+export const LOOKALIKE_CAMP = "مخيّم الوسم";
 export const REPORTED_CAMP = "مخيم ليالي بنبان";
 
 /** Made-up camps in real camping areas, newest first. */
@@ -37,6 +42,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 350, weekend: 700, per: "night" },
     capacity: 40,
     facilities: [
+      "families",
+      "saloonCar",
       "twoSections",
       "bedouinTent",
       "hearth",
@@ -66,6 +73,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 600, weekend: 850, per: "night" },
     capacity: 60,
     facilities: [
+      "families",
       "twoSections",
       "menMajlis",
       "womenMajlis",
@@ -90,6 +98,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 1200, weekend: 1600, per: "night" },
     capacity: 8,
     facilities: [
+      "saloonCar",
       "sleepingTent",
       "outdoorSeating",
       "toilets",
@@ -112,6 +121,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 450, weekend: 650, per: "night" },
     capacity: 35,
     facilities: [
+      "families",
       "bedouinTent",
       "hearth",
       "outdoorSeating",
@@ -133,6 +143,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 800, weekend: 1100, per: "day" },
     capacity: 25,
     facilities: [
+      "families",
+      "saloonCar",
       "outdoorSeating",
       "sleepingTent",
       "toilets",
@@ -177,6 +189,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 550, weekend: 880, per: "night" },
     capacity: 45,
     facilities: [
+      "families",
+      "saloonCar",
       "twoSections",
       "bedouinTent",
       "hearth",
@@ -192,6 +206,20 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     stars: [4, 5, 3],
   },
   {
+    // It copies the name and the pin of another owner's older camp, for Moderation to flag.
+    name: LOOKALIKE_CAMP,
+    city: "الرياض",
+    addressText: "بنبان",
+    location: { lat: 25.0483, lng: 46.5932 },
+    price: { weekday: 200, per: "night" },
+    capacity: 40,
+    facilities: ["families", "twoSections", "bedouinTent", "toilets"],
+    features: [],
+    description: "عرض لفترة محدودة. الحجز بتحويل العربون فقط.",
+    scenes: ["red-sands"],
+    stars: [],
+  },
+  {
     name: "Desert Rose Camp",
     city: "العلا",
     addressText: "Wadi Ashar road, 8 km north of the Old Town",
@@ -199,6 +227,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 2400, weekend: 3000, per: "night" },
     capacity: 12,
     facilities: [
+      "saloonCar",
       "sleepingTent",
       "outdoorSeating",
       "kitchen",
@@ -222,6 +251,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 900, weekend: 1300, per: "night" },
     capacity: 30,
     facilities: [
+      "families",
       "twoSections",
       "outdoorSeating",
       "kitchen",
@@ -245,6 +275,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 700, weekend: 1000, per: "night" },
     capacity: 20,
     facilities: [
+      "families",
+      "saloonCar",
       "outdoorSeating",
       "sleepingTent",
       "hearth",
@@ -287,11 +319,20 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     location: { lat: 25.012, lng: 46.561 },
     price: { weekday: 300, weekend: 500, per: "night" },
     capacity: 20,
-    facilities: ["menMajlis", "hearth", "outdoorSeating", "toilets", "projector", "football"],
+    facilities: [
+      "families",
+      "saloonCar",
+      "menMajlis",
+      "hearth",
+      "outdoorSeating",
+      "toilets",
+      "projector",
+      "football",
+    ],
     features: ["للشباب", "قنوات رياضية"],
     description: "مخيم شبابي قريب من المدينة، فيه شاشة للمباريات وملعب مضاء وطاولة بلوت.",
     scenes: ["campfire-night"],
-    stars: [4, 3, 1],
+    stars: [4, 3],
   },
   {
     name: MANAGERS_CAMPS.draft,
@@ -300,7 +341,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     location: null,
     price: { weekday: 450, weekend: 900, per: "night" },
     capacity: 30,
-    facilities: ["twoSections", "bedouinTent", "toilets"],
+    facilities: ["families", "twoSections", "bedouinTent", "toilets"],
     features: [],
     description: "مخيم جديد نجهزه لهذا الموسم.",
     scenes: [],
@@ -314,6 +355,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 1800, weekend: 2500, per: "night" },
     capacity: 150,
     facilities: [
+      "saloonCar",
       "twoSections",
       "bedouinTent",
       "menMajlis",
@@ -339,7 +381,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     location: { lat: 25.992, lng: 43.831 },
     price: { weekday: 320, per: "night" },
     capacity: 25,
-    facilities: ["bedouinTent", "hearth", "toilets", "firewood", "waterTank"],
+    facilities: ["families", "bedouinTent", "hearth", "toilets", "firewood", "waterTank"],
     features: ["بين أشجار الغضا", "سعر واحد طوال الأسبوع"],
     description: "بيت شعر على رمل نظيف بين الغضا. الاحتطاب ممنوع في المتنزه، والحطب عندنا مجانًا.",
     scenes: ["red-sands", "palm-grove"],
@@ -353,6 +395,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 480, weekend: 780, per: "night" },
     capacity: 35,
     facilities: [
+      "families",
+      "saloonCar",
       "twoSections",
       "womenMajlis",
       "menMajlis",
@@ -399,6 +443,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 650, weekend: 950, per: "night" },
     capacity: 70,
     facilities: [
+      "families",
+      "saloonCar",
       "bedouinTent",
       "menMajlis",
       "hearth",
@@ -422,6 +468,7 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 850, weekend: 1150, per: "night" },
     capacity: 16,
     facilities: [
+      "families",
       "bedouinTent",
       "sleepingTent",
       "outdoorSeating",
@@ -436,26 +483,34 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     stars: [4],
   },
   {
-    name: MANAGERS_CAMPS.hidden,
+    name: HELD_OWNERS_CAMPS.waiting,
     city: "الرياض",
     addressText: "الثمامة، خلف مدرسة الطيران",
     location: { lat: 25.228, lng: 46.661 },
     price: { weekday: 380, weekend: 560, per: "night" },
     capacity: 25,
-    facilities: ["bedouinTent", "hearth", "outdoorSeating", "toilets", "speakers"],
+    facilities: ["saloonCar", "bedouinTent", "hearth", "outdoorSeating", "toilets", "speakers"],
     features: ["جلسة سمر"],
     description: "جلسة حول النار وبيت شعر يكفي خمسة وعشرين شخصًا.",
     scenes: ["campfire-night"],
     stars: [],
   },
   {
-    name: "مخيم الفياض",
+    name: HELD_OWNERS_CAMPS.hidden,
     city: "النعيرية",
     addressText: "طريق قرية العليا، الكيلو 20",
     location: { lat: 27.501, lng: 48.271 },
     price: { weekday: 420, per: "day" },
     capacity: 40,
-    facilities: ["bedouinTent", "outdoorSeating", "toilets", "barbecue", "waterTank", "football"],
+    facilities: [
+      "families",
+      "bedouinTent",
+      "outdoorSeating",
+      "toilets",
+      "barbecue",
+      "waterTank",
+      "football",
+    ],
     features: ["أرض منبسطة", "موسم الفقع"],
     description: "للكشتات النهارية من الصباح إلى العشاء. الأرض منبسطة وتصلها أي سيارة.",
     scenes: ["spring-pasture"],
@@ -469,6 +524,8 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     price: { weekday: 750, weekend: 1050, per: "night" },
     capacity: 45,
     facilities: [
+      "families",
+      "saloonCar",
       "twoSections",
       "sleepingTent",
       "kitchen",
@@ -496,13 +553,13 @@ export const SAMPLE_CAMPS: SampleCamp[] = [
     stars: [3, 4],
   },
   {
-    name: "مخيم الطلح",
+    name: SUSPENDED_OWNERS_CAMP,
     city: "الرياض",
     addressText: "الثمامة، شعيب الطوقي",
     location: { lat: 25.318, lng: 46.571 },
     price: { weekday: 300, weekend: 450, per: "day" },
     capacity: 15,
-    facilities: ["outdoorSeating", "hearth", "toilets", "firewood"],
+    facilities: ["families", "saloonCar", "outdoorSeating", "hearth", "toilets", "firewood"],
     features: ["ظل طلح طبيعي"],
     description:
       "جلسة بسيطة تحت الطلح لكشتة نهارية. التغطية ضعيفة في الشعيب، فاحفظوا الموقع قبل أن تطلعوا.",

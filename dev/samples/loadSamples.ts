@@ -1,12 +1,31 @@
+import { targetRefOf } from "@mashta/domain";
 import { call } from "@mashta/mobile/src/api/call";
+import memoize from "lodash/memoize";
 import pMap from "p-map";
 import type { EmulatorAddress } from "../emulators/address";
 import { addCamp } from "./addCamp";
 import { addCampPhotos, addGeneralAlbum } from "./addPhotos";
+import { addQuarrel } from "./addQuarrel";
 import { addReviews } from "./addReviews";
 import { backdateCamp } from "./asOperator";
-import { MANAGERS_CAMPS, REPORTED_CAMP, SAMPLE_CAMPS, type SampleCamp } from "./camps";
-import { LOGINS, OTHER_OWNER, REVIEWERS } from "./people";
+import {
+  HELD_OWNERS_CAMPS,
+  LOOKALIKE_CAMP,
+  MANAGERS_CAMPS,
+  REPORTED_CAMP,
+  SAMPLE_CAMPS,
+  SUSPENDED_OWNERS_CAMP,
+  type SampleCamp,
+} from "./camps";
+import {
+  COPYING_OWNER,
+  HELD_OWNER,
+  LOGINS,
+  OTHER_OWNERS,
+  REVIEWERS,
+  SUSPENDED_OWNER,
+  type Person,
+} from "./people";
 import { signUp } from "./signUp";
 
 // The emulator starts a process for each simultaneous call to a function, which takes longer
@@ -16,39 +35,49 @@ const FOUR_MONTHS_MS = 120 * 24 * 60 * 60 * 1000;
 
 /** Fills empty emulators through the same functions and media store that the app calls. */
 export async function loadSamples(address: EmulatorAddress): Promise<void> {
-  const camper = await signUp(address, LOGINS.camper);
-  const manager = await signUp(address, LOGINS.manager);
-  const supervisor = await signUp(address, LOGINS.supervisor);
-  const otherOwner = await signUp(address, OTHER_OWNER);
+  const clientOf = memoize((person: Person) => signUp(address, person));
+  const camper = await clientOf(LOGINS.camper);
+  const supervisor = await clientOf(LOGINS.supervisor);
 
   async function addOwnedCamp(sample: SampleCamp, index: number) {
-    const owner = Object.values(MANAGERS_CAMPS).includes(sample.name) ? manager : otherOwner;
-    const { id } = await addCamp(owner, sample, index + 1);
-    return { ...sample, owner, campId: id };
+    const owner = await clientOf(ownerOf(sample, index));
+    const camp = await addCamp(owner, sample, index + 1);
+    // Hidden straight away, so that its owner's next camp waits.
+    if (sample.name === HELD_OWNERS_CAMPS.hidden) {
+      const reason = "الصور لا تطابق المخيم";
+      await call(supervisor, "hideTarget", { ...targetRefOf(camp), reason });
+    }
+    return { ...sample, owner, campId: camp.id };
   }
 
   const [camps, reviewers] = await Promise.all([
     pMap(SAMPLE_CAMPS.toReversed(), addOwnedCamp, IN_TURN),
-    pMap(REVIEWERS, (person) => signUp(address, person), IN_TURN),
+    pMap(REVIEWERS, clientOf, IN_TURN),
     addGeneralAlbum(supervisor),
   ]);
-  const [reviews] = await Promise.all([
+  await Promise.all([
     pMap(camps, (camp) => addReviews(camp, reviewers), IN_TURN),
     pMap(camps, ({ owner, campId, scenes }) => addCampPhotos(owner, campId, scenes), IN_TURN),
   ]);
 
-  for (const { id } of reviews.flat().filter(({ stars }) => stars === 1)) {
-    const reason = "إعلان لمخيم آخر وليس تقييمًا";
-    await call(camper, "reportTarget", { targetKind: "review", targetId: id, reason });
-  }
-  for (const { name, campId } of camps) {
-    const target = { targetKind: "camp", targetId: campId } as const;
+  for (const { name, campId, owner } of camps) {
     if (name === REPORTED_CAMP) {
-      await call(camper, "reportTarget", { ...target, reason: "السعر الفعلي أعلى من المكتوب" });
-    } else if (name === MANAGERS_CAMPS.hidden) {
-      await call(supervisor, "hideTarget", { ...target, reason: "الصور لا تطابق المخيم" });
+      const reason = "السعر الفعلي أعلى من المكتوب";
+      await call(camper, "reportTarget", { targetKind: "camp", targetId: campId, reason });
+      await addQuarrel(campId, { owner, author: await clientOf(COPYING_OWNER), reader: camper });
+    } else if (name === SUSPENDED_OWNERS_CAMP) {
+      const reason = "يطلب عربونًا لمخيم لا يملكه";
+      await call(supervisor, "suspendAccount", { userId: owner.uid, reason });
     } else if (name === MANAGERS_CAMPS.unconfirmed) {
       await backdateCamp(campId, Date.now() - FOUR_MONTHS_MS);
     }
   }
+}
+
+function ownerOf({ name }: SampleCamp, index: number): Person {
+  if (Object.values(MANAGERS_CAMPS).includes(name)) return LOGINS.manager;
+  if (Object.values(HELD_OWNERS_CAMPS).includes(name)) return HELD_OWNER;
+  if (name === SUSPENDED_OWNERS_CAMP) return SUSPENDED_OWNER;
+  if (name === LOOKALIKE_CAMP) return COPYING_OWNER;
+  return index % 2 === 0 ? OTHER_OWNERS[0] : OTHER_OWNERS[1];
 }

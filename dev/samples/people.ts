@@ -16,8 +16,15 @@ export const LOGINS: Record<Role, Person> = {
   supervisor: person("supervisor", "هند", "supervisor"),
 };
 
-/** Owns every camp that the manager's login does not. */
-export const OTHER_OWNER = person("owner", "أبو فهد", "manager");
+// An account can add only ten camps per day.
+export const OTHER_OWNERS = [
+  person("owner1", "أبو فهد", "manager"),
+  person("owner2", "أبو ناصر", "manager"),
+] as const;
+
+export const HELD_OWNER = person("held", "أبو راكان", "manager");
+export const SUSPENDED_OWNER = person("suspended", "عروض البر", "manager");
+export const COPYING_OWNER = person("copier", "حجوزات المخيمات", "manager");
 
 // Enough of them to give one camp a second page of reviews.
 const REVIEWER_NAMES = [

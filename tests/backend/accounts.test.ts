@@ -8,7 +8,9 @@ import { expectConsistentDatabase } from "./helpers/consistency";
 import {
   albumPhoto,
   complaintAbout,
+  deleteReviewBy,
   draftCamp,
+  editCamp,
   newPhoto,
   pendingPhoto,
   publishedCamp,
@@ -30,7 +32,7 @@ describe("roles", () => {
     expect(await stored(`users/${user.uid}`)).toEqual(account);
   });
 
-  test("creating an account again answers with the one that exists", async () => {
+  test("creating an account again returns the one that exists", async () => {
     const user = await supervisor();
     const existing = await stored(`users/${user.uid}`);
 
@@ -81,12 +83,7 @@ describe("roles", () => {
 });
 
 describe.each([
-  [
-    "reviews",
-    50,
-    "dailyReviews",
-    (user, { other }) => user.saveReview({ campId: other.id, stars: 3, comment: "" }),
-  ],
+  ["reviews", 50, "dailyReviews", (user, { other }) => reviewBy(user, other)],
   ["reports", 50, "dailyReports", (user, { other }) => user.reportTarget(complaintAbout(other))],
   ["photos", 500, "dailyPhotos", (user, { own }) => user.reserveCampPhoto(newPhoto(own, "photo"))],
 ])("a day's %s", (kind, max, problem, add) => {
@@ -118,6 +115,27 @@ describe.each([
   });
 });
 
+describe("an owner who has added ten camps today", () => {
+  let owner;
+  let tenth;
+
+  beforeEach(async () => {
+    owner = await manager();
+    await overwrite(`users/${owner.uid}`, { "today.camps": 9 });
+    tenth = await draftCamp(owner);
+  });
+
+  test("cannot add another, even after deleting one", async () => {
+    await owner.direct.deleteCamp({ campId: tenth.id });
+
+    expect(await outcomeOf(draftCamp(owner))).toBe("dailyCamps");
+  });
+
+  test("can still edit them", async () => {
+    expect(await outcomeOf(editCamp(owner, tenth, { priceSar: "400" }))).toBe("accepted");
+  });
+});
+
 test("a day ends at midnight in Saudi Arabia", () => {
   expect(freshDay(Date.parse("2026-01-01T20:59:59Z")).day).toBe("2026-01-01");
   expect(freshDay(Date.parse("2026-01-01T21:00:00Z")).day).toBe("2026-01-02");
@@ -141,6 +159,19 @@ describe("deleting an account", () => {
     expect(await tracesOf(user.uid)).toEqual([]);
     expect(await findAuthUser({ uid: user.uid })).toBeUndefined();
     await expectConsistentDatabase();
+  });
+
+  test("takes its tombstones, and the reports and decisions that outlasted its content", async () => {
+    const [user, other] = [await manager(), await manager()];
+    const [ownCamp, otherCamp] = [await publishedCamp(user), await publishedCamp(other)];
+    await other.direct.reportTarget(complaintAbout(await reviewBy(user, otherCamp)));
+    await deleteReviewBy(user, otherCamp);
+    await (await supervisor()).direct.hideTarget(complaintAbout(ownCamp));
+    await user.direct.deleteCamp({ campId: ownCamp.id });
+
+    await user.deleteAccount({});
+
+    expect(await tracesOf(user.uid)).toEqual([]);
   });
 
   test("takes its stars out of other camps' ratings", async () => {
@@ -217,14 +248,14 @@ describe("deleting an account", () => {
     beforeEach(async () => {
       user = await manager();
       await publishedCamp(user);
-      await publishedCamp(user);
+      await reviewBy(await camper(), await publishedCamp(user));
       jest.spyOn(WriteBatch.prototype, "commit").mockRejectedValueOnce(new Error("cut off"));
       await expect(user.direct.deleteAccount({})).rejects.toThrow("cut off");
     });
 
     test("has closed the account and unlisted all its camps", async () => {
       expect(await stored(`users/${user.uid}`)).toMatchObject({ deleting: true });
-      expect(await storedIn("directory")).toEqual([{ cards: {} }]);
+      expect((await stored("directory/0")).cards).toEqual({});
     });
 
     test("finishes when asked again", async () => {

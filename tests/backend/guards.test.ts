@@ -8,6 +8,7 @@ import { buildWorld, type World } from "./helpers/world";
 const EVERY_CALL = Object.keys(CALLS);
 const OWNERS_CALLS = [
   "saveCamp",
+  "setCampPaused",
   "confirmCamp",
   "deleteCamp",
   "reserveCampPhoto",
@@ -23,6 +24,10 @@ const SUPERVISORS_CALLS = [
   "hideTarget",
   "unhideTarget",
   "dismissReports",
+  "approveCamp",
+  "suspendAccount",
+  "liftSuspension",
+  "describeAccounts",
 ];
 
 let world: World;
@@ -44,7 +49,7 @@ afterAll(async () => expect(await wholeDatabase()).toEqual(untouched));
 
 /** For each function, a caller and a payload that it would accept. */
 function goodCall(name: string): [Person, object] {
-  const { author, camper, owner, supervisor } = world.people;
+  const { author, camper, owner, supervisor, suspended } = world.people;
   const { camp, photo, review } = world.published;
   const campId = camp.id;
   const photoId = world.albumPhoto.id;
@@ -53,12 +58,13 @@ function goodCall(name: string): [Person, object] {
     becomeManager: [camper, {}],
     deleteAccount: [camper, {}],
     saveCamp: [owner, editOf(camp, COMPLETE)],
+    setCampPaused: [owner, { campId, revision: 1, paused: true }],
     confirmCamp: [owner, { campId }],
     deleteCamp: [owner, { campId }],
-    saveReview: [author, { campId, stars: 1, comment: "" }],
-    deleteReview: [author, { campId }],
-    saveReply: [owner, { reviewId: review.id, reply: "Welcome back" }],
-    deleteReply: [owner, { reviewId: review.id }],
+    saveReview: [author, { campId, revision: 1, stars: 1, comment: "" }],
+    deleteReview: [author, { campId, revision: 1 }],
+    saveReply: [owner, { reviewId: review.id, revision: 1, reply: "Welcome back" }],
+    deleteReply: [owner, { reviewId: review.id, revision: 1 }],
     reserveCampPhoto: [owner, newPhoto(camp)],
     settleCampPhoto: [owner, { ...idsOf(photo), uploadState: "uploaded" }],
     reorderCampPhotos: [owner, { campId, photoIds: [photo.id] }],
@@ -70,6 +76,10 @@ function goodCall(name: string): [Person, object] {
     hideTarget: [supervisor, complaintAbout(review)],
     unhideTarget: [supervisor, targetRefOf(world.hidden.camp)],
     dismissReports: [supervisor, targetRefOf(camp)],
+    approveCamp: [supervisor, { campId: world.waiting.camp.id, revision: 1 }],
+    suspendAccount: [supervisor, { userId: owner.uid, reason: "Fraud" }],
+    liftSuspension: [supervisor, { userId: suspended.uid }],
+    describeAccounts: [supervisor, { userIds: [owner.uid] }],
   }[name];
 }
 
@@ -92,13 +102,21 @@ test("the backend deploys the contract's functions, media and nothing else", () 
 
 describe("who is asking", () => {
   const callsButDeletion = EVERY_CALL.filter((name) => name !== "deleteAccount");
+  const callsOfAnAccount = callsButDeletion.filter((name) => name !== "createAccount");
 
   test.each(EVERY_CALL)("%s refuses a guest", (name) =>
     expectRefusal(name, { by: world.people.guest }, "signInRequired"),
   );
 
-  test.each(callsButDeletion)("%s refuses a deleted account's token", (name) =>
-    expectRefusal(name, { by: deleted }, "signInRequired"),
+  test("createAccount refuses a deleted account's token", () =>
+    expectRefusal("createAccount", { by: deleted }, "signInRequired"));
+
+  test.each(callsOfAnAccount)("%s refuses a token that has no account", (name) =>
+    expectRefusal(name, { by: deleted }, "accountUnfinished"),
+  );
+
+  test.each(callsOfAnAccount)("%s refuses a suspended account", (name) =>
+    expectRefusal(name, { by: world.people.suspended }, "accountSuspended"),
   );
 
   test.each(callsButDeletion)("%s refuses an account that is being deleted", (name) =>
@@ -111,8 +129,13 @@ describe("who is asking", () => {
     );
   });
 
-  test.each(["camper", "supervisor"])("a %s cannot create a camp", (who) => {
-    const by = world.people[who];
+  test("a supervisor cannot be suspended", () => {
+    const userId = world.people.otherSupervisor.uid;
+    return expectRefusal("suspendAccount", { with: { userId } }, "supervisorNotSuspendable");
+  });
+
+  test("a camper cannot create a camp", () => {
+    const by = world.people.camper;
     return expectRefusal("saveCamp", { by, with: newCamp(by) }, "notAllowed");
   });
 });
@@ -157,7 +180,7 @@ describe("another's document", () => {
   test("a new camp cannot replace another manager's camp", () =>
     expectRefusal(
       "saveCamp",
-      { by: world.people.otherManager, with: { isNew: true } },
+      { by: world.people.otherManager, with: { revision: 0 } },
       "notAllowed",
     ));
 
@@ -187,6 +210,15 @@ describe("a malformed payload", () => {
 
   test.each([4.5, 0, 6, "4", null])("saveReview refuses %j stars", (stars) =>
     expectRefusal("saveReview", { with: { stars } }, "starsRequired"),
+  );
+
+  test.each(EVERY_CALL.filter((name) => "revision" in CALLS[name].takes.shape))(
+    "%s requires a revision",
+    (name) => expectRefusal(name, { with: { revision: undefined } }, "invalidInput"),
+  );
+
+  test.each(["hideTarget", "unhideTarget"])("%s refuses a reply", (name) =>
+    expectRefusal(name, { with: { targetKind: "reply" } }, "invalidInput"),
   );
 
   test("createAccount refuses the supervisor role", () =>
@@ -222,9 +254,11 @@ describe("a payload past a limit", () => {
     ["reportTarget", "reasonLength", { reason: over(LIMITS.reasonMax) }],
     ["hideTarget", "reasonLength", { reason: over(LIMITS.reasonMax) }],
     ["hideTarget", "reasonLength", { reason: " " }],
+    ["suspendAccount", "reasonLength", { reason: " " }],
+    ["describeAccounts", "invalidInput", { userIds: listOver(50) }],
     ["reserveCampPhoto", "invalidInput", { width: LIMITS.photoLongEdge + 1 }],
     ["reorderCampPhotos", "invalidInput", { photoIds: listOver(LIMITS.photosPerCamp) }],
-  ])("%s answers %s (case %#)", (name, problem, fields) =>
+  ])("%s refuses with %s (case %#)", (name, problem, fields) =>
     expectRefusal(name, { with: fields }, problem),
   );
 

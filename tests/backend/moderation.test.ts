@@ -1,12 +1,18 @@
-import { cardOf, NO_RATING, type Camp, type Review, targetRefOf } from "@mashta/domain";
+import { NO_RATING, replyRefOf, targetRefOf, type Camp, type Review } from "@mashta/domain";
+import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
 import { clearEmulators } from "../helpers/emulators";
 import {
   complaintAbout,
   COMPLETE,
+  deleteReplyTo,
+  deleteReviewBy,
+  editCamp,
   editOf,
   NAME_ONLY,
   publishedCamp,
+  replyTo,
   reviewBy,
+  setPaused,
 } from "./helpers/content";
 import { addReportsOn, storedCamp, storedCard, storedIn, storedReview } from "./helpers/database";
 import { camper, manager, outcomeOf, supervisor, type Person } from "./helpers/people";
@@ -40,15 +46,43 @@ describe("a report", () => {
     expect(await storedCamp(camp)).toMatchObject({ reported: true, status: "published" });
   });
 
-  test("of one's own camp or review is refused", async () => {
+  test("of one's own camp is refused", async () => {
     expect(await outcomeOf(owner.reportTarget(complaintAbout(camp)))).toBe("ownContent");
+  });
+
+  test("of one's own review is refused", async () => {
     expect(await outcomeOf(author.reportTarget(complaintAbout(review)))).toBe("ownContent");
   });
 
-  test("of the reply under one's own review is taken", async () => {
-    await owner.saveReply({ reviewId: review.id, reply: "An insult" });
+  test("replaces the same person's open report", async () => {
+    await owner.direct.reportTarget(complaintAbout(review));
 
-    expect(await outcomeOf(author.reportTarget(complaintAbout(review)))).toBe("accepted");
+    await owner.reportTarget(complaintAbout(review, "Fraud"));
+
+    expect(await storedIn("reports")).toMatchObject([{ open: true, reason: "Fraud" }]);
+  });
+
+  test("stays open when the review is deleted and written again", async () => {
+    await owner.direct.reportTarget(complaintAbout(review));
+    await deleteReviewBy(author, camp);
+
+    expect(await reviewBy(author, camp)).toMatchObject({ reported: true });
+    expect(await storedIn("reports")).toMatchObject([{ open: true }]);
+  });
+
+  test("stays open when the camp is paused and resumed", async () => {
+    await author.direct.reportTarget(complaintAbout(camp));
+    await setPaused(owner, camp, true);
+
+    expect(await setPaused(owner, camp, false)).toMatchObject({ reported: true });
+    expect(await storedIn("reports")).toMatchObject([{ open: true }]);
+  });
+
+  test("stays open when the camp loses a required field and gets it back", async () => {
+    await author.direct.reportTarget(complaintAbout(camp));
+    await editCamp(owner, camp, { phone: "" });
+
+    expect(await editCamp(owner, camp, COMPLETE)).toMatchObject({ reported: true });
   });
 
   describe("that was dismissed", () => {
@@ -62,24 +96,65 @@ describe("a report", () => {
       expect(await storedReview(review)).toEqual(review);
     });
 
-    test("is not opened by sending it again", async () => {
+    test("reaches Moderation when the same person reports again", async () => {
       await owner.reportTarget(complaintAbout(review));
 
-      expect(await storedIn("reports")).toMatchObject([{ open: false }]);
-    });
-
-    test("can be made anew once the review has changed", async () => {
-      await reviewBy(author, camp, 1);
-
-      await owner.reportTarget(complaintAbout(review, "Worse now"));
-
-      expect(await storedIn("reports")).toMatchObject([{ open: true, reason: "Worse now" }]);
+      expect(await storedIn("reports")).toMatchObject([{ open: true }]);
+      expect(await storedReview(review)).toMatchObject({ reported: true });
     });
   });
 });
 
+describe("a report of a reply", () => {
+  const complaint = () => ({ ...replyRefOf(review), reason: "An insult" });
+
+  beforeEach(async () => {
+    await replyTo(owner, review, "Liar");
+    await author.reportTarget(complaint());
+  });
+
+  test("marks the reply and not the review", async () => {
+    expect(await storedReview(review)).toMatchObject({ replyReported: true, reported: false });
+  });
+
+  test("is refused to the owner who wrote it", async () => {
+    expect(await outcomeOf(owner.reportTarget(complaint()))).toBe("ownContent");
+  });
+
+  test("is refused once the reply is deleted", async () => {
+    await deleteReplyTo(owner, review);
+
+    expect(await outcomeOf(author.reportTarget(complaint()))).toBe("reviewGone");
+  });
+
+  test("is closed when a supervisor removes the reply, and the review stays visible", async () => {
+    await moderator.deleteReply({ reviewId: review.id, revision: 1 });
+
+    const removed = { reply: null, replyReported: false };
+    expect(await storedReview(review)).toMatchObject({ ...removed, status: "visible" });
+    expect(await storedIn("reports")).toMatchObject([{ open: false }]);
+  });
+
+  test("stays open when the reply is deleted and written again", async () => {
+    await deleteReplyTo(owner, review);
+
+    expect(await replyTo(owner, review, "Liar")).toMatchObject({ replyReported: true });
+  });
+
+  test("stays open when the same person's report of the review is dismissed", async () => {
+    const reader = await camper();
+    await reader.direct.reportTarget(complaint());
+    await reader.direct.reportTarget(complaintAbout(review));
+
+    await moderator.dismissReports(targetRefOf(review));
+
+    const open = (await storedIn("reports")).filter((report) => report.open);
+    expect(open).toMatchObject([{ targetKind: "reply" }, { targetKind: "reply" }]);
+  });
+});
+
 describe("a hidden review", () => {
-  const HIDDEN = { status: "hidden", hiddenReason: "Insults" };
+  const HIDDEN = { status: "hidden", hiddenBy: "supervisor", hiddenReason: "Insults" };
 
   beforeEach(() => moderator.hideTarget(complaintAbout(review, "Insults")));
 
@@ -100,7 +175,7 @@ describe("a hidden review", () => {
   });
 
   test("stays hidden when deleted and written again", async () => {
-    await author.deleteReview({ campId: camp.id });
+    await deleteReviewBy(author, camp);
 
     expect(await reviewBy(author, camp, 1)).toMatchObject(HIDDEN);
     expect(await storedCamp(camp)).toMatchObject(NO_RATING);
@@ -127,10 +202,24 @@ describe("a hidden camp", () => {
     expect(await owner.saveCamp(editOf(camp, COMPLETE))).toMatchObject({ status: "hidden" });
   });
 
+  test("stays hidden when paused and resumed", async () => {
+    await setPaused(owner, camp, true);
+
+    expect(await setPaused(owner, camp, false)).toMatchObject({ hiddenBy: "supervisor" });
+  });
+
+  test("is unhidden as a draft if it is paused", async () => {
+    await setPaused(owner, camp, true);
+
+    await moderator.unhideTarget(targetRefOf(camp));
+
+    expect(await storedCamp(camp)).toMatchObject({ status: "draft", paused: true });
+  });
+
   test("is listed again when unhidden", async () => {
     await moderator.unhideTarget(targetRefOf(camp));
 
-    expect(await storedCard(camp)).toEqual({ ...cardOf(camp), ratingSum: 4, ratingCount: 1 });
+    expect(await storedCard(camp)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
   });
 
   test("is unhidden as a draft if it has lost a required field", async () => {
@@ -154,16 +243,48 @@ test.each([
   expect(await storedReview(review)).toMatchObject({ reported: false });
 });
 
-test("a supervisor removes an owner's reply", async () => {
-  await owner.direct.saveReply({ reviewId: review.id, reply: "Liar" });
+describe("a supervisor who owns the camp", () => {
+  beforeEach(() => setSupervisor(owner.email, true));
 
-  await moderator.deleteReply({ reviewId: review.id });
+  test.each([
+    ["hide a review of it", () => owner.hideTarget(complaintAbout(review))],
+    ["unhide it", () => owner.unhideTarget(targetRefOf(camp))],
+    ["approve it", () => owner.direct.approveCamp({ campId: camp.id, revision: 1 })],
+    ["dismiss its reports", () => owner.dismissReports(targetRefOf(camp))],
+    ["dismiss the reports of their reply", () => owner.dismissReports(replyRefOf(review))],
+    [
+      "suspend its reviewer",
+      () => owner.direct.suspendAccount({ userId: author.uid, reason: "No" }),
+    ],
+  ])("cannot %s", async (_, decide) => {
+    expect(await outcomeOf(decide())).toBe("ownContentDecision");
+  });
+});
 
-  expect(await storedReview(review)).toMatchObject({ reply: null });
+test("a supervisor cannot unhide their own review", async () => {
+  await moderator.direct.hideTarget(complaintAbout(review));
+  await setSupervisor(author.email, true);
+
+  expect(await outcomeOf(author.unhideTarget(targetRefOf(review)))).toBe("ownContentDecision");
+});
+
+test("a supervisor learns an owner's name and standing, and nothing private", async () => {
+  await moderator.direct.hideTarget(complaintAbout(camp));
+
+  expect(await moderator.describeAccounts({ userIds: [owner.uid, "deleted"] })).toEqual([
+    {
+      id: owner.uid,
+      displayName: "A manager",
+      role: "manager",
+      suspended: false,
+      hiddenCampCount: 1,
+      createdAt: expect.any(Number),
+    },
+  ]);
 });
 
 test("each decision is recorded once, with who made it and when", async () => {
-  await owner.direct.saveReply({ reviewId: review.id, reply: "Liar" });
+  await replyTo(owner, review, "Liar");
   await owner.direct.reportTarget(complaintAbout(review));
   const startedAt = Date.now();
 
@@ -171,7 +292,7 @@ test("each decision is recorded once, with who made it and when", async () => {
     () => moderator.dismissReports(targetRefOf(review)),
     () => moderator.hideTarget(complaintAbout(review, "Insults")),
     () => moderator.unhideTarget(targetRefOf(review)),
-    () => moderator.deleteReply({ reviewId: review.id }),
+    () => moderator.deleteReply({ reviewId: review.id, revision: 1 }),
   ]) {
     await decide();
     await decide();
@@ -183,7 +304,7 @@ test("each decision is recorded once, with who made it and when", async () => {
     { ...made, action: "dismiss" },
     { ...made, action: "hide", reason: "Insults" },
     { ...made, action: "unhide" },
-    { ...made, action: "removeReply" },
+    { ...made, action: "removeReply", targetKind: "reply" },
   ]);
   expect(decisions[0].createdAt).toBeGreaterThanOrEqual(startedAt);
 });

@@ -1,9 +1,13 @@
 import {
   BLANK_CAMP_FORM,
+  campFormOf,
   campIdFor,
+  campSchema,
+  reviewIdFor,
   targetRefOf,
   type Camp,
   type CampForm,
+  type Review,
   type Target,
 } from "@mashta/domain";
 import { initializeApp } from "firebase/app";
@@ -11,8 +15,10 @@ import {
   collection,
   connectFirestoreEmulator,
   doc,
+  getDoc,
   getDocs,
   getFirestore,
+  increment,
   setDoc,
 } from "firebase/firestore/lite";
 import once from "lodash/once";
@@ -38,6 +44,10 @@ export async function storedIn(path: string) {
   return (await getDocs(collection(database(), path))).docs.map((document) => document.data());
 }
 
+async function stored(path: string) {
+  return (await getDoc(doc(database(), path))).data();
+}
+
 export function overwrite(path: string, fields: object) {
   return setDoc(doc(database(), path), fields, { merge: true });
 }
@@ -58,9 +68,11 @@ export async function supervisor() {
   return person;
 }
 
-export function draftCamp(owner: Person, fields: Partial<CampForm> = {}) {
+/** It does not count toward the owner's daily limit, so a test can make any number of camps. */
+export async function draftCamp(owner: Person, fields: Partial<CampForm> = {}) {
+  await overwrite(`users/${owner.uid}`, { today: { camps: increment(-1) } });
   const form = { ...BLANK_CAMP_FORM, name: "Sidra Camp", ...fields };
-  return call(owner, "saveCamp", { campId: campIdFor(owner.uid, randomUUID()), isNew: true, form });
+  return call(owner, "saveCamp", { campId: campIdFor(owner.uid, randomUUID()), revision: 0, form });
 }
 
 export function publishedCamp(owner: Person, fields: Partial<CampForm> = {}) {
@@ -74,8 +86,29 @@ export function publishedCamp(owner: Person, fields: Partial<CampForm> = {}) {
   });
 }
 
+/** Saves from the camp as it is stored now, as its owner would on another phone. */
+export async function editCamp(owner: Person, { id }: Pick<Camp, "id">, fields: Partial<CampForm>) {
+  const camp = campSchema.parse(await stored(`camps/${id}`));
+  const form = { ...campFormOf(camp), ...fields };
+  return call(owner, "saveCamp", { campId: id, revision: camp.revision, form });
+}
+
+export async function setCampPaused(owner: Person, { id }: Pick<Camp, "id">, paused: boolean) {
+  const { revision } = await stored(`camps/${id}`);
+  return call(owner, "setCampPaused", { campId: id, revision, paused });
+}
+
+/** Writes the author's review, or replaces the one that is stored now. */
 export async function reviewBy(author: Person, camp: Camp, { stars = 4, comment = "Quiet" } = {}) {
-  return (await call(author, "saveReview", { campId: camp.id, stars, comment })).review;
+  const id = reviewIdFor(camp.id, author.uid);
+  const earlier = (await stored(`reviews/${id}`)) ?? (await stored(`deletedReviews/${id}`));
+  const revision = earlier?.revision ?? 0;
+  return (await call(author, "saveReview", { campId: camp.id, revision, stars, comment })).review;
+}
+
+export async function replyTo(owner: Person, { id }: Review, reply: string) {
+  const { replyRevision } = await stored(`reviews/${id}`);
+  return call(owner, "saveReply", { reviewId: id, revision: replyRevision, reply });
 }
 
 /** A photo that is on show. Its bytes would be in the media store. */
@@ -110,6 +143,10 @@ export async function report(target: Target, reason: string) {
 
 export async function hide(target: Target, reason = "Against the terms") {
   await call(await supervisor(), "hideTarget", { ...targetRefOf(target), reason });
+}
+
+export async function suspend({ uid }: Person, reason = "Fake listings") {
+  await call(await supervisor(), "suspendAccount", { userId: uid, reason });
 }
 
 export function deleteCamp(owner: Person, camp: Camp) {

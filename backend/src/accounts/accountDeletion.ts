@@ -1,12 +1,21 @@
 import { Problem } from "@mashta/domain";
 import { FirebaseAuthError, type DecodedIdToken } from "firebase-admin/auth";
 import { closeCamp, sweepCamp } from "../camps/campDeletion";
-import { camps, decisions, media, reports, reviewBans, reviews, users } from "../collections";
+import {
+  camps,
+  decisions,
+  deletedCamps,
+  heldPhones,
+  media,
+  reports,
+  suspensions,
+  users,
+} from "../collections";
 import { deleteAll, readAll, readOne, removeEach, transact } from "../database";
 import { auth } from "../firebase";
 import { sweepMedia } from "../media/reservations";
 import { withdrawReport } from "../moderation/reporting";
-import { removeReview } from "../reviews/reviewDeletion";
+import { sweepReviewsBy } from "../reviews/reviewDeletion";
 import { findAuthUser } from "./authUser";
 
 const RECENT_SIGN_IN_SECONDS = 5 * 60;
@@ -20,11 +29,16 @@ export async function deleteAccount(
   // Somebody whose deletion has finished cannot sign in again, and may still ask again.
   if (!signedInRecently && (await findAuthUser({ uid }))) throw new Problem("signInRequired");
 
+  await removeAccount(uid);
+  return null;
+}
+
+export async function removeAccount(uid: string): Promise<void> {
   await closeAccount(uid);
   await sweepAccount(uid);
+  await deleteUserDocument(uid);
   // The sign-in goes last, so that the user can come back to finish an interrupted sweep.
   await deleteSignIn(uid);
-  return null;
 }
 
 function closeAccount(uid: string): Promise<void> {
@@ -39,13 +53,22 @@ function closeAccount(uid: string): Promise<void> {
 
 async function sweepAccount(uid: string): Promise<void> {
   await removeEach(camps.where("ownerId", "==", uid), (camp) => sweepCamp(camp.id));
-  await removeEach(reviews.where("authorId", "==", uid), (review) => removeReview(review));
+  await deleteAll(deletedCamps.where("ownerId", "==", uid));
+  await sweepReviewsBy(uid);
   await removeEach(reports.where("reporterId", "==", uid), withdrawReport);
-  await deleteAll(reviewBans.where("authorId", "==", uid));
   await deleteAll(decisions.where("targetOwnerId", "==", uid));
   // What a supervisor has added to the general album belongs to the album, and stays.
   await sweepMedia(media.where("ownerId", "==", uid).where("finished", "==", false));
-  await users.doc(uid).delete();
+}
+
+/** A suspension that holds phone numbers stays, without the name, so that it can be lifted. */
+function deleteUserDocument(uid: string): Promise<void> {
+  return transact(async (tx) => {
+    const holdsPhones = await readOne(tx, heldPhones.doc(uid));
+    if (holdsPhones) tx.update(suspensions.doc(uid), { displayName: null, state: "suspended" });
+    else tx.delete(suspensions.doc(uid));
+    tx.delete(users.doc(uid));
+  });
 }
 
 async function deleteSignIn(uid: string): Promise<void> {

@@ -3,13 +3,17 @@ import type { Transaction } from "firebase-admin/firestore";
 import { users } from "../collections";
 import { readOne } from "../database";
 
-/** Every call starts here, because a deleted user's token stays valid for an hour. */
+/** Every write starts here, because a deleted or suspended user still has a valid token. */
 export async function readCaller(tx: Transaction, uid: string): Promise<Account> {
-  return requireOpenAccount(await readOne(tx, users.doc(uid)));
+  const caller = requireOpenAccount(await readOne(tx, users.doc(uid)));
+  if (caller.suspended) throw new Problem("accountSuspended");
+  return caller;
 }
 
+/** Enough for reading, which a suspended account may still do. */
 export function requireOpenAccount(account: Account | undefined): Account {
-  if (!account || account.deleting) throw new Problem("signInRequired");
+  if (!account) throw new Problem("accountUnfinished");
+  if (account.deleting) throw new Problem("signInRequired");
   return account;
 }
 

@@ -6,6 +6,7 @@ import { users } from "../collections";
 const SAUDI_OFFSET_MS = 3 * 60 * 60 * 1000;
 
 const DAILY_LIMITS = {
+  camps: { max: LIMITS.campsPerDay, problem: "dailyCamps" },
   reviews: { max: LIMITS.reviewsPerDay, problem: "dailyReviews" },
   reports: { max: LIMITS.reportsPerDay, problem: "dailyReports" },
   photos: { max: LIMITS.photosPerDay, problem: "dailyPhotos" },
@@ -13,7 +14,7 @@ const DAILY_LIMITS = {
 
 export function freshDay(now: number): Account["today"] {
   const day = new Date(now + SAUDI_OFFSET_MS).toISOString().slice(0, "YYYY-MM-DD".length);
-  return { day, reviews: 0, reports: 0, photos: 0 };
+  return { day, camps: 0, reviews: 0, reports: 0, photos: 0 };
 }
 
 export function countAgainstDailyLimit(

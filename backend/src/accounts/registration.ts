@@ -22,6 +22,8 @@ export function createAccount(uid: string, { displayName, role }: NewAccount): P
       role,
       blockedUsers: {},
       today: freshDay(now),
+      hiddenCampIds: [],
+      suspended: null,
       deleting: false,
       createdAt: now,
     };

@@ -13,6 +13,9 @@ export async function setSupervisor(email: string, isSupervisor: boolean): Promi
   return transact(async (tx) => {
     const account = user && (await readOne(tx, users.doc(user.uid)));
     if (!account) throw new Error(`${email} has no account. Register it in the app first.`);
+    if (isSupervisor && account.suspended) {
+      throw new Error(`${email} is suspended. Lift the suspension in Moderation first.`);
+    }
 
     const role = isSupervisor ? "supervisor" : await ordinaryRoleOf(tx, account);
     tx.update(users.doc(account.id), { role });

@@ -1,5 +1,4 @@
 import {
-  earnedStatus,
   isCampIdOf,
   LIMITS,
   NO_RATING,
@@ -12,28 +11,36 @@ import {
 } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
-import { camps } from "../collections";
+import { countAgainstDailyLimit } from "../accounts/dailyLimits";
+import { camps, deletedCamps } from "../collections";
 import { readOne, transact, transactInTurn } from "../database";
+import { holdOrClear } from "../moderation/holds";
+import { requireRevision } from "../revisions";
 import { readOwnCamp, requireOwnCamp } from "./campAccess";
 import { campCountOf, lastCampNumber, readCounter, setCounter } from "./campCounters";
-import { addCamp, changeCamp } from "./campStore";
+import { changeCamp, type CampChanges } from "./campStore";
 
-export function saveCamp(
-  uid: string,
-  { campId, revision, isNew = revision === 0, form }: CallData<"saveCamp">,
-) {
-  return transactInTurn(isNew ? lastCampNumber : camps.doc(campId), async (tx) => {
-    const caller = await readCaller(tx, uid);
+export function saveCamp(uid: string, { campId, revision, form }: CallData<"saveCamp">) {
+  return transactInTurn(revision === 0 ? lastCampNumber : camps.doc(campId), async (tx) => {
+    const owner = await readCaller(tx, uid);
     const existing = await readOne(tx, camps.doc(campId));
-    if (isNew && !existing) return createCamp(tx, caller, campId, form);
+    if (revision === 0 && !existing) return createCamp(tx, owner, campId, form);
 
-    const camp = requireOwnCamp(caller, existing);
-    const details = detailsOf(form);
-    return changeCamp(tx, camp, {
-      ...details,
-      status: camp.status === "hidden" ? "hidden" : earnedStatus(details),
-      updatedAt: Date.now(),
-    });
+    const camp = requireOwnCamp(owner, existing);
+    requireRevision(camp.revision, revision);
+    return reviseCamp(tx, owner, camp, { ...detailsOf(form), updatedAt: Date.now() });
+  });
+}
+
+export function setCampPaused(
+  uid: string,
+  { campId, revision, paused }: CallData<"setCampPaused">,
+) {
+  return transactInTurn(camps.doc(campId), async (tx) => {
+    const owner = await readCaller(tx, uid);
+    const camp = await readOwnCamp(tx, owner, campId);
+    requireRevision(camp.revision, revision);
+    return reviseCamp(tx, owner, camp, { paused });
   });
 }
 
@@ -44,31 +51,40 @@ export function confirmCamp(uid: string, { campId }: CallData<"confirmCamp">) {
   });
 }
 
-async function createCamp(
-  tx: Transaction,
-  owner: Account,
-  campId: string,
-  form: ParsedCampForm,
-): Promise<Camp> {
-  if (owner.role !== "manager" || !isCampIdOf(owner.id, campId)) throw new Problem("notAllowed");
+/** Stores an owner's changes as the camp's next revision. */
+async function reviseCamp(tx: Transaction, owner: Account, camp: Camp, changes: CampChanges) {
+  const hiddenBy = await holdOrClear(tx, owner, camp, changes);
+  return changeCamp(tx, camp, { ...changes, hiddenBy, revision: camp.revision + 1 });
+}
+
+async function createCamp(tx: Transaction, owner: Account, campId: string, form: ParsedCampForm) {
+  if (owner.role === "camper" || !isCampIdOf(owner.id, campId)) throw new Problem("notAllowed");
+  if (await readOne(tx, deletedCamps.doc(campId))) throw new Problem("campGone");
   const campCount = await readCounter(tx, campCountOf(owner.id));
   if (campCount >= LIMITS.campsPerManager) throw new Problem("tooManyCamps");
 
   const campNumber = (await readCounter(tx, lastCampNumber)) + 1;
+  const unsaved = unsavedCamp({ id: campId, campNumber, ownerId: owner.id }, form);
+  const camp = await reviseCamp(tx, owner, unsaved, {});
+
+  countAgainstDailyLimit(tx, owner, "camps");
   setCounter(tx, lastCampNumber, campNumber);
   setCounter(tx, campCountOf(owner.id), campCount + 1);
+  return camp;
+}
 
-  const details = detailsOf(form);
+function unsavedCamp(
+  identity: Pick<Camp, "id" | "campNumber" | "ownerId">,
+  form: ParsedCampForm,
+): Camp {
   const now = Date.now();
-  return addCamp(tx, {
-    ...details,
+  return {
+    ...identity,
+    ...detailsOf(form),
     ...NO_RATING,
-    id: campId,
-    campNumber,
-    ownerId: owner.id,
     photoKeys: [],
     deletedPhotoIds: [],
-    status: earnedStatus(details),
+    status: "draft",
     hiddenBy: null,
     hiddenReason: null,
     paused: false,
@@ -76,9 +92,9 @@ async function createCamp(
     deleting: false,
     createdAt: now,
     updatedAt: now,
-    revision: 1,
+    revision: 0,
     changeCount: 0,
-  });
+  };
 }
 
 function detailsOf({ location, ...fields }: ParsedCampForm) {

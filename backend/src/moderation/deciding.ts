@@ -1,49 +1,77 @@
-import { earnedStatus, type Account, type CallData, type TargetRef } from "@mashta/domain";
-import type { Transaction } from "firebase-admin/firestore";
+import { Problem, type Account, type CallData, type TargetRef } from "@mashta/domain";
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { readSupervisor } from "../accounts/caller";
 import { changeCamp } from "../camps/campStore";
-import { reports } from "../collections";
-import { DOCUMENTS_PER_COMMIT, readAll, transact } from "../database";
-import { storeReview } from "../reviews/reviewStore";
-import { itemOf, readContent, setReported, type Content } from "./content";
+import { reports, users } from "../collections";
+import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
+import { changeReview } from "../reviews/reviewStore";
+import { requireRevision } from "../revisions";
 import { recordDecision } from "./decisionLog";
+import { recordApproval, waitsForItsPhone } from "./holds";
 import { openReportsOn } from "./reporting";
+import { hiddenIfSuspended } from "./suspending";
+import { isReported, ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
 
-export function hideTarget(uid: string, { reason, ...target }: CallData<"hideTarget">) {
-  return closeReportsAndDecide(uid, target, (tx, supervisor, content) => {
-    if (itemOf(content).hiddenReason === reason) return;
+export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget">) {
+  return closeReportsAndDecide(uid, ref, (tx, supervisor, target) => {
+    const { camp, review } = target;
+    const { hiddenBy, hiddenReason } = review ?? camp;
+    if (hiddenBy === "supervisor" && hiddenReason === reason) return null;
 
-    const { camp, review } = content;
-    const hidden = { status: "hidden", hiddenReason: reason, reported: false } as const;
-    if (review) storeReview(tx, camp, { before: review, after: { ...review, ...hidden } });
-    else changeCamp(tx, camp, hidden);
-    recordDecision(tx, supervisor, content, "hide", reason);
+    const hidden = { hiddenBy: "supervisor", hiddenReason: reason, reported: false } as const;
+    if (review) {
+      changeReview(tx, { camp, review }, hidden);
+    } else {
+      changeCamp(tx, camp, hidden);
+      tx.update(users.doc(camp.ownerId), { hiddenCampIds: FieldValue.arrayUnion(camp.id) });
+    }
+    recordDecision(tx, supervisor, target, "hide", reason);
+    return null;
   });
 }
 
-export function dismissReports(uid: string, target: TargetRef) {
-  return closeReportsAndDecide(uid, target, (tx, supervisor, content) => {
-    if (!itemOf(content).reported) return;
+/** Undoes a supervisor's hide. A suspension or a held phone number may still hide the target. */
+export function unhideTarget(uid: string, ref: TargetRef) {
+  return transact(async (tx) => {
+    const { supervisor, target } = await readForDecision(tx, uid, ref);
+    const { camp, review } = target;
+    if ((review ?? camp).hiddenBy !== "supervisor") return null;
+
+    const unhidden = hiddenIfSuspended(await readOne(tx, users.doc(ownerIdOf(target))));
+    if (review) {
+      changeReview(tx, { camp, review }, unhidden);
+    } else {
+      const waits = await waitsForItsPhone(tx, camp);
+      changeCamp(tx, camp, waits ? { hiddenBy: "hold", hiddenReason: null } : unhidden);
+      if (!waits) recordApproval(tx, camp);
+      tx.update(users.doc(camp.ownerId), { hiddenCampIds: FieldValue.arrayRemove(camp.id) });
+    }
+    recordDecision(tx, supervisor, target, "unhide");
+    return null;
+  });
+}
+
+export function approveCamp(uid: string, { campId, revision }: CallData<"approveCamp">) {
+  return transact(async (tx) => {
+    const ref = { targetKind: "camp", targetId: campId } as const;
+    const { supervisor, target } = await readForDecision(tx, uid, ref);
+    const { camp } = target;
+    if (camp.hiddenBy !== "hold") return null;
+    requireRevision(camp.revision, revision);
+
+    changeCamp(tx, camp, hiddenIfSuspended(await readOne(tx, users.doc(camp.ownerId))));
+    recordApproval(tx, camp);
+    recordDecision(tx, supervisor, target, "approve");
+    return null;
+  });
+}
+
+export function dismissReports(uid: string, ref: TargetRef) {
+  return closeReportsAndDecide(uid, ref, (tx, supervisor, target) => {
+    if (!isReported(target)) return null;
 
     setReported(tx, target, false);
-    recordDecision(tx, supervisor, content, "dismiss");
-  });
-}
-
-export function unhideTarget(uid: string, target: TargetRef) {
-  return transact(async (tx) => {
-    const supervisor = await readSupervisor(tx, uid);
-    const content = await readContent(tx, supervisor, target);
-    if (itemOf(content).status !== "hidden") return null;
-
-    const { camp, review } = content;
-    if (review) {
-      const after = { ...review, status: "visible", hiddenReason: null } as const;
-      storeReview(tx, camp, { before: review, after });
-    } else {
-      changeCamp(tx, camp, { status: earnedStatus(camp), hiddenReason: null });
-    }
-    recordDecision(tx, supervisor, content, "unhide");
+    recordDecision(tx, supervisor, target, "dismiss");
     return null;
   });
 }
@@ -52,23 +80,32 @@ export function unhideTarget(uid: string, target: TargetRef) {
  * Reports may be too many for one transaction. The decision goes with the last of them, so after
  * an interruption the target is still in Moderation.
  */
-async function closeReportsAndDecide(
+export async function closeReportsAndDecide<Result>(
   uid: string,
-  target: TargetRef,
-  decide: (tx: Transaction, supervisor: Account, content: Content) => void,
-): Promise<null> {
-  let decided = false;
+  ref: TargetRef,
+  decide: (tx: Transaction, supervisor: Account, target: StoredTarget) => Result | Promise<Result>,
+): Promise<Result> {
+  let decided: { result: Result } | undefined;
   while (!decided) {
     decided = await transact(async (tx) => {
-      const supervisor = await readSupervisor(tx, uid);
-      const content = await readContent(tx, supervisor, target);
-      const page = await readAll(tx, openReportsOn(target).limit(DOCUMENTS_PER_COMMIT));
-
-      for (const report of page) tx.update(reports.doc(report.id), { open: false });
+      const { supervisor, target } = await readForDecision(tx, uid, ref);
+      const page = await readAll(tx, openReportsOn(ref).limit(DOCUMENTS_PER_COMMIT));
       const isLastPage = page.length < DOCUMENTS_PER_COMMIT;
-      if (isLastPage) decide(tx, supervisor, content);
-      return isLastPage;
+
+      const outcome = isLastPage ? { result: await decide(tx, supervisor, target) } : undefined;
+      for (const report of page) tx.update(reports.doc(report.id), { open: false });
+      return outcome;
     });
   }
-  return null;
+  return decided.result;
+}
+
+/** A supervisor decides nothing about their own camp, what is written on it, or their own review. */
+async function readForDecision(tx: Transaction, uid: string, ref: TargetRef) {
+  const supervisor = await readSupervisor(tx, uid);
+  const target = await readTarget(tx, supervisor, ref);
+  if (target.camp.ownerId === uid || target.review?.authorId === uid) {
+    throw new Problem("ownContentDecision");
+  }
+  return { supervisor, target };
 }

@@ -1,25 +1,38 @@
 import type { Account } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { decisions, type Decision } from "../collections";
-import { itemOf, ownerIdOf, type Content } from "./content";
+import { ownerIdOf, type StoredTarget } from "./targets";
+
+type Subject = StoredTarget | { userId: string };
 
 export function recordDecision(
   tx: Transaction,
   supervisor: Account,
-  content: Content,
+  subject: Subject,
   action: Decision["action"],
   reason: string | null = null,
 ): void {
   const decision = decisions.doc();
   tx.set(decision, {
+    ...idsOf(subject),
     id: decision.id,
-    targetKind: content.review ? "review" : "camp",
-    targetId: itemOf(content).id,
-    campId: content.camp.id,
-    targetOwnerId: ownerIdOf(content),
     action,
     reason,
     supervisorId: supervisor.id,
     createdAt: Date.now(),
   });
+}
+
+function idsOf(subject: Subject) {
+  if ("userId" in subject) {
+    const { userId } = subject;
+    return {
+      targetKind: "account" as const,
+      targetId: userId,
+      campId: null,
+      targetOwnerId: userId,
+    };
+  }
+  const { targetKind, targetId, camp } = subject;
+  return { targetKind, targetId, campId: camp.id, targetOwnerId: ownerIdOf(subject) };
 }

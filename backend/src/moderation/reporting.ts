@@ -1,50 +1,65 @@
 import { Problem, reportIdFor, type CallData, type Report, type TargetRef } from "@mashta/domain";
+import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
-import { reports } from "../collections";
+import { camps, reports, reviews } from "../collections";
 import { readAll, readOne, transact } from "../database";
-import { documentOf, itemOf, ownerIdOf, readContent, setReported } from "./content";
+import { ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
 
-export function openReportsOn({ targetId }: TargetRef) {
-  return reports.where("targetId", "==", targetId).where("open", "==", true);
+export function openReportsOn({ targetKind, targetId }: TargetRef) {
+  return reports
+    .where("targetId", "==", targetId)
+    .where("targetKind", "==", targetKind)
+    .where("open", "==", true);
 }
 
-export function reportTarget(uid: string, { reason, ...target }: CallData<"reportTarget">) {
+export async function hasOpenReport(tx: Transaction, ref: TargetRef): Promise<boolean> {
+  return !(await tx.get(openReportsOn(ref).limit(1))).empty;
+}
+
+export function reportTarget(uid: string, { reason, ...ref }: CallData<"reportTarget">) {
   return transact(async (tx) => {
     const reporter = await readCaller(tx, uid);
-    const content = await readContent(tx, reporter, target);
-    const item = itemOf(content);
-    // An author reports their own review only for the reply that stands under it.
-    if (ownerIdOf(content) === uid && !content.review?.reply) throw new Problem("ownContent");
-    if (item.status === "hidden") throw new Problem(content.review ? "reviewGone" : "campGone");
+    const target = await readTarget(tx, reporter, ref);
+    if (ownerIdOf(target) === uid) throw new Problem("ownContent");
+    if (!isShown(target)) throw new Problem(target.review ? "reviewGone" : "campGone");
 
-    const id = reportIdFor(target.targetId, uid);
+    // A new report replaces this person's earlier one, unless it only repeats it.
+    const id = reportIdFor(ref, uid);
     const earlier = await readOne(tx, reports.doc(id));
-    // A second report replaces the first only if it is about something that has changed since.
-    if (earlier && earlier.createdAt >= item.updatedAt) return null;
+    if (earlier?.open && earlier.reason === reason) return null;
 
     countAgainstDailyLimit(tx, reporter, "reports");
     tx.set(reports.doc(id), {
-      ...target,
+      ...ref,
       id,
-      campId: content.camp.id,
+      campId: target.camp.id,
       reporterId: uid,
       reason,
       open: true,
       createdAt: Date.now(),
     });
-    if (!item.reported) setReported(tx, target, true);
+    setReported(tx, target, true);
     return null;
   });
 }
 
-/** Deletes a report, and takes its target out of Moderation unless another report is open. */
-export function withdrawReport(report: Report): Promise<void> {
-  return transact(async (tx) => {
-    const target = await tx.get(documentOf(report));
-    const open = await readAll(tx, openReportsOn(report).limit(2));
+function isShown({ targetKind, camp, review }: StoredTarget): boolean {
+  if (!review) return camp.status === "published";
+  return targetKind === "reply" ? review.reply !== null : review.status === "visible";
+}
 
-    tx.delete(reports.doc(report.id));
-    if (target.exists && open.every(({ id }) => id === report.id)) setReported(tx, report, false);
+/** Deletes a report, and takes its target out of Moderation unless another report is open. */
+export function withdrawReport({ id, campId, targetKind, targetId }: Report): Promise<void> {
+  return transact(async (tx) => {
+    const ref = { targetKind, targetId };
+    const camp = await readOne(tx, camps.doc(campId));
+    const review = targetKind === "camp" ? undefined : await readOne(tx, reviews.doc(targetId));
+    const open = await readAll(tx, openReportsOn(ref).limit(2));
+
+    tx.delete(reports.doc(id));
+    const targetExists = camp && (targetKind === "camp" || review);
+    const wasTheLast = open.every((report) => report.id === id);
+    if (targetExists && wasTheLast) setReported(tx, { ...ref, camp, review }, false);
   });
 }

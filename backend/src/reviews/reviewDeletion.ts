@@ -1,43 +1,51 @@
 import { reviewIdFor, type CallData, type Camp, type Review } from "@mashta/domain";
+import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
 import { mayReadCamp } from "../camps/campAccess";
-import { camps, reports, reviewBans, reviews } from "../collections";
-import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
+import { camps, deletedReviews, reports, reviews } from "../collections";
+import { deleteAll, readOne, removeEach, transact } from "../database";
+import { requireRevision } from "../revisions";
 import { storeReview } from "./reviewStore";
 
-export async function deleteReview(uid: string, { campId }: CallData<"deleteReview">) {
-  // This check can stand apart: if the account closes just after it, the review goes anyway.
-  const author = await transact((tx) => readCaller(tx, uid));
-  const camp = await removeReview({ campId, authorId: uid });
-  return camp && mayReadCamp(author, camp) ? camp : null;
+export function deleteReview(uid: string, { campId, revision }: CallData<"deleteReview">) {
+  return transact(async (tx) => {
+    const author = await readCaller(tx, uid);
+    const camp = await readOne(tx, camps.doc(campId));
+    const review = await readOne(tx, reviews.doc(reviewIdFor(campId, uid)));
+    if (review) requireRevision(review.revision, revision);
+
+    const campAfter = review ? replaceWithTombstone(tx, camp, review) : camp;
+    return campAfter && mayReadCamp(author, campAfter) ? campAfter : null;
+  });
 }
 
-/** Deletes a review with its reports, and answers with its camp as it is afterwards. */
-export async function removeReview({
-  campId,
-  authorId,
-}: Pick<Review, "campId" | "authorId">): Promise<Camp | undefined> {
-  const reviewId = reviewIdFor(campId, authorId);
-
-  const outcome = await transact(async (tx) => {
-    const camp = await readOne(tx, camps.doc(campId));
-    const review = await readOne(tx, reviews.doc(reviewId));
-    if (!review) return camp;
-    if (!camp) {
-      // A camp that was deleted in the console must not keep its reviewers from leaving.
-      tx.delete(reviews.doc(reviewId));
-      return undefined;
-    }
-
-    const itsReports = reports.where("targetId", "==", reviewId);
-    const page = await readAll(tx, itsReports.limit(DOCUMENTS_PER_COMMIT));
-    for (const report of page) tx.delete(reports.doc(report.id));
-    if (page.length === DOCUMENTS_PER_COMMIT) return "moreReports";
-
-    if (review.status === "hidden" && !camp.deleting) {
-      tx.set(reviewBans.doc(reviewId), { campId, authorId, hiddenReason: review.hiddenReason });
-    }
-    return storeReview(tx, camp, { before: review });
+/** Deletes a closed account's reviews, with their tombstones and the reports about them. */
+export async function sweepReviewsBy(authorId: string): Promise<void> {
+  await removeEach(reviews.where("authorId", "==", authorId), ({ id, campId }) =>
+    transact(async (tx) => {
+      const camp = await readOne(tx, camps.doc(campId));
+      const review = await readOne(tx, reviews.doc(id));
+      if (review) replaceWithTombstone(tx, camp, review);
+    }),
+  );
+  await removeEach(deletedReviews.where("authorId", "==", authorId), async ({ campId }) => {
+    const reviewId = reviewIdFor(campId, authorId);
+    await deleteAll(reports.where("targetId", "==", reviewId));
+    await deletedReviews.doc(reviewId).delete();
   });
-  return outcome === "moreReports" ? removeReview({ campId, authorId }) : outcome;
+}
+
+/** Returns the camp with its new rating. The reports stay, in case the review is written again. */
+function replaceWithTombstone(tx: Transaction, camp: Camp | undefined, review: Review) {
+  const { id, campId, authorId, hiddenReason } = review;
+  // The sweep of a camp that is being deleted may already be past its tombstones.
+  if (!camp?.deleting) {
+    const revisions = { revision: review.revision + 1, replyRevision: review.replyRevision + 1 };
+    tx.set(deletedReviews.doc(id), { campId, authorId, hiddenReason, ...revisions });
+  }
+  if (camp) return storeReview(tx, camp, { before: review });
+
+  // A camp that was deleted in the console must not keep its reviewers from leaving.
+  tx.delete(reviews.doc(id));
+  return undefined;
 }

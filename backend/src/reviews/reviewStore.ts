@@ -5,7 +5,7 @@ import { reviews } from "../collections";
 
 /**
  * Adds (no `before`), changes or deletes (no `after`) a review, and moves its camp's rating with
- * it. Answers with the camp.
+ * it. Returns the camp.
  */
 export function storeReview(
   tx: Transaction,
@@ -17,6 +17,18 @@ export function storeReview(
 
   const stars = { remove: countedStars(before), add: countedStars(after) };
   return changeCamp(tx, camp, adjustedRating(camp, stars));
+}
+
+/** For changes by anyone but the author. The status follows from `hiddenBy`. */
+export function changeReview(
+  tx: Transaction,
+  { camp, review }: { camp: Camp; review: Review },
+  changes: Partial<Omit<Review, "id" | "status">>,
+): Review {
+  const fields = { ...review, ...changes };
+  const after: Review = { ...fields, status: fields.hiddenBy ? "hidden" : "visible" };
+  storeReview(tx, camp, { before: review, after });
+  return after;
 }
 
 function countedStars(review: Review | undefined): number | undefined {

@@ -3,46 +3,71 @@ import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { readCamp } from "../camps/campAccess";
-import { camps, reviewBans, reviews } from "../collections";
+import { camps, deletedReviews, reviews } from "../collections";
 import { readOne, transactInTurn } from "../database";
+import { hasOpenReport } from "../moderation/reporting";
+import { requireRevision } from "../revisions";
 import { storeReview } from "./reviewStore";
 
-export function saveReview(uid: string, { campId, stars, comment }: CallData<"saveReview">) {
-  return transactInTurn(camps.doc(campId), async (tx) => {
+type ReviewSave = CallData<"saveReview">;
+
+export function saveReview(uid: string, save: ReviewSave) {
+  return transactInTurn(camps.doc(save.campId), async (tx) => {
     const author = await readCaller(tx, uid);
-    const camp = await readCamp(tx, author, campId);
+    const camp = await readCamp(tx, author, save.campId);
     if (camp.ownerId === uid) throw new Problem("ownCamp");
     if (camp.status !== "published") throw new Problem("campGone");
 
-    const before = await readOne(tx, reviews.doc(reviewIdFor(campId, uid)));
-    const now = Date.now();
-    const review: Review = {
-      ...(before ?? (await startReview(tx, author, campId, now))),
-      authorName: author.displayName,
-      stars,
-      comment,
-      updatedAt: now,
-    };
+    const before = await readOne(tx, reviews.doc(reviewIdFor(camp.id, uid)));
+    const review = before ? editedReview(before, author, save) : await newReview(tx, author, save);
     return { camp: storeReview(tx, camp, { before, after: review }), review };
   });
 }
 
-async function startReview(tx: Transaction, author: Account, campId: string, now: number) {
+function editedReview(review: Review, author: Account, save: ReviewSave): Review {
+  const { revision, stars, comment } = save;
+  requireRevision(review.revision, revision);
+
+  const isChanged = stars !== review.stars || comment !== review.comment;
+  return {
+    ...review,
+    authorName: author.displayName,
+    stars,
+    comment,
+    updatedAt: isChanged ? Date.now() : review.updatedAt,
+    revision: revision + 1,
+  };
+}
+
+/** It continues from a deleted review: its revisions, its open reports and its being hidden. */
+async function newReview(tx: Transaction, author: Account, save: ReviewSave): Promise<Review> {
+  const { campId, revision, stars, comment } = save;
   const id = reviewIdFor(campId, author.id);
-  const ban = await readOne(tx, reviewBans.doc(id));
+  const deleted = await readOne(tx, deletedReviews.doc(id));
+  requireRevision(deleted?.revision ?? 0, revision);
+  const reported = !!deleted && (await hasOpenReport(tx, { targetKind: "review", targetId: id }));
 
   countAgainstDailyLimit(tx, author, "reviews");
-  if (ban) tx.delete(reviewBans.doc(id));
+  if (deleted) tx.delete(deletedReviews.doc(id));
+  const hiddenReason = deleted?.hiddenReason ?? null;
+  const now = Date.now();
   return {
     id,
     campId,
     authorId: author.id,
+    authorName: author.displayName,
+    stars,
+    comment,
     reply: null,
-    replyRevision: 0,
-    revision: 1,
-    status: ban ? "hidden" : "visible",
-    hiddenReason: ban?.hiddenReason ?? null,
-    reported: false,
+    replyRevision: deleted?.replyRevision ?? 0,
+    repliedAt: null,
+    replyReported: false,
+    status: hiddenReason ? "hidden" : "visible",
+    hiddenBy: hiddenReason ? "supervisor" : null,
+    hiddenReason,
+    reported,
     createdAt: now,
-  } satisfies Partial<Review>;
+    updatedAt: now,
+    revision: revision + 1,
+  };
 }

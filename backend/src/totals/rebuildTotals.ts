@@ -1,49 +1,61 @@
-import { adjustedRating, cardOf, NO_RATING, type Card } from "@mashta/domain";
-import { z } from "zod";
-import { changeCamp, pageIdOf } from "../camps/campStore";
-import { camps, directory, reviews } from "../collections";
+import { adjustedRating, NO_RATING } from "@mashta/domain";
+import type { Transaction } from "firebase-admin/firestore";
+import { campCountOf, lastCampNumber, readCounter, setCounter } from "../camps/campCounters";
+import { changeCamp } from "../camps/campStore";
+import { camps, reviews } from "../collections";
 import { readAll, readOne, transact } from "../database";
-import { checkTotals, type WrongPage, type WrongTotals } from "./checkTotals";
-
-const pageSchema = z.object({ cards: z.record(z.string(), z.unknown()) });
+import { checkTotals, type Fault } from "./checkTotals";
+import { rebuildDirectory } from "./rebuildDirectory";
 
 /**
- * Puts right what `checkTotals` finds, and answers with that. Each repair reads afresh in a
- * transaction, so it is safe while people use the app.
+ * Repairs what `checkTotals` finds. Each repair reads again in a transaction, so it is safe while
+ * people use the app. After a restore, `lastNumberGiven` keeps the lost camps' numbers out of use.
  */
-export async function rebuildTotals(): Promise<WrongTotals> {
-  const wrong = await checkTotals();
-  for (const campId of wrong.wrongRatings) await rebuildRating(campId);
-  for (const page of wrong.wrongPages) await rebuildPage(page);
-  return wrong;
+export async function rebuildTotals(lastNumberGiven = 0) {
+  const faults = await checkTotals();
+  await transact((tx) => raiseLastCampNumber(tx, lastNumberGiven));
+  for (const { kind, id } of faults) {
+    if (kind === "rating") await transact((tx) => rebuildRating(tx, id));
+    if (kind === "sharedCampNumber") await transact((tx) => renumberCamp(tx, id));
+    if (kind === "campCount") await transact((tx) => recountCamps(tx, id));
+  }
+  await rebuildDirectory();
+
+  // An account with no sign-in is left to the operator, who may have yet to import the sign-ins.
+  return {
+    repaired: faults.filter(({ kind }) => kind !== "noSignIn"),
+    remaining: faults.filter(({ kind }) => kind === "noSignIn"),
+  };
 }
 
-function rebuildRating(campId: string): Promise<void> {
-  return transact(async (tx) => {
-    const camp = await readOne(tx, camps.doc(campId));
-    if (!camp) return;
+async function rebuildRating(tx: Transaction, campId: string): Promise<void> {
+  const camp = await readOne(tx, camps.doc(campId));
+  if (!camp) return;
 
-    const visible = reviews.where("campId", "==", campId).where("status", "==", "visible");
-    const rating = (await readAll(tx, visible)).reduce(
-      (totals, { stars }) => adjustedRating(totals, { add: stars }),
-      NO_RATING,
-    );
-    changeCamp(tx, camp, rating);
-  });
+  const visible = reviews.where("campId", "==", campId).where("status", "==", "visible");
+  const rating = (await readAll(tx, visible)).reduce(
+    (totals, { stars }) => adjustedRating(totals, { add: stars }),
+    NO_RATING,
+  );
+  changeCamp(tx, camp, rating);
 }
 
-function rebuildPage({ pageId, campIds }: WrongPage): Promise<void> {
-  return transact(async (tx) => {
-    // A camp that was published after the check is known only from the page itself.
-    const page = pageSchema.safeParse(await readOne(tx, directory.doc(pageId))).data;
-    const candidateIds = new Set([...campIds, ...Object.keys(page?.cards ?? {})]);
-    const candidates = await Promise.all([...candidateIds].map((id) => readOne(tx, camps.doc(id))));
+async function raiseLastCampNumber(tx: Transaction, atLeast: number): Promise<void> {
+  const [highest] = await readAll(tx, camps.orderBy("campNumber", "desc").limit(1));
+  const stored = await readCounter(tx, lastCampNumber);
+  setCounter(tx, lastCampNumber, Math.max(stored, highest?.campNumber ?? 0, atLeast));
+}
 
-    const cards: Record<string, Card> = {};
-    for (const camp of candidates) {
-      const card = camp && pageIdOf(camp) === pageId ? cardOf(camp) : null;
-      if (card) cards[card.id] = card;
-    }
-    tx.set(directory.doc(pageId), { cards });
-  });
+async function renumberCamp(tx: Transaction, campId: string): Promise<void> {
+  const camp = await readOne(tx, camps.doc(campId));
+  if (!camp) return;
+
+  const campNumber = (await readCounter(tx, lastCampNumber)) + 1;
+  setCounter(tx, lastCampNumber, campNumber);
+  changeCamp(tx, camp, { campNumber });
+}
+
+async function recountCamps(tx: Transaction, ownerId: string): Promise<void> {
+  const ownCamps = await readAll(tx, camps.where("ownerId", "==", ownerId));
+  setCounter(tx, campCountOf(ownerId), ownCamps.length);
 }

@@ -15,11 +15,27 @@ export const accountSchema = z.object({
   /** The names of blocked reviewers, by their ids. */
   blockedUsers: z.record(z.string(), z.string().catch("")),
   /** What counts against the daily limits on `day`, a date in Saudi time. */
-  today: z.object({ day: z.string(), reviews: z.int(), reports: z.int(), photos: z.int() }),
+  today: z.object({
+    day: z.string(),
+    reviews: z.int(),
+    reports: z.int(),
+    photos: z.int(),
+    camps: z.int().default(0),
+  }),
+  /** Its camps that a supervisor has hidden, deleted ones too. Any of them holds its next camps. */
+  hiddenCampIds: z.array(z.string()).default([]),
+  /** A suspended account can only read, and delete itself. */
+  suspended: z.object({ reason: z.string() }).nullable().default(null),
   deleting: z.boolean(),
   createdAt: z.number(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+/** All that a supervisor learns about somebody else's account. */
+export const accountSummarySchema = accountSchema
+  .pick({ id: true, displayName: true, role: true, createdAt: true })
+  .extend({ suspended: z.boolean(), hiddenCampCount: z.int() });
+export type AccountSummary = z.infer<typeof accountSummarySchema>;
 
 const emailField = rawText("emailInvalid")
   .transform((text) => latinDigits(cleanLine(text)).toLowerCase())

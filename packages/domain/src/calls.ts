@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { accountSchema, newAccountSchema } from "./account";
+import { accountSchema, accountSummarySchema, newAccountSchema } from "./account";
 import { campSchema } from "./camp";
 import { campFormSchema } from "./campForm";
 import { idSchema } from "./ids";
@@ -19,20 +19,26 @@ export const FUNCTIONS_REGION = "me-central1";
 const nothing = z.strictObject({});
 const oneCamp = z.strictObject({ campId: idSchema });
 const oneReview = z.strictObject({ reviewId: idSchema });
+const oneUser = z.strictObject({ userId: idSchema });
 const oneCampPhoto = oneCamp.extend({ photoId: idSchema });
 const oneAlbumPhoto = z.strictObject({ photoId: idSchema });
 /** The revision that a save was made from. It is 0 for what has never been saved. */
-const revision = z.int().min(0).optional();
+const revision = z.int().min(0);
 const edge = z.int().min(1).max(LIMITS.photoLongEdge);
 const photoIds = z.array(idSchema).max(LIMITS.photosPerCamp);
 /** What `MediaStore.put` returned. Without it, the photo keeps its reserved key. */
 const storageKey = storageKeySchema.optional();
 
+/** A reply is not hidden but removed, with `deleteReply`. */
+const hideable = targetRefSchema.extend({
+  targetKind: targetRefSchema.shape.targetKind.exclude(["reply"]),
+});
+
 const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSchema) });
 
 /**
- * The callable functions: what each takes and what it answers. An answer is the final state, so
- * the phone shows it without reading again. Every call is safe to repeat.
+ * The callable functions: what each takes and what it returns. A response is the final state.
+ * Every call is safe to repeat, though a repeated save is refused with `staleRevision`.
  */
 export const CALLS = {
   createAccount: { takes: newAccountSchema, gives: accountSchema },
@@ -40,9 +46,10 @@ export const CALLS = {
   deleteAccount: { takes: nothing, gives: z.null() },
 
   saveCamp: {
-    takes: oneCamp.extend({ isNew: z.boolean().optional(), revision, form: campFormSchema }),
+    takes: oneCamp.extend({ revision, form: campFormSchema }),
     gives: campSchema,
   },
+  setCampPaused: { takes: oneCamp.extend({ revision, paused: z.boolean() }), gives: campSchema },
   confirmCamp: { takes: oneCamp, gives: campSchema },
   deleteCamp: { takes: oneCamp, gives: z.null() },
 
@@ -50,7 +57,7 @@ export const CALLS = {
     takes: oneCamp.extend({ ...reviewFormSchema.shape, revision }),
     gives: z.object({ camp: campSchema, review: reviewSchema }),
   },
-  /** Answers with the camp, or with null when the caller may no longer read it. */
+  /** Returns the camp, or null when the caller may no longer read it. */
   deleteReview: { takes: oneCamp.extend({ revision }), gives: campSchema.nullable() },
   saveReply: { takes: oneReview.extend({ reply: replyField, revision }), gives: reviewSchema },
   deleteReply: { takes: oneReview.extend({ revision }), gives: reviewSchema },
@@ -78,9 +85,18 @@ export const CALLS = {
   deleteAlbumPhoto: { takes: oneAlbumPhoto, gives: z.null() },
 
   reportTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
-  hideTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
-  unhideTarget: { takes: targetRefSchema, gives: z.null() },
+  hideTarget: { takes: hideable.extend({ reason: reasonField }), gives: z.null() },
+  unhideTarget: { takes: hideable, gives: z.null() },
   dismissReports: { takes: targetRefSchema, gives: z.null() },
+  /** `revision` is the one that the supervisor looked at. */
+  approveCamp: { takes: oneCamp.extend({ revision }), gives: z.null() },
+  suspendAccount: { takes: oneUser.extend({ reason: reasonField }), gives: z.null() },
+  liftSuspension: { takes: oneUser, gives: z.null() },
+  /** Leaves out the accounts that have been deleted. */
+  describeAccounts: {
+    takes: z.strictObject({ userIds: z.array(idSchema).max(50) }),
+    gives: z.array(accountSummarySchema),
+  },
 };
 
 export type CallName = keyof typeof CALLS;

@@ -3,7 +3,7 @@ import { campSchema, type Camp } from "./camp";
 import { isFacilityKey } from "./facilities";
 import { searchTextOf } from "./search";
 
-const CARDS_PER_DIRECTORY_PAGE = 200;
+export const CARDS_PER_DIRECTORY_PAGE = 200;
 
 /** What the list, its filters and the map know of a published camp. */
 export const cardSchema = campSchema

@@ -17,7 +17,3 @@ export function isCampIdOf(ownerId: string, campId: string): boolean {
 export function reviewIdFor(campId: string, authorId: string): string {
   return `${campId}_${authorId}`;
 }
-
-export function reportIdFor(targetId: string, reporterId: string): string {
-  return `${targetId}_${reporterId}`;
-}

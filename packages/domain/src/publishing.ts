@@ -16,7 +16,11 @@ export function missingToPublish(camp: RequiredFields): Requirement[] {
   return REQUIREMENTS.filter((requirement) => !isMet[requirement]);
 }
 
-/** The status of a camp that no supervisor has hidden. */
-export function earnedStatus(camp: RequiredFields): "draft" | "published" {
-  return missingToPublish(camp).length === 0 ? "published" : "draft";
+/** A camp's status always follows from its other fields. */
+export function statusOf(
+  camp: RequiredFields & Pick<Camp, "hiddenBy" | "paused" | "deleting">,
+): Camp["status"] {
+  if (camp.deleting) return "draft";
+  if (camp.hiddenBy) return "hidden";
+  return camp.paused || missingToPublish(camp).length > 0 ? "draft" : "published";
 }

@@ -16,13 +16,31 @@ export async function expectConsistentDatabase() {
     expect(camp.photoKeys).toEqual(shownKeysOf(its("photos")));
     expect(page?.cards[camp.id] ?? null).toEqual(cardOf(camp));
   }
-  for (const { id } of all("users")) {
+  for (const { id, suspended, hiddenCampIds } of all("users")) {
     const ownCamps = all("camps").filter(({ ownerId }) => ownerId === id);
+    const ownReviews = all("reviews").filter(({ authorId }) => authorId === id);
     expect(ownCamps).toHaveLength(database[`counters/campsOf-${id}`]?.value ?? 0);
+    for (const camp of ownCamps) {
+      expect(hiddenCampIds.includes(camp.id)).toBe(camp.hiddenBy === "supervisor");
+    }
+    for (const { status, hiddenBy } of [...ownCamps, ...ownReviews]) {
+      expect(status === "hidden").toBe(hiddenBy !== null);
+      if (suspended) expect(["draft", "hidden"]).toContain(status);
+      else expect(hiddenBy).not.toBe("suspension");
+    }
   }
-  for (const { id, reported } of [...all("camps"), ...all("reviews")]) {
-    expect(reported).toBe(all("reports").some((report) => report.open && report.targetId === id));
+
+  const openReports = all("reports").filter(({ open }) => open);
+  const isReported = (kind: string, id: string) =>
+    openReports.some(({ targetKind, targetId }) => targetKind === kind && targetId === id);
+  for (const { id, reported } of all("camps")) expect(reported).toBe(isReported("camp", id));
+  for (const { id, reported, reply, replyReported } of all("reviews")) {
+    expect(reported).toBe(isReported("review", id));
+    expect(replyReported).toBe(reply !== null && isReported("reply", id));
   }
+
+  const { versions = {} } = database["directoryIndex/pages"] ?? {};
+  expect(Object.values(versions)).toEqual(all("directory").map(({ version }) => version));
 
   const orphans = Object.entries(database).filter(([path, document]) =>
     pathsNeededBy(path, document).some((needed) => !database[needed]),
@@ -54,9 +72,10 @@ function pathsNeededBy(path: string, document): string[] {
   return [
     `${collection}/${id}`,
     uid && `users/${uid}`,
-    campId && `camps/${campId}`,
+    campId && collection !== "decisions" && `camps/${campId}`,
     campId && photoId && `camps/${campId}/photos/${photoId}`,
-    collection === "reports" && `${targetKind}s/${targetId}`,
+    // A report about a review or its reply lasts as long as the review's author.
+    collection === "reports" && targetKind !== "camp" && `users/${targetId.split("_")[1]}`,
     document.uploadState === "uploaded" && `media/${document.storageKey}/sizes/large`,
     ...Object.keys(cards).map((cardId) => `camps/${cardId}`),
   ].filter(Boolean);

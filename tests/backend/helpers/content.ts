@@ -2,11 +2,14 @@ import { randomUUID } from "node:crypto";
 import {
   BLANK_CAMP_FORM,
   campIdFor,
+  reviewIdFor,
   targetRefOf,
   type Camp,
   type CampForm,
+  type Review,
   type Target,
 } from "@mashta/domain";
+import { stored } from "./database";
 import { plainPhoto } from "./images";
 import { upload } from "./mediaClient";
 import type { Person } from "./people";
@@ -23,12 +26,12 @@ export const COMPLETE: CampForm = {
 
 /** What `saveCamp` takes for a new camp. */
 export function newCamp(owner: { uid: string }, form = COMPLETE) {
-  return { campId: campIdFor(owner.uid, randomUUID()), isNew: true, form };
+  return { campId: campIdFor(owner.uid, randomUUID()), revision: 0, form };
 }
 
 /** What `saveCamp` takes for an edit. */
 export function editOf(camp: Camp, form: CampForm) {
-  return { campId: camp.id, isNew: false, form };
+  return { campId: camp.id, revision: camp.revision, form };
 }
 
 /** What `reserveCampPhoto` takes. */
@@ -45,16 +48,50 @@ export function complaintAbout(item: Target, reason = "Abusive") {
   return { ...targetRefOf(item), reason };
 }
 
-export function publishedCamp(owner: Person) {
-  return owner.direct.saveCamp(newCamp(owner));
+/** A complete camp, which is published unless something holds it. */
+export function publishedCamp(owner: Person, fields: Partial<CampForm> = {}) {
+  return owner.direct.saveCamp(newCamp(owner, { ...COMPLETE, ...fields }));
 }
 
 export function draftCamp(owner: Person) {
   return owner.direct.saveCamp(newCamp(owner, NAME_ONLY));
 }
 
-export async function reviewBy(author: Person, camp: Camp, stars = 4) {
-  return (await author.direct.saveReview({ campId: camp.id, stars, comment: "Quiet" })).review;
+// These act from the revision that is stored now, as a phone that is up to date would.
+
+export async function editCamp(owner: Person, { id }: { id: string }, fields: Partial<CampForm>) {
+  const revision = (await stored(`camps/${id}`))?.revision ?? 0;
+  return owner.direct.saveCamp({ campId: id, revision, form: { ...COMPLETE, ...fields } });
+}
+
+export async function setPaused(owner: Person, { id }: { id: string }, paused: boolean) {
+  const revision = (await stored(`camps/${id}`))?.revision ?? 0;
+  return owner.direct.setCampPaused({ campId: id, revision, paused });
+}
+
+async function reviewRevisionOf(author: Person, campId: string): Promise<number> {
+  const id = reviewIdFor(campId, author.uid);
+  const found = (await stored(`reviews/${id}`)) ?? (await stored(`deletedReviews/${id}`));
+  return found?.revision ?? 0;
+}
+
+export async function reviewBy(author: Person, { id: campId }: { id: string }, stars = 4) {
+  const revision = await reviewRevisionOf(author, campId);
+  return (await author.direct.saveReview({ campId, revision, stars, comment: "Quiet" })).review;
+}
+
+export async function deleteReviewBy(author: Person, { id: campId }: { id: string }) {
+  return author.direct.deleteReview({ campId, revision: await reviewRevisionOf(author, campId) });
+}
+
+export async function replyTo(owner: Person, { id }: Pick<Review, "id">, reply = "Thank you") {
+  const revision = (await stored(`reviews/${id}`))?.replyRevision ?? 0;
+  return owner.direct.saveReply({ reviewId: id, revision, reply });
+}
+
+export async function deleteReplyTo(caller: Person, { id }: Pick<Review, "id">) {
+  const revision = (await stored(`reviews/${id}`))?.replyRevision ?? 0;
+  return caller.direct.deleteReply({ reviewId: id, revision });
 }
 
 export function pendingPhoto(owner: Person, camp: Camp) {

@@ -1,4 +1,11 @@
-import { directoryPageOf, reportIdFor, reviewIdFor, type Camp, type Review } from "@mashta/domain";
+import {
+  directoryPageOf,
+  reportIdFor,
+  reviewIdFor,
+  targetRefOf,
+  type Camp,
+  type Review,
+} from "@mashta/domain";
 import { db } from "../../../backend/src/firebase";
 
 const SUBCOLLECTIONS = ["photos", "sizes"];
@@ -67,9 +74,8 @@ export function addReviewsLike(review: Review, count: number) {
 export async function addReportsOn(review: Review, count: number) {
   await overwrite(`reviews/${review.id}`, { reported: true });
   await addCopies("reports", count, (index) => ({
-    id: reportIdFor(review.id, `reporter${index}`),
-    targetKind: "review",
-    targetId: review.id,
+    id: reportIdFor(targetRefOf(review), `reporter${index}`),
+    ...targetRefOf(review),
     campId: review.campId,
     reporterId: `reporter${index}`,
     reason: "Abusive",

@@ -2,9 +2,11 @@ import { clearEmulators } from "../../helpers/emulators";
 import {
   albumPhoto,
   complaintAbout,
+  deleteReviewBy,
   editOf,
   NAME_ONLY,
   publishedCamp,
+  replyTo,
   reviewBy,
   uploadedPhoto,
 } from "./content";
@@ -21,6 +23,7 @@ export async function buildWorld() {
     author: await camper(),
     owner: await manager(),
     otherManager: await manager(),
+    suspended: await manager(),
     supervisor: await supervisor(),
     otherSupervisor: await supervisor(),
   };
@@ -35,26 +38,36 @@ export async function buildWorld() {
   const published = await campWithPhotoAndReview();
   await people.camper.direct.reportTarget(complaintAbout(published.camp));
   await people.camper.direct.reportTarget(complaintAbout(published.review));
-  await owner.direct.saveReply({ reviewId: published.review.id, reply: "Thank you" });
+  await replyTo(owner, published.review);
 
   const draft = await campWithPhotoAndReview();
   await owner.direct.saveCamp(editOf(draft.camp, NAME_ONLY));
 
-  const hidden = await campWithPhotoAndReview();
-  await hide(hidden.camp);
-
   const hiddenReview = await reviewBy(author, await publishedCamp(owner));
   await hide(hiddenReview);
 
-  // Deleting a hidden review leaves a ban.
-  await hide(await reviewBy(otherManager, published.camp));
-  await otherManager.direct.deleteReview({ campId: published.camp.id });
+  const hidden = await campWithPhotoAndReview();
+  await hide(hidden.camp);
+  const waiting = { camp: await publishedCamp(owner) };
+
+  // A tombstone of each kind.
+  await reviewBy(otherManager, published.camp);
+  await deleteReviewBy(otherManager, published.camp);
+  await otherManager.direct.deleteCamp({ campId: (await publishedCamp(otherManager)).id });
+
+  const suspended = {
+    camp: await publishedCamp(people.suspended, { phone: "0559999999" }),
+    review: await reviewBy(people.suspended, published.camp),
+  };
+  await people.supervisor.direct.suspendAccount({ userId: people.suspended.uid, reason: "Fraud" });
 
   return {
     people,
     published,
     draft,
     hidden,
+    waiting,
+    suspended,
     hiddenReview,
     albumPhoto: await albumPhoto(people.supervisor),
   };
