@@ -3,13 +3,12 @@ import type { Services } from "@mashta/mobile/src/services/services";
 import type { Persistence } from "firebase/auth";
 import { emulatorPortsSchema, functionUrl } from "./emulators/address";
 import { connectToEmulators } from "./emulators/connect";
-import { fakeGeocoder } from "./fakes/fakeGeocoder";
 
 /** The services that the phone's dev entry and the browser preview have in common. */
 export function emulatedServices(
   host: string,
   persistence: Persistence,
-): Omit<Services, "maps" | "photoFolder"> {
+): Omit<Services, "maps" | "geocoder" | "photoFolder"> {
   const ports = emulatorPortsSchema.parse(
     JSON.parse(process.env.EXPO_PUBLIC_EMULATOR_PORTS ?? "{}"),
   );
@@ -18,7 +17,6 @@ export function emulatedServices(
   return {
     firebase,
     mediaStore: createHttpMediaStore({ baseUrl, auth: firebase.auth }),
-    geocoder: fakeGeocoder,
     pagesUrl: functionUrl({ host, ports }, "pages"),
     contactEmail: "contact@mashta.test",
   };

@@ -1,20 +1,21 @@
 import { App } from "@mashta/mobile/App";
+import { createMapServices } from "@mashta/mobile/src/components/maps/mapServices";
 import { createDocumentPhotoFolder } from "@mashta/mobile/src/services/documentPhotoFolder";
-import { nativeMaps } from "@mashta/mobile/src/components/maps/nativeMaps";
 import { storedSignIn } from "@mashta/mobile/src/services/storedSignIn";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createElement } from "react";
+import { Platform } from "react-native";
 import { emulatedServices } from "./emulatedServices";
+import { computerHost } from "./emulators/address";
 
-// The emulators run on the computer that the phone loaded this bundle from.
-const host = Constants.expoConfig?.hostUri?.split(":")[0];
-if (!host) throw new Error("Start this entry with `npm run dev`.");
+const metroHost = Constants.expoConfig?.hostUri?.split(":")[0];
+if (!metroHost) throw new Error("Start this entry with `npm run dev`.");
 
 const services = {
-  ...emulatedServices(host, storedSignIn()),
+  ...emulatedServices(computerHost(metroHost, Platform.OS), storedSignIn()),
+  ...createMapServices(),
   photoFolder: createDocumentPhotoFolder(),
-  maps: nativeMaps,
 };
 
 registerRootComponent(() => createElement(App, { services }));

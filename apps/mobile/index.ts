@@ -3,11 +3,10 @@ import { registerRootComponent } from "expo";
 import { initializeApp } from "firebase/app";
 import { createElement } from "react";
 import { App } from "./App";
+import { createMapServices } from "./src/components/maps/mapServices";
 import { createDocumentPhotoFolder } from "./src/services/documentPhotoFolder";
 import { openFirebase } from "./src/services/firebase";
 import { createHttpMediaStore } from "./src/services/httpMediaStore";
-import { nativeMaps } from "./src/components/maps/nativeMaps";
-import { phoneGeocoder } from "./src/components/maps/phoneGeocoder";
 import type { Services } from "./src/services/services";
 import { readSettings } from "./src/services/settings";
 import { storedSignIn } from "./src/services/storedSignIn";
@@ -23,8 +22,7 @@ const services: Services = {
     auth: firebase.auth,
   }),
   photoFolder: createDocumentPhotoFolder(),
-  geocoder: phoneGeocoder,
-  maps: nativeMaps,
+  ...createMapServices(),
   pagesUrl: `${functionsUrl}/pages`,
   contactEmail,
 };

@@ -6,6 +6,8 @@ import firebaseJson from "../../firebase.json";
 export const PROJECT_ID = "demo-mashta";
 
 export const LOOPBACK = "127.0.0.1";
+export const EVERY_INTERFACE = "0.0.0.0";
+const LOOPBACK_FROM_ANDROID_EMULATOR = "10.0.2.2";
 
 export const emulatorPortsSchema = z.object({
   auth: z.int(),
@@ -20,6 +22,13 @@ export const DEV_PORTS: EmulatorPorts = {
   firestore: firebaseJson.emulators.firestore.port,
   functions: firebaseJson.emulators.functions.port,
 };
+
+/** The emulators run on the computer that Metro runs on. This is a device's address for it. */
+export function computerHost(metroHost: string, platform: string): string {
+  const isLoopback = [LOOPBACK, "localhost"].includes(metroHost);
+  // Expo forwards only Metro's port to Android's emulator, where loopback is the emulator itself.
+  return isLoopback && platform === "android" ? LOOPBACK_FROM_ANDROID_EMULATOR : metroHost;
+}
 
 export function functionUrl({ host, ports }: EmulatorAddress, name: string): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;

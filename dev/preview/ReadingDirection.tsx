@@ -11,7 +11,7 @@ function watchLanguage(onChange: () => void) {
 export function ReadingDirection({ children }: PropsWithChildren) {
   const dir = useSyncExternalStore(watchLanguage, () => i18next.dir());
 
-  // Modals are drawn outside the view below.
+  // Modals render outside the view below.
   useEffect(() => {
     document.dir = dir;
   }, [dir]);

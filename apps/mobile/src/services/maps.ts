@@ -25,7 +25,7 @@ export type ResultsMapProps = {
   onAreaChange: (area: MapArea) => void;
 };
 
-/** The three maps that the app draws. Each fills its parent. */
+/** The app's three maps. Each fills its parent. */
 export type MapViews = {
   PickerMap: ComponentType<PickerMapProps>;
   SmallMap: ComponentType<SmallMapProps>;

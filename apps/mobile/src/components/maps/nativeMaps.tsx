@@ -1,19 +1,17 @@
 import type { Spot } from "@mashta/domain";
-import { createRef, useEffect, useRef, type RefObject } from "react";
+import { formatCoordinates, leftToRight } from "@mashta/texts";
+import { useEffect, useRef, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
-import MapView, { Marker, type LatLng, type MapViewProps, type Region } from "react-native-maps";
-import { ClusterBubble } from "./ClusterBubble";
-import { colors } from "../../theme";
-import type {
-  MapArea,
-  MapViews,
-  PickerMapProps,
-  ResultsMapProps,
-  SmallMapProps,
-} from "../../services/maps";
+import MapView, { type LatLng, type MapViewProps, type Region } from "react-native-maps";
+import type { MapArea, PickerMapProps, ResultsMapProps, SmallMapProps } from "../../services/maps";
+import { CampMarker, ClusterMarker } from "./markers";
 
-/** The picker's map while it is open. The phone's geocoder answers through it. */
-export const openPickerMap = createRef<MapView>();
+const EVERY_MAP: MapViewProps = {
+  style: StyleSheet.absoluteFill,
+  toolbarEnabled: false,
+  // Android's map would follow the phone's dark mode, although the app does not.
+  userInterfaceStyle: "light",
+};
 
 const toLatLng = ({ lat, lng }: Spot): LatLng => ({ latitude: lat, longitude: lng });
 const toSpot = ({ latitude, longitude }: LatLng): Spot => ({ lat: latitude, lng: longitude });
@@ -28,7 +26,8 @@ function toArea(region: Region): MapArea {
   return { ...toSpot(region), latSpan: region.latitudeDelta, lngSpan };
 }
 
-type FocusedMapProps = MapViewProps & { focus: MapArea; mapRef: RefObject<MapView | null> };
+type WithMapRef = { mapRef: RefObject<MapView | null> };
+type FocusedMapProps = MapViewProps & WithMapRef & { focus: MapArea };
 
 function FocusedMap({ focus, mapRef, ...mapProps }: FocusedMapProps) {
   useEffect(() => {
@@ -38,24 +37,30 @@ function FocusedMap({ focus, mapRef, ...mapProps }: FocusedMapProps) {
   return (
     <MapView
       ref={mapRef}
-      style={StyleSheet.absoluteFill}
+      {...EVERY_MAP}
       initialRegion={toRegion(focus)}
       rotateEnabled={false}
       pitchEnabled={false}
-      toolbarEnabled={false}
       showsMyLocationButton={false}
       {...mapProps}
     />
   );
 }
 
-function PickerMap({ label, focus, pin, showsUser, onPick }: PickerMapProps) {
+export function NativePickerMap({
+  mapRef,
+  label,
+  focus,
+  pin,
+  showsUser,
+  onPick,
+}: PickerMapProps & WithMapRef) {
   const pick = (event: { nativeEvent: { coordinate: LatLng } }) =>
     onPick(toSpot(event.nativeEvent.coordinate));
 
   return (
     <FocusedMap
-      mapRef={openPickerMap}
+      mapRef={mapRef}
       focus={focus}
       accessibilityLabel={label}
       // Open desert is blank on a road map. An owner finds the camp by its tracks and tents.
@@ -64,29 +69,28 @@ function PickerMap({ label, focus, pin, showsUser, onPick }: PickerMapProps) {
       onPress={pick}
       onPoiClick={pick}
     >
-      {pin && <Marker coordinate={toLatLng(pin)} pinColor={colors.primary} />}
+      {pin && <CampMarker coordinate={toLatLng(pin)} title={leftToRight(formatCoordinates(pin))} />}
     </FocusedMap>
   );
 }
 
-function SmallMap({ label, pin }: SmallMapProps) {
+export function NativeSmallMap({ label, pin }: SmallMapProps) {
   return (
     <View style={styles.untouchable} accessible role="img" aria-label={label}>
       <MapView
         // A lite map is a picture: it does not follow a change of region.
         key={`${pin.lat},${pin.lng}`}
+        {...EVERY_MAP}
         liteMode
-        toolbarEnabled={false}
-        style={StyleSheet.absoluteFill}
         initialRegion={toRegion({ ...pin, latSpan: 0.08, lngSpan: 0.08 })}
       >
-        <Marker coordinate={toLatLng(pin)} pinColor={colors.primary} />
+        <CampMarker coordinate={toLatLng(pin)} title={label} />
       </MapView>
     </View>
   );
 }
 
-function ResultsMap({ focus, pins, onPinPress, onAreaChange }: ResultsMapProps) {
+export function NativeResultsMap({ focus, pins, onPinPress, onAreaChange }: ResultsMapProps) {
   const mapRef = useRef<MapView>(null);
 
   return (
@@ -96,23 +100,21 @@ function ResultsMap({ focus, pins, onPinPress, onAreaChange }: ResultsMapProps) 
       moveOnMarkerPress={false}
       onRegionChangeComplete={(region) => onAreaChange(toArea(region))}
     >
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin)}
-          pinColor={colors.primary}
-          accessibilityRole="button"
-          accessibilityLabel={pin.label}
-          onPress={() => onPinPress(pin)}
-        >
-          {pin.count > 1 ? <ClusterBubble count={pin.count} /> : undefined}
-        </Marker>
-      ))}
+      {pins.map((pin) => {
+        const marker = {
+          coordinate: toLatLng(pin),
+          title: pin.label,
+          onPress: () => onPinPress(pin),
+        };
+        return pin.count === 1 ? (
+          <CampMarker key={pin.id} {...marker} />
+        ) : (
+          <ClusterMarker key={pin.id} {...marker} count={pin.count} />
+        );
+      })}
     </FocusedMap>
   );
 }
-
-export const nativeMaps: MapViews = { PickerMap, SmallMap, ResultsMap };
 
 const styles = StyleSheet.create({
   untouchable: { flex: 1, pointerEvents: "none" },
