@@ -14,9 +14,7 @@ const shared = {
 const node = {
   ...shared,
   displayName: "node",
-  testMatch: [
-    "<rootDir>/{packages,backend,bench,dev,apps/mobile/plugins,tests/backend}/**/*.test.ts",
-  ],
+  testMatch: ["<rootDir>/{packages,backend,bench,dev,tests/backend,tests/phone}/**/*.test.ts"],
   transform: {
     "\\.ts$": [
       "babel-jest",

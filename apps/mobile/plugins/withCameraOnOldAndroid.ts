@@ -3,7 +3,7 @@ import { withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
 const ANDROID_9 = "28";
 
 /**
- * Up to Android 9, expo-image-picker opens the camera only with leave to write to storage. So the
+ * Up to Android 9, expo-image-picker needs the storage permission to open the camera. So the
  * permission cannot be blocked, and is limited to those versions instead.
  */
 const withCameraOnOldAndroid: ConfigPlugin = (config) =>
