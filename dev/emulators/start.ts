@@ -8,7 +8,7 @@ import { beforeExit, CommandError } from "../runCommand";
 import { environmentFor, functionUrl, LOOPBACK, PROJECT_ID, type EmulatorAddress } from "./address";
 import { prepareRunFolder } from "./runFolder";
 
-type EmulatorOptions = {
+export type EmulatorOptions = {
   listenOn: EmulatorAddress;
   watchBackend?: boolean;
   /** The data is loaded from this folder if it exists, and saved to it on the way out. */
