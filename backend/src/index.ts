@@ -63,3 +63,5 @@ export const media = onRequest(
   },
   handleMediaRequest,
 );
+
+export { pages } from "./pages/pages";

@@ -96,8 +96,14 @@ async function expectRefusal(
   expect(outcome).toBe(problem);
 }
 
-test("the backend deploys the contract's functions, media and nothing else", () => {
-  expect(Object.keys(backend).sort()).toEqual([...EVERY_CALL, "media"].sort());
+test("the backend deploys the contract's functions, media, pages and nothing else", () => {
+  expect(Object.keys(backend).sort()).toEqual([...EVERY_CALL, "media", "pages"].sort());
+});
+
+test("no function asks for more than the 10 instances that a new project may be limited to", () => {
+  const instances = Object.values(backend).map(({ __endpoint }) => __endpoint.maxInstances);
+
+  expect(Math.max(...instances)).toBeLessThanOrEqual(10);
 });
 
 describe("who is asking", () => {
