@@ -5,6 +5,18 @@ import { configs as typescript } from "typescript-eslint";
 const APP = "apps/mobile/src";
 const TESTS = ["tests/**", "**/*.test.{ts,tsx}"];
 
+const inApp = (folders) => folders.map((folder) => `${APP}/${folder}`);
+
+/** The app's folders, from the top down. */
+const LAYERS = [
+  ["screens", "components", "navigation"],
+  ["hooks"],
+  ["context"],
+  ["cache", "stores", "uploads"],
+  ["api", "device"],
+  ["services"],
+];
+
 /** Code in `target` may not import from `from`. */
 const IMPORT_DIRECTIONS = [
   {
@@ -16,15 +28,15 @@ const IMPORT_DIRECTIONS = [
   { target: "backend", from: "apps", message: "Share it through the domain." },
   { target: "apps", from: "backend", message: "Share it through the domain." },
   {
-    target: [`${APP}/screens`, `${APP}/components`],
-    from: `${APP}/api`,
+    target: inApp(["screens", "components", "navigation"]),
+    from: inApp(["api", "cache"]),
     message: "Go through a hook.",
   },
-  {
-    target: `${APP}/api`,
-    from: [`${APP}/hooks`, `${APP}/screens`, `${APP}/components`],
-    message: "Imports point from screens to hooks to api.",
-  },
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: inApp(layer),
+    from: inApp(LAYERS.slice(0, index + 1).flat()),
+    message: "A layer imports only from the layers below it.",
+  })),
 ];
 
 export default defineConfig(

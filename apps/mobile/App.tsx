@@ -1,5 +1,4 @@
-import { useIsRestoring } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -8,7 +7,7 @@ import { PhoneCacheContext, ServicesContext, UploaderContext } from "./src/conte
 import { FinderProvider } from "./src/context/FinderContext";
 import { ToastProvider } from "./src/components/feedback/ToastProvider";
 import { useFollowConnection } from "./src/hooks/useConnection";
-import { useKeepSavedCamps } from "./src/hooks/useKeepSavedCamps";
+import { useKeepDirectoryFresh } from "./src/hooks/useDirectory";
 import { useFollowSignIn } from "./src/hooks/useSession";
 import { useStartUp } from "./src/hooks/useStartUp";
 import { useRunUploads } from "./src/hooks/useUploads";
@@ -20,25 +19,24 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ services }: { services: Services }) {
   const started = useStartUp(services);
   useFollowConnection();
+  // The splash screen stays until the first screen can be rendered from the phone's storage.
   if (!started) return null;
 
-  const { cache, persistence, uploader } = started;
+  const { cache, uploader } = started;
   return (
     <ServicesContext value={services}>
       <PhoneCacheContext value={cache}>
         <UploaderContext value={uploader}>
-          <PersistQueryClientProvider client={cache.queryClient} persistOptions={persistence}>
-            <RestoredApp />
-          </PersistQueryClientProvider>
+          <QueryClientProvider client={cache.queryClient}>
+            <Screens />
+          </QueryClientProvider>
         </UploaderContext>
       </PhoneCacheContext>
     </ServicesContext>
   );
 }
 
-function RestoredApp() {
-  // The splash screen stays until the first screen can be drawn from what the phone has kept.
-  if (useIsRestoring()) return null;
+function Screens() {
   return (
     <SafeAreaProvider>
       <DirectedRoot>
@@ -54,10 +52,10 @@ function RestoredApp() {
   );
 }
 
-/** What goes on whichever screen is open. It draws nothing, so its updates redraw nothing. */
+/** What goes on whichever screen is open. It has no children, so its updates render nothing. */
 function BackgroundWork() {
   useFollowSignIn();
   useRunUploads();
-  useKeepSavedCamps();
+  useKeepDirectoryFresh();
   return null;
 }

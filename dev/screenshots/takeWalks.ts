@@ -4,12 +4,9 @@ import i18next from "i18next";
 import path from "node:path";
 import type { Browser, ViewportSize } from "playwright-core";
 import { openPhone, type Phone } from "./phone";
-import { walkAsCamper } from "./walks/camper";
-import { walkAsGuest } from "./walks/guest";
-import { walkAsManager } from "./walks/manager";
 import { walkAsNewcomer } from "./walks/newcomer";
 import { walkAsPioneer } from "./walks/pioneer";
-import { walkAsSupervisor } from "./walks/supervisor";
+import { walkThroughProfiles } from "./walks/profile";
 
 /** Each walk starts on Welcome, and leaves the data as it found it. */
 type Walks = Record<string, (phone: Phone) => Promise<void>>;
@@ -18,15 +15,12 @@ export const EMPTY_WALKS: Walks = { pioneer: walkAsPioneer };
 
 export const SAMPLE_WALKS: Walks = {
   newcomer: walkAsNewcomer,
-  guest: walkAsGuest,
-  camper: walkAsCamper,
-  manager: walkAsManager,
-  supervisor: walkAsSupervisor,
+  profile: walkThroughProfiles,
 };
 
 type WalkOptions = { previewUrl: string; viewport: ViewportSize; folder: string };
 
-/** Takes every walk in both languages. Answers with all that went wrong on the way. */
+/** Takes every walk in both languages. Returns all that went wrong on the way. */
 export async function takeWalks(
   browser: Browser,
   walks: Walks,
@@ -37,10 +31,10 @@ export async function takeWalks(
 
   for (const language of languageSchema.options) {
     await i18next.changeLanguage(language);
-    for (const [walker, walk] of Object.entries(walks)) {
-      console.log(`Walking as a ${walker} (${language})…`);
-      const fileFor = (shot: string) => path.join(folder, language, `${walker}-${shot}.png`);
-      const onError = (message: string) => errors.push(`${walker} (${language}): ${message}`);
+    for (const [name, walk] of Object.entries(walks)) {
+      console.log(`Walking: ${name} (${language})…`);
+      const fileFor = (shot: string) => path.join(folder, language, `${name}-${shot}.png`);
+      const onError = (message: string) => errors.push(`${name} (${language}): ${message}`);
       const phone = await openPhone(browser, { ...options, locale: language, fileFor, onError });
       try {
         await walk(phone);

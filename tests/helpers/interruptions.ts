@@ -31,7 +31,9 @@ export function holdRequest(text: string) {
 export function holdResponse(text: string) {
   let deliver: (() => void) | undefined;
   interceptNext(text, async (send) => {
-    const response = await send();
+    const arrived = await send();
+    // Read in full, so that delivering it takes no more real time.
+    const response = new Response(await arrived.text(), arrived);
     return new Promise((resolve) => (deliver = () => resolve(response)));
   });
 
@@ -47,7 +49,7 @@ export function dropRequests(text: string) {
 
 /** Such requests get this HTTP status, as from a crashed or overloaded server. */
 export function respondWithStatus(text: string, status: number) {
-  return { stop: interceptEvery(text, async () => new Response("Error", { status })) };
+  return { stop: interceptEvery(text, async () => Response.json({}, { status })) };
 }
 
 /** Counts such requests from now on. */

@@ -20,7 +20,7 @@ export async function openAs(person: Person, handedIn?: HandedIn) {
 /** From the list or the saved camps, to a camp whose details have loaded. */
 export async function openCamp(name = "Sidra Camp") {
   await tap(new RegExp(`^${name}`));
-  await see(/Confirmed|Updated by the owner/);
+  await see(/Updated by the owner/);
 }
 
 export async function openEditor(name = "Sidra Camp") {

@@ -40,4 +40,10 @@ export const LIMITS = {
 } as const;
 
 /** How long the phone waits for the network before it counts a request as failed. */
-export const DEADLINE_MS = { read: 15_000, call: 30_000, upload: 120_000 } as const;
+export const DEADLINE_MS = {
+  token: 15_000,
+  signIn: 30_000,
+  read: 60_000,
+  call: 30_000,
+  upload: 120_000,
+} as const;

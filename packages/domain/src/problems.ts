@@ -45,6 +45,7 @@ export const problemCodeSchema = z.enum([
   "ownContent",
 
   // What it is about
+  "accountGone",
   "campGone",
   "reviewGone",
   "reviewExists",

@@ -6,6 +6,8 @@ export const en = {
     headlineEnd: "before you set out",
     pitch: "Photos, prices, directions and reviews in one place",
     guest: "Continue as guest",
+    deletion: "Your account is deleted.",
+    expiry: "You were signed out. Your account may have been deleted, or its password changed.",
   },
   auth: {
     signIn: "Sign in",
@@ -31,6 +33,8 @@ export const en = {
     finishTitle: "Finish your account",
     finishHint: "Your sign-in is ready. Tell us your name and how you will use Mashta.",
     finish: "Finish",
+    alreadyManager: "An earlier try made you a camp manager. You can review camps too.",
+    listCamp: "Have a camp? List it",
   },
   roles: {
     camper: "Camper",
@@ -57,12 +61,13 @@ export const en = {
     queuedPhotos_one: "1 photo has not uploaded yet, and would be lost.",
     queuedPhotos_other: "{{count}} photos have not uploaded yet, and would be lost.",
     unsavedCamp: "Your unsaved changes to a camp would be lost.",
+    unsavedReview: "A review that you have not sent would be lost.",
     signOutAnyway: "Sign out anyway",
     delete: "Delete account",
     deleteHint:
       "This deletes your camps with their photos and reviews, the reviews and reports that you wrote, your sign-in, and all that this phone keeps for you. It cannot be undone.",
     deleteConfirm: "Delete my account",
-    deleted: "Your account is deleted",
+    suspended: "Your account is suspended: {{reason}}",
     deleting: "Deleting your account was interrupted. Delete it again to finish.",
   },
 };
@@ -73,6 +78,8 @@ export const ar: InArabic<typeof en> = {
     headlineEnd: "قبل أن تشدّ الرحال",
     pitch: "الصور والأسعار والموقع وآراء الزوار في مكان واحد",
     guest: "المتابعة كزائر",
+    deletion: "تم حذف حسابك.",
+    expiry: "تم تسجيل خروجك. ربما حُذف حسابك أو تغيّرت كلمة مروره.",
   },
   auth: {
     signIn: "تسجيل الدخول",
@@ -97,12 +104,14 @@ export const ar: InArabic<typeof en> = {
     finishTitle: "أكمل حسابك",
     finishHint: "بقيت خطوة واحدة: اكتب اسمك واختر نوع حسابك.",
     finish: "إكمال",
+    alreadyManager: "سُجّلت صاحب مخيم في محاولة سابقة، ويمكنك تقييم المخيمات أيضًا.",
+    listCamp: "عندك مخيم؟ أضفه",
   },
   roles: {
-    camper: "مرتاد مخيمات",
-    manager: "مدير مخيم",
+    camper: "أبحث عن مخيم",
+    manager: "صاحب مخيم",
     supervisor: "مشرف",
-    camperHint: "أبحث وأقيّم",
+    camperHint: "أتصفّح وأقيّم",
     managerHint: "أعرض مخيمي",
   },
   profile: {
@@ -113,7 +122,7 @@ export const ar: InArabic<typeof en> = {
     changeName: "تغيير الاسم",
     nameHint: "تبقى تقييماتك بالاسم الذي حُفظت به آخر مرة.",
     nameChanged: "تم تغيير اسمك",
-    becomeManager: "التحويل إلى مدير مخيم",
+    becomeManager: "التحويل إلى صاحب مخيم",
     becomeManagerHint: "ستتمكن من عرض مخيماتك، ويبقى بإمكانك تقييم مخيمات غيرك.",
     becomeManagerConfirm: "متابعة",
     becameManager: "يمكنك الآن إضافة مخيماتك",
@@ -127,12 +136,13 @@ export const ar: InArabic<typeof en> = {
     queuedPhotos_many: "{{count}} صورة لم تُرفع بعد، وستضيع إذا خرجت.",
     queuedPhotos_other: "{{count}} صورة لم تُرفع بعد، وستضيع إذا خرجت.",
     unsavedCamp: "لديك تعديلات غير محفوظة على مخيم، وستضيع إذا خرجت.",
+    unsavedReview: "لديك تقييم لم يُنشر بعد، وسيضيع إذا خرجت.",
     signOutAnyway: "الخروج على أي حال",
     delete: "حذف الحساب",
     deleteHint:
       "ستُحذف مخيماتك بصورها وتقييماتها، وما كتبته من تقييمات وبلاغات، وبيانات دخولك، وكل ما يحفظه هذا الجوال لك. لا يمكن التراجع عن ذلك.",
     deleteConfirm: "حذف حسابي",
-    deleted: "تم حذف حسابك",
+    suspended: "حسابك موقوف: {{reason}}",
     deleting: "لم يكتمل حذف حسابك. احذفه مرة أخرى لإكمال الحذف.",
   },
 };

@@ -33,6 +33,8 @@ export const en = {
   },
   offline: {
     banner: "Offline",
+    weak: "Weak signal",
+    failed: "Could not update",
     age: "Last updated {{ago}}",
     title: "You are offline",
     hint: "This is not on your phone yet. It will load when the signal is back.",
@@ -111,6 +113,8 @@ export const ar: InArabic<typeof en> = {
   },
   offline: {
     banner: "غير متصل",
+    weak: "الشبكة ضعيفة",
+    failed: "تعذّر التحديث",
     age: "آخر تحديث {{ago}}",
     title: "لا يوجد اتصال",
     hint: "هذا المحتوى غير محفوظ في جوالك بعد، وسيظهر عند عودة الشبكة.",

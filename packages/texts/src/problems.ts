@@ -45,7 +45,8 @@ export const en = {
     ownCamp: "You cannot review your own camp.",
     ownContent: "You cannot report what you posted yourself.",
 
-    campGone: "This camp is no longer listed.",
+    accountGone: "This account has been deleted.",
+    campGone: "This camp is not listed now.",
     reviewGone: "This review is no longer there.",
     reviewExists:
       "You have reviewed this camp before. Save again to replace that review with this.",
@@ -127,7 +128,8 @@ export const ar: InArabic<typeof en> = {
     ownCamp: "لا يمكنك تقييم مخيمك.",
     ownContent: "لا يمكنك الإبلاغ عمّا نشرته بنفسك.",
 
-    campGone: "هذا المخيم لم يعد معروضًا.",
+    accountGone: "هذا الحساب محذوف.",
+    campGone: "هذا المخيم غير معروض حاليًا.",
     reviewGone: "هذا التقييم لم يعد موجودًا.",
     reviewExists: "سبق أن قيّمت هذا المخيم. احفظ مرة أخرى ليحل هذا التقييم محل السابق.",
     staleRevision: "تغيّرت البيانات بعد أن فتحتها. راجعها ثم حاول مرة أخرى.",
@@ -136,7 +138,7 @@ export const ar: InArabic<typeof en> = {
     tooManyCamps: "الحد الأقصى {{campsPerManager}} مخيم للحساب.",
     tooManyPhotos: "الحد الأقصى {{photosPerCamp}} صورة للمخيم. احذف صورة لتضيف غيرها.",
     tooManyBlocked: "الحد الأقصى للحظر {{blockedUsers}} شخص. ألغِ حظر أحدهم أولًا.",
-    tooManySaved: "يمكنك حفظ {{savedCamps}} مخيم كحد أقصى. أزل واحدًا منها أولًا.",
+    tooManySaved: "الحد الأقصى للمفضلة {{savedCamps}} مخيم. أزل واحدًا منها أولًا.",
     dailyCamps: "الحد اليومي {{campsPerDay}} مخيمات جديدة. حاول غدًا.",
     dailyReviews: "الحد اليومي {{reviewsPerDay}} تقييمًا جديدًا. حاول غدًا.",
     dailyReports: "الحد اليومي {{reportsPerDay}} بلاغًا. حاول غدًا.",

@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { Image } from "expo-image";
 import { AppState, Linking, Share } from "react-native";
 import { addAppStateListener } from "./appState";
 import { interceptors, phoneFetch, setSignal } from "./network";
@@ -35,6 +36,7 @@ beforeEach(async () => {
   jest.setSystemTime(jest.getRealSystemTime());
   await setSignal("online");
   jest.spyOn(AppState, "addEventListener").mockImplementation(addAppStateListener);
+  jest.spyOn(Image, "prefetch").mockResolvedValue(true);
   jest.spyOn(Linking, "getInitialURL").mockImplementation(async () => phone.startLink);
   jest.spyOn(Share, "share").mockImplementation(async ({ message }) => {
     phone.sharedTexts.push(message);

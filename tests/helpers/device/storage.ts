@@ -3,6 +3,7 @@ export const storage = new Map<string, string>();
 
 function openHandle() {
   const handle = {
+    getAllKeys: async () => [...storage.keys()],
     getItem: async (key: string) => storage.get(key) ?? null,
     async setItem(key: string, value: string) {
       if (handle === liveHandle) storage.set(key, value);

@@ -4,7 +4,7 @@ import type { z } from "zod";
 import type { FirebaseHandles } from "../services/firebase";
 import { freshToken, request } from "../services/network";
 
-const ANSWERS: { [Name in CallName]: { gives: z.ZodType<CallResult<Name>> } } = CALLS;
+const CONTRACT: { [Name in CallName]: { gives: z.ZodType<CallResult<Name>> } } = CALLS;
 
 export async function call<Name extends CallName>(
   { auth, functions }: FirebaseHandles,
@@ -15,8 +15,8 @@ export async function call<Name extends CallName>(
   const uid = auth.currentUser?.uid;
   return request("call", async () => {
     const { data } = await httpsCallable(functions, name)(input);
-    // An answer that comes after sign-out would put private data back on the phone.
+    // A response that comes after sign-out would put private data back on the phone.
     if (auth.currentUser?.uid !== uid) throw new Problem("signInRequired");
-    return ANSWERS[name].gives.parse(data);
+    return CONTRACT[name].gives.parse(data);
   });
 }

@@ -1,21 +1,9 @@
-import {
-  campSchema,
-  directoryPageSchema,
-  idSchema,
-  problemOf,
-  type Camp,
-  type Card,
-} from "@mashta/domain";
-import { collection, doc } from "firebase/firestore/lite";
+import { campSchema, idSchema, problemOf, type Camp } from "@mashta/domain";
+import { doc } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
-import { readAll, readOne } from "./documents";
+import { readOne } from "./documents";
 
-export async function fetchCards({ db }: FirebaseHandles): Promise<Card[]> {
-  const pages = await readAll(collection(db, "directory"), directoryPageSchema);
-  return pages.flatMap((page) => Object.values(page.cards)).filter((card) => card !== null);
-}
-
-/** Null when the camp is gone, or is no longer this reader's to see. */
+/** Returns null when the camp is gone, or is no longer this reader's to see. */
 export async function fetchCamp({ db }: FirebaseHandles, campId: string): Promise<Camp | null> {
   // The id may come from a link.
   if (!idSchema.safeParse(campId).success) return null;

@@ -5,11 +5,12 @@ import {
   limit,
   orderBy,
   query,
+  runTransaction,
   startAfter,
-  updateDoc,
   type DocumentReference,
   type FieldPath,
   type Query,
+  type Transaction,
 } from "firebase/firestore/lite";
 import type { z } from "zod";
 import type { FirebaseHandles } from "../services/firebase";
@@ -49,12 +50,17 @@ export async function readPage<Item extends Cursor>(
   return { items, next: last ? { id: last.id, createdAt: last.createdAt } : null };
 }
 
+/** The write holds only if the document is as it was just read, so a late one undoes nothing. */
 export async function writeField(
-  { auth }: FirebaseHandles,
+  { auth, db }: FirebaseHandles,
   reference: DocumentReference,
   field: string | FieldPath,
   value: unknown,
 ) {
   await freshToken(auth);
-  await request("call", () => updateDoc(reference, field, value));
+  async function write(transaction: Transaction) {
+    await request("token", () => transaction.get(reference));
+    transaction.update(reference, field, value);
+  }
+  await request("call", () => runTransaction(db, write, { maxAttempts: 1 }));
 }

@@ -1,22 +1,21 @@
-import { BLANK_CAMP_FORM } from "@mashta/domain";
 import { createMemoryPhotoFolder } from "../../../../dev/fakes/memoryPhotoFolder";
 import { sampleCamp } from "../../../../packages/domain/testing/samples";
-import { switchAccount } from "./accountSwitch";
+import { endSession, startSession } from "./accountSwitch";
 import { openPhoneCache } from "./phoneCache";
 import { keys } from "./queryKeys";
 
 async function signedInWithUnsavedForm() {
-  const cache = await openPhoneCache(createMemoryPhotoFolder());
-  switchAccount(cache, "owner");
-  cache.unsavedForms.keep({ campId: "owner-1", isNew: true, form: BLANK_CAMP_FORM });
+  const cache = await openPhoneCache({ photoFolder: createMemoryPhotoFolder() });
+  startSession(cache, "owner");
+  cache.unsavedForms.keep({ campId: "owner-1", changes: { name: "Half typed" } });
   return cache;
 }
 
 test("unsent work waits for a person whose sign-in expired", async () => {
   const cache = await signedInWithUnsavedForm();
 
-  switchAccount(cache, null);
-  switchAccount(cache, "owner");
+  endSession(cache, "expiry");
+  startSession(cache, "owner");
 
   expect(cache.unsavedForms.all()).toHaveLength(1);
 });
@@ -24,8 +23,8 @@ test("unsent work waits for a person whose sign-in expired", async () => {
 test("unsent work never passes to another account", async () => {
   const cache = await signedInWithUnsavedForm();
 
-  switchAccount(cache, null);
-  switchAccount(cache, "another");
+  endSession(cache, "expiry");
+  startSession(cache, "another");
 
   expect(cache.unsavedForms.all()).toEqual([]);
 });
@@ -38,7 +37,7 @@ test.each([
   const cache = await signedInWithUnsavedForm();
   cache.queryClient.setQueryData(keys.camp("owner-1"), sampleCamp({ status }));
 
-  switchAccount(cache, null);
+  endSession(cache, "signOut");
 
   expect(cache.queryClient.getQueryData(keys.camp("owner-1")) !== undefined).toBe(stays);
 });

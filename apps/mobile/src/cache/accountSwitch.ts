@@ -1,35 +1,50 @@
 import type { QueryClient } from "@tanstack/react-query";
+import type { Session } from "../stores/session";
+import { cachedCamps, queriesAbout } from "./campDetails";
 import type { PhoneCache } from "./phoneCache";
-import { keys, PRIVATE } from "./queryKeys";
+import { PRIVATE } from "./queryKeys";
 
 function removePrivateQueries(queryClient: QueryClient) {
   queryClient.removeQueries({ queryKey: [PRIVATE] });
-
   // Drafts and hidden camps go too, and so do camps found gone, which the next account may see.
-  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ["camp"] })) {
-    const campId = String(queryKey[1]);
-    const camp = queryClient.getQueryData(keys.camp(campId));
-    if (camp === undefined || camp?.status === "published") continue;
-    queryClient.removeQueries({ queryKey: keys.camp(campId) });
-    queryClient.removeQueries({ queryKey: keys.reviews(campId) });
+  for (const { campId, details } of cachedCamps(queryClient)) {
+    if (details?.status !== "published") queryClient.removeQueries(queriesAbout(campId));
   }
 }
 
-/** Drops the photos and forms that the last account had not sent yet. */
-export function dropUnsentWork({ uploadQueue, unsavedForms, unsavedReviews }: PhoneCache) {
+function dropUnsentWork({ uploadQueue, unsavedForms, unsavedReviews, session }: PhoneCache) {
   uploadQueue.clear();
   unsavedForms.clear();
   unsavedReviews.clear();
+  session.setState({ workOwner: null });
 }
 
-/**
- * Follows Auth to another account, or to none. A sign-in that merely expires keeps its unsent work
- * until somebody else signs in.
- */
-export function switchAccount(cache: PhoneCache, uid: string | null) {
+export function startSession(cache: PhoneCache, uid: string) {
   const before = cache.session.getState();
-  if (uid !== null && uid === before.uid) return;
-  if (uid !== null && uid !== before.workOwner) dropUnsentWork(cache);
+  if (uid === before.uid) return;
+  if (uid !== before.workOwner) dropUnsentWork(cache);
   removePrivateQueries(cache.queryClient);
-  cache.session.setState({ uid, workOwner: uid ?? before.workOwner });
+  cache.savedCamps.moveFromGuestTo(uid);
+  cache.session.setState({ uid, workOwner: uid, endedBy: null });
+}
+
+export function endSession(cache: PhoneCache, endedBy: NonNullable<Session["endedBy"]>) {
+  const { workOwner } = cache.session.getState();
+  removePrivateQueries(cache.queryClient);
+  // After a sign-in that merely expired, unsent work waits for its owner to sign in again.
+  if (endedBy !== "expiry") dropUnsentWork(cache);
+  if (endedBy === "deletion" && workOwner) forgetAccount(cache, workOwner);
+  cache.preferences.setState({ isPastWelcome: false });
+  cache.session.setState({ uid: null, endedBy });
+}
+
+function forgetAccount(
+  { savedCamps, seenReviews, queryClient, refresher }: PhoneCache,
+  uid: string,
+) {
+  savedCamps.clear(uid);
+  seenReviews.dropAccount(uid);
+  // Its camps and reviews have gone from the server with it.
+  queryClient.removeQueries({ type: "inactive" });
+  void refresher.refresh();
 }

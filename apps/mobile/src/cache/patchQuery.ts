@@ -3,7 +3,7 @@ import type { Pages } from "./queryKeys";
 
 type Key<Data> = DataTag<QueryKey, Data, Error>;
 
-/** Puts a write's answer in place of a query's data, so that nothing has to be read again. */
+/** Puts a write's response in place of a query's data, so that nothing has to be read again. */
 export function replaceQuery<Data>(
   queryClient: QueryClient,
   queryKey: Key<Data>,
@@ -27,7 +27,7 @@ export function patchQuery<Data>(
       updatedAt: state.dataUpdatedAt,
     });
   }
-  // A read under way may predate the write, and setting data clears the mark of a read that is due.
+  // A read under way may predate the write, and `setQueryData` clears the invalidated flag.
   if (state.fetchStatus === "fetching" || state.isInvalidated) {
     void queryClient
       .cancelQueries({ queryKey })

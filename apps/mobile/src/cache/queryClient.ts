@@ -1,22 +1,23 @@
 import { problemOf, type ProblemCode } from "@mashta/domain";
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { logUnexpected } from "../services/log";
 
 const FRESH_FOR_MS = 60_000;
-const RETRY_READ_EVERY_MS = 10_000;
+export const RETRY_READ_AFTER_MS = 10_000;
 
 /** After one of these, the server may no longer hold what the phone shows. */
-const OUT_OF_STEP: ProblemCode[] = [
+const SIGNS_OF_STALE_DATA: ProblemCode[] = [
   "timedOut",
   "campGone",
   "reviewGone",
   "photoGone",
+  "staleRevision",
+  "serverError",
   "notAllowed",
+  "signInRequired",
+  "accountUnfinished",
+  "accountSuspended",
 ];
-
-/** Unlike `isError`, this stays true while the next try is under way, so nothing flickers. */
-export function lastReadFailed(query: { errorUpdatedAt: number; dataUpdatedAt: number }): boolean {
-  return query.errorUpdatedAt > query.dataUpdatedAt;
-}
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
@@ -28,14 +29,16 @@ export function createQueryClient(): QueryClient {
         networkMode: "always",
         retry: false,
         refetchOnReconnect: true,
-        refetchInterval: ({ state }) => problemOf(state.error) === "offline" && RETRY_READ_EVERY_MS,
+        refetchInterval: ({ state }) => problemOf(state.error) === "offline" && RETRY_READ_AFTER_MS,
       },
       // In the default mode, a write made offline would wait and be sent later by itself.
       mutations: { networkMode: "always", gcTime: 0 },
     },
+    queryCache: new QueryCache({ onError: logUnexpected }),
     mutationCache: new MutationCache({
       onError(error) {
-        if (OUT_OF_STEP.includes(problemOf(error))) void queryClient.invalidateQueries();
+        logUnexpected(error);
+        if (SIGNS_OF_STALE_DATA.includes(problemOf(error))) void queryClient.invalidateQueries();
       },
     }),
   });

@@ -1,9 +1,6 @@
-import type { Account, AlbumPhoto, Camp, CampPhoto, Card, Review } from "@mashta/domain";
+import type { Account, AlbumPhoto, Camp, CampPhoto, Review } from "@mashta/domain";
 import type { DataTag, InfiniteData, QueryKey } from "@tanstack/react-query";
 import type { Cursor, Page } from "../api/documents";
-
-/** `isPartial` marks a list that was too long to keep on the phone whole. */
-export type Directory = { cards: Card[]; isPartial: boolean };
 
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor | null>;
 
@@ -16,13 +13,15 @@ export const PRIVATE = "private";
 
 /** Every query's key, typed with the data that it holds. */
 export const keys = {
-  directory: key<Directory>("directory"),
   album: key<Pages<AlbumPhoto>>("album"),
+  allCamps: ["camp"],
   camp: (campId: string) => key<Camp | null>("camp", campId),
   newestReviews: (campId: string) => key<Review[]>("reviews", campId, "newest"),
+  allReviews: ["reviews"],
   reviews: (campId: string) => key<Pages<Review>>("reviews", campId),
 
   account: (uid: string | null) => key<Account | null>(PRIVATE, "account", uid),
+  allOwnCamps: [PRIVATE, "camps"],
   ownCamps: (uid: string | null) => key<Camp[]>(PRIVATE, "camps", uid),
   ownReview: (uid: string | null, campId: string) =>
     key<Review | null>(PRIVATE, "review", uid, campId),

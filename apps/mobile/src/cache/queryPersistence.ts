@@ -1,27 +1,39 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
-import { fromRow, toRow } from "./cacheRow";
+import type { Query, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+import { logUnexpected } from "../services/log";
+import { hasOwnRow, persistQueryRows } from "./queryRows";
 
 /** Give this to a query as its `meta` to keep its data off the phone's storage. */
 export const MEMORY_ONLY = { isMemoryOnly: true };
 
-type QueryPersistence = PersistQueryClientProviderProps["persistOptions"];
+/** By default, one failed refetch would drop the data that is needed most when offline. */
+function belongsInSharedRow({ state, meta, queryKey }: Query): boolean {
+  return state.data !== undefined && meta !== MEMORY_ONLY && !hasOwnRow(queryKey);
+}
 
-export function createQueryPersistence(): QueryPersistence {
-  return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: "mashta.queries",
-      serialize: toRow,
-      deserialize: fromRow,
-    }),
-    // The row's format version. Raise it when a cached document or the row changes shape.
-    buster: "1",
+/** Restores the persisted queries, and persists every change to them. The small ones share a row. */
+export async function persistQueries(queryClient: QueryClient) {
+  const sharedRow = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "mashta.queries" }),
+    // The row's format version. Raise it when one of its queries changes shape.
+    buster: "2",
     maxAge: Infinity,
-    dehydrateOptions: {
-      // By default, one failed refresh would drop the data that is needed most when offline.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta !== MEMORY_ONLY,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: belongsInSharedRow },
   };
+  await Promise.all([
+    persistQueryClientRestore(sharedRow).catch(logUnexpected),
+    persistQueryRows(queryClient),
+  ]);
+
+  // Restored data shows as loaded, whatever its last refetch did, and is read again when shown.
+  for (const query of queryClient.getQueryCache().getAll()) {
+    query.setState({ status: "success", error: null, errorUpdatedAt: 0, isInvalidated: true });
+  }
+  persistQueryClientSubscribe(sharedRow);
 }

@@ -1,8 +1,11 @@
 import { LIMITS, Problem, type Account, type NewAccount } from "@mashta/domain";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import * as accountsApi from "../api/accountsApi";
+import { verifySignIn } from "../api/authApi";
+import { finishAccount } from "../api/registration";
 import { patchQuery, replaceQuery } from "../cache/patchQuery";
-import { keys } from "../cache/queryKeys";
+import { keys, PRIVATE } from "../cache/queryKeys";
+import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { useServices } from "../context/appContexts";
 import { useUid } from "./useSession";
 
@@ -15,7 +18,22 @@ export function useAccount() {
     queryFn: uid ? () => accountsApi.fetchAccount(firebase, uid) : skipToken,
     // Most screens ask for it, and it seldom changes anywhere but on this phone.
     staleTime: 30 * 60_000,
+    refetchOnWindowFocus: "always",
+    refetchOnReconnect: "always",
   });
+}
+
+/** A deleted account has no document either, so only a sign-in that still exists is unfinished. */
+export function useIsAccountUnfinished(): boolean {
+  const { firebase } = useServices();
+  const { data: account, dataUpdatedAt } = useAccount();
+  const { isSuccess: hasSignIn } = useQuery({
+    queryKey: [PRIVATE, "signInExists", dataUpdatedAt],
+    queryFn: account === null ? () => verifySignIn(firebase).then(() => true) : skipToken,
+    gcTime: 0,
+    meta: MEMORY_ONLY,
+  });
+  return account === null && hasSignIn;
 }
 
 export function useIsSupervisor(): boolean {
@@ -34,7 +52,11 @@ export function useAccountActions() {
     );
 
   return {
-    finish: async (account: NewAccount) => show(await accountsApi.createAccount(firebase, account)),
+    finish: async (wanted: NewAccount) => {
+      const account = await finishAccount(firebase, wanted);
+      show(account);
+      return account;
+    },
 
     becomeManager: async () => show(await accountsApi.becomeManager(firebase)),
 

@@ -1,60 +1,53 @@
-import { LIMITS, type Card } from "@mashta/domain";
+import { cardOf, LIMITS, type Card } from "@mashta/domain";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { prefetchSavedCamps } from "../cache/prefetchSavedCamps";
 import { keys } from "../cache/queryKeys";
-import { coverFileName } from "../stores/savedCamps";
 import { usePhoneCache, useServices } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
+import type { SavedCamp } from "../stores/savedCamps";
+import { useCards, useIsDirectoryComplete } from "./useDirectory";
+import { useUid } from "./useSession";
 
-export function useSavedCamps() {
-  return useStore(usePhoneCache().savedCamps.store, (state) => state.camps);
-}
-
-export function useSavedCard(campId: string): Card | undefined {
-  const { savedCamps } = usePhoneCache();
-  return useStore(savedCamps.store, () => savedCamps.find(campId)?.card);
-}
-
-export function useHeart(card: Card) {
+export function useHeart(camp: SavedCamp) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { savedCamps, queryClient } = usePhoneCache();
-  const isSaved = useSavedCard(card.id) !== undefined;
+  const services = useServices();
+  const cache = usePhoneCache();
+  const uid = useUid();
+  const { savedCamps } = cache;
+  const isSaved = useStore(savedCamps.store, () =>
+    savedCamps.of(uid).some(({ id }) => id === camp.id),
+  );
 
   function save() {
-    if (savedCamps.all().length >= LIMITS.savedCamps)
+    if (savedCamps.of(uid).length >= LIMITS.savedCamps) {
       return toast(t("problems.tooManySaved"), "error");
-    savedCamps.add(card);
-    const opened = queryClient.getQueryState(keys.camp(card.id));
-    if (opened?.data) savedCamps.keepDetails(opened.data, opened.dataUpdatedAt);
+    }
+    savedCamps.add(uid, camp);
+    prefetchSavedCamps(services, cache);
   }
 
-  return { isSaved, toggle: isSaved ? () => savedCamps.remove(card.id) : save };
+  return { isSaved, toggle: isSaved ? () => savedCamps.remove(uid, camp.id) : save };
 }
 
-/** The file on the phone for a photo that is a saved camp's cover, or else null. */
-export function useKeptCoverUri(storageKey: string): string | null {
-  const { photoFolder } = useServices();
-  const isKept = useStore(usePhoneCache().savedCamps.store, ({ camps }) =>
-    camps.some((saved) => saved.keptCoverKey === storageKey),
-  );
-  // The folder is asked too, so that a file that went missing is loaded from the store instead.
-  const name = coverFileName(storageKey);
-  return isKept && photoFolder.open(name) ? photoFolder.uriOf(name) : null;
-}
-
-export type ShortlistEntry = {
-  id: string;
-  name: string;
-  card: Card | undefined;
-  isUnlisted: boolean;
-};
+/** A saved camp with no card is either unlisted, or on a page that is still to come. */
+export type ShortlistEntry = SavedCamp & { card: Card | undefined; isUnlisted: boolean };
 
 export function useShortlist(): ShortlistEntry[] {
-  return useSavedCamps().map(({ card }) => ({
-    id: card.id,
-    name: card.name,
-    card,
-    isUnlisted: false,
-  }));
+  const { savedCamps, queryClient } = usePhoneCache();
+  const uid = useUid();
+  const saved = useStore(savedCamps.store, () => savedCamps.of(uid));
+  const cards = useCards();
+  const isDirectoryComplete = useIsDirectoryComplete();
+  const cardsById = useMemo(() => new Map(cards.map((card) => [card.id, card])), [cards]);
+
+  return saved.map((camp) => {
+    const card = cardsById.get(camp.id);
+    if (card || isDirectoryComplete) return { ...camp, card, isUnlisted: !card };
+
+    const details = queryClient.getQueryData(keys.camp(camp.id));
+    return { ...camp, card: (details && cardOf(details)) ?? undefined, isUnlisted: false };
+  });
 }

@@ -5,7 +5,6 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 import { openPhoneCache } from "../cache/phoneCache";
-import { createQueryPersistence } from "../cache/queryPersistence";
 import { createUploader } from "../uploads/uploader";
 import { startI18n } from "../i18n/startI18n";
 import type { Services } from "../services/services";
@@ -19,11 +18,10 @@ const FONT_FILES = {
 };
 
 async function startUp(services: Services) {
-  const cache = await openPhoneCache(services.photoFolder);
+  const cache = await openPhoneCache(services);
   await startI18n(cache.preferences.getState().language);
   return {
     cache,
-    persistence: createQueryPersistence(),
     uploader: createUploader(services, cache),
   };
 }

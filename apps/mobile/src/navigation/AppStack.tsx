@@ -24,9 +24,10 @@ import { MyCampsScreen } from "../screens/myCamps/MyCampsScreen";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
 import { AllReviewsScreen } from "../screens/reviews/AllReviewsScreen";
 import { ReviewScreen } from "../screens/reviews/ReviewScreen";
-import { SavedCampsScreen } from "../screens/SavedCampsScreen";
+import { SavedCampsScreen } from "../screens/saved/SavedCampsScreen";
 import { TermsScreen } from "../screens/TermsScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
+import { AccountGate, GATED_SCREENS } from "./AccountGate";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -41,9 +42,16 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 /** From iOS 26 a swipe anywhere goes back, which would take drags from a map or the carousel. */
 const EDGE_SWIPE_BACK = { fullScreenGestureEnabled: false };
 
-function aroundEachScreen({ children }: { children: ReactElement }) {
+function aroundEachScreen({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}) {
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
+      {GATED_SCREENS.includes(route.name) && <AccountGate />}
       <SheetProvider>{children}</SheetProvider>
     </ErrorBoundary>
   );

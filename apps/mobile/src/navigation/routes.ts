@@ -1,4 +1,4 @@
-import type { Spot } from "@mashta/domain";
+import type { NewAccount, Spot } from "@mashta/domain";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { PickedPhoto } from "../device/pickPhotos";
 
@@ -18,9 +18,9 @@ type AfterSignIn = { returnsBack: boolean };
 export type Routes = {
   Welcome: undefined;
   SignIn: AfterSignIn;
-  Register: AfterSignIn;
+  Register: AfterSignIn & { role?: NewAccount["role"] };
   ForgotPassword: { email: string };
-  FinishAccount: undefined;
+  FinishAccount: AfterSignIn | undefined;
   CampList: undefined;
   CampMap: undefined;
   SavedCamps: undefined;

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
   "permission-denied": "notAllowed",
+  "failed-precondition": "staleRevision",
   "deadline-exceeded": "serverError",
   internal: "serverError",
   "resource-exhausted": "serverError",
@@ -18,6 +19,10 @@ const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
   "auth/user-token-expired": "signInRequired",
   "auth/user-disabled": "notAllowed",
   "auth/email-already-in-use": "emailInUse",
+  // Only a registration that is tried again, much later and with another password, gets this.
+  "auth/requires-recent-login": "emailInUse",
+  // What a sign-in that was given up ends with.
+  "auth/login-blocked": "signInRequired",
   "auth/invalid-email": "emailInvalid",
   "auth/weak-password": "passwordLength",
   "auth/password-does-not-meet-requirements": "passwordLength",

@@ -1,6 +1,6 @@
 import { DEADLINE_MS, Problem } from "@mashta/domain";
 import { onlineManager } from "@tanstack/react-query";
-import type { Auth } from "firebase/auth";
+import type { Auth, User } from "firebase/auth";
 import pTimeout from "p-timeout";
 import { problemBehind } from "./firebaseErrors";
 
@@ -11,7 +11,7 @@ export async function request<Result>(
 ): Promise<Result> {
   if (!onlineManager.isOnline()) throw new Problem("offline");
   // A write that gets no response may still have arrived, so it is not simply "offline".
-  const noResponse = kind === "read" ? "offline" : "timedOut";
+  const noResponse = kind === "call" || kind === "upload" ? "timedOut" : "offline";
   try {
     return await pTimeout(send(), {
       milliseconds: DEADLINE_MS[kind],
@@ -28,9 +28,11 @@ export async function request<Result>(
  * send it long after the person was told that it had failed.
  */
 export function freshToken(auth: Auth): Promise<string> {
-  return request("read", async () => {
-    await auth.authStateReady();
-    if (!auth.currentUser) throw new Problem("signInRequired");
-    return auth.currentUser.getIdToken();
-  });
+  return request("token", async () => (await signedInUser(auth)).getIdToken());
+}
+
+export async function signedInUser(auth: Auth): Promise<User> {
+  await auth.authStateReady();
+  if (!auth.currentUser) throw new Problem("signInRequired");
+  return auth.currentUser;
 }

@@ -1,80 +1,68 @@
-import { campSchema, cardOf, cardSchema, type Camp, type Card } from "@mashta/domain";
+import isEqual from "lodash/isEqual";
+import mapValues from "lodash/mapValues";
+import uniqBy from "lodash/uniqBy";
 import { z } from "zod";
-import type { PhotoFolder } from "../services/photoFolder";
 import { openPersistedStore } from "./persistedStore";
 
-const savedCampSchema = z.object({
-  card: cardSchema.extend({
-    ownerId: z.string().default(""),
-    phone: z.string().default(""),
-    addressText: z.string().default(""),
-    searchText: z.string().default(""),
-  }),
-  /** Null while a camp that was saved from the list waits for its details. */
-  camp: campSchema.nullable(),
-  fetchedAt: z.number(),
-  /** The key of the cover that is in the photo folder. */
-  keptCoverKey: z.string().nullable(),
-});
+/** The name is the one last seen, for when the camp is not listed. */
+const savedCampSchema = z.object({ id: z.string(), name: z.string() });
 export type SavedCamp = z.infer<typeof savedCampSchema>;
 
-export const coverFileName = (coverKey: string) => `cover-${coverKey}.webp`;
+/** Firebase's user ids are longer, so none can be this. */
+const GUEST = "guest";
+const NONE: SavedCamp[] = [];
+
+type UpgradeVersion1 = (stored: unknown) => { uid: string | null; camps: SavedCamp[] };
 
 export type SavedCamps = Awaited<ReturnType<typeof openSavedCamps>>;
 
-/** The camps with a heart, newest first. They belong to the phone, so guests have them too. */
-export async function openSavedCamps(photoFolder: PhotoFolder) {
+/** The camps with a heart, newest first, per account. A null uid is the guest. */
+export async function openSavedCamps(upgradeVersion1: UpgradeVersion1) {
   const store = await openPersistedStore({
     key: "mashta.savedCamps",
-    version: 1,
-    schema: z.object({ camps: z.array(savedCampSchema) }),
-    empty: { camps: [] },
+    version: 2,
+    schema: z.object({ byAccount: z.record(z.string(), z.array(savedCampSchema)) }),
+    empty: { byAccount: {} },
+    migrate(stored) {
+      const { uid, camps } = upgradeVersion1(stored);
+      return { byAccount: { [uid ?? GUEST]: camps } };
+    },
   });
-  const all = () => store.getState().camps;
-  const find = (campId: string) => all().find(({ card }) => card.id === campId);
+  const of = (uid: string | null) => store.getState().byAccount[uid ?? GUEST] ?? NONE;
 
-  function update(campId: string, changes: Partial<SavedCamp>) {
-    if (!find(campId)) return;
-    const camps = all().map((saved) =>
-      saved.card.id === campId ? { ...saved, ...changes } : saved,
-    );
-    store.setState({ camps });
-  }
-
-  function dropCover(campId: string) {
-    const coverKey = find(campId)?.keptCoverKey;
-    if (!coverKey) return;
-    update(campId, { keptCoverKey: null });
-    photoFolder.remove(coverFileName(coverKey));
-  }
-
-  function remove(campId: string) {
-    if (!find(campId)) return;
-    dropCover(campId);
-    store.setState({ camps: all().filter(({ card }) => card.id !== campId) });
+  function set(uid: string | null, camps: SavedCamp[]) {
+    const { [uid ?? GUEST]: before, ...others } = store.getState().byAccount;
+    store.setState({ byAccount: camps.length > 0 ? { ...others, [uid ?? GUEST]: camps } : others });
   }
 
   return {
     store,
-    all,
-    find,
-    remove,
-    dropCover,
-    add(card: Card) {
-      store.setState({ camps: [{ card, camp: null, fetchedAt: 0, keptCoverKey: null }, ...all()] });
+    of,
+    add: (uid: string | null, { id, name }: SavedCamp) =>
+      set(uid, uniqBy([{ id, name }, ...of(uid)], "id")),
+    remove: (uid: string | null, campId: string) =>
+      set(
+        uid,
+        of(uid).filter(({ id }) => id !== campId),
+      ),
+    clear: (uid: string) => set(uid, []),
+
+    everyonesIds(): Set<string> {
+      const camps = Object.values(store.getState().byAccount).flat();
+      return new Set(camps.map(({ id }) => id));
     },
-    /** A camp that is no longer published leaves instead. */
-    keepDetails(camp: Camp, fetchedAt: number) {
-      const card = cardOf(camp);
-      if (card) update(camp.id, { card, camp, fetchedAt });
-      else remove(camp.id);
+
+    moveFromGuestTo(uid: string) {
+      set(uid, uniqBy([...of(null), ...of(uid)], "id"));
+      set(null, []);
     },
-    async keepCover(campId: string, coverKey: string, url: string) {
-      await photoFolder.download(coverFileName(coverKey), url);
-      // The heart may have been taken off during the download.
-      if (find(campId)) update(campId, { keptCoverKey: coverKey });
-      else photoFolder.remove(coverFileName(coverKey));
+
+    updateNames(current: SavedCamp[]) {
+      const names = new Map(current.map(({ id, name }) => [id, name]));
+      const byAccount = mapValues(store.getState().byAccount, (camps) =>
+        camps.map(({ id, name }) => ({ id, name: names.get(id) ?? name })),
+      );
+      if (!isEqual(byAccount, store.getState().byAccount)) store.setState({ byAccount });
     },
-    clear: () => all().forEach(({ card }) => remove(card.id)),
   };
 }

@@ -6,6 +6,8 @@ const sessionSchema = z.object({
   uid: z.string().nullable(),
   /** Whose queued photos and unsaved forms are on the phone. It outlasts a sign-in that expires. */
   workOwner: z.string().nullable(),
+  /** What ended the last session. Welcome explains it, and clears it when the person moves on. */
+  endedBy: z.enum(["signOut", "expiry", "deletion"]).nullable().default(null),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -14,6 +16,6 @@ export function openSession() {
     key: "mashta.session",
     version: 1,
     schema: sessionSchema,
-    empty: { uid: null, workOwner: null },
+    empty: { uid: null, workOwner: null, endedBy: null },
   });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useHeart } from "../../hooks/useSavedCamps";
 import { IconButton } from "../controls/IconButton";
 
-export function HeartButton({ card, disc }: { card: Card; disc: number }) {
+export function HeartButton({ card, disc }: { card: Pick<Card, "id" | "name">; disc: number }) {
   const { t } = useTranslation();
   const { isSaved, toggle } = useHeart(card);
   return (

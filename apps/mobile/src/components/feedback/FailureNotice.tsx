@@ -1,6 +1,7 @@
 import { problemOf, type ProblemCode } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { openSettings } from "expo-linking";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, type NoticeAction } from "./Notice";
 
@@ -10,10 +11,20 @@ type FailureNoticeProps = { error: Error | null; onRetry: () => unknown };
 export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!error) return null;
+  const [dealtWith, setDealtWith] = useState<Error | null>(null);
+  if (!error || error === dealtWith) return null;
+
+  /** A step that removes the cause somewhere else, so the notice must not be here afterwards. */
+  const remedy = (label: string, go: () => unknown): NoticeAction => ({
+    label,
+    onPress() {
+      setDealtWith(error);
+      go();
+    },
+  });
 
   const retry = { label: t("common.retry"), onPress: onRetry };
-  const settings = { label: t("common.openSettings"), onPress: openSettings };
+  const settings = remedy(t("common.openSettings"), openSettings);
   const nextSteps: Partial<Record<ProblemCode, NoticeAction>> = {
     offline: retry,
     timedOut: retry,
@@ -22,10 +33,12 @@ export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
     locationUnknown: retry,
     cameraDenied: settings,
     locationDenied: settings,
-    signInRequired: {
-      label: t("auth.signIn"),
-      onPress: () => navigation.navigate("SignIn", { returnsBack: true }),
-    },
+    signInRequired: remedy(t("auth.signIn"), () =>
+      navigation.navigate("SignIn", { returnsBack: true }),
+    ),
+    accountUnfinished: remedy(t("auth.finishTitle"), () =>
+      navigation.navigate("FinishAccount", { returnsBack: true }),
+    ),
   };
   const problem = problemOf(error);
   return <Notice tone="error" message={t(`problems.${problem}`)} action={nextSteps[problem]} />;

@@ -1,10 +1,13 @@
-import type { ReactElement, Ref } from "react";
+import { useState, type ReactElement, type Ref } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
 import { spacing } from "../../theme";
 import { usePagePadding } from "../layout/Screen";
 import { useRoom } from "../layout/useRoom";
 
-export type ItemListProps<Item> = Pick<FlatListProps<Item>, "refreshing" | "onRefresh"> & {
+export type ItemListProps<Item> = Pick<
+  FlatListProps<Item>,
+  "refreshing" | "onRefresh" | "onScrollToIndexFailed"
+> & {
   ref?: Ref<FlatList<Item>>;
   items: Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -21,6 +24,7 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
   const padding = usePagePadding();
   const room = useWindowDimensions().width - 2 * spacing.gutter;
   const cell = columns === 2 && { width: (room - spacing.gap) / 2 };
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <FlatList
@@ -39,8 +43,10 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={empty}
-      initialNumToRender={6}
-      windowSize={5}
+      // Until the person scrolls, only the rows in view are mounted, so only their photos download.
+      initialNumToRender={columns === 2 ? 4 : 6}
+      windowSize={isScrolled ? 5 : 1}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...rest}

@@ -1,11 +1,12 @@
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import type { ReadStatus } from "../../hooks/useReadStatus";
 import { ItemList, type ItemListProps } from "./ItemList";
-import { NotLoaded, type QueryStatus } from "../feedback/NotLoaded";
+import { NotLoaded } from "../feedback/NotLoaded";
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { ShowMore, type Paging } from "./ShowMore";
 
 type QueryListProps<Item> = ItemListProps<Item> & {
-  query: QueryStatus | (QueryStatus & Paging);
+  query: ReadStatus | (ReadStatus & Paging);
   /** What a pull does, where that is more than reading the query again. */
   refresh?: () => Promise<unknown>;
   /** The height of one item's skeleton. */

@@ -6,23 +6,22 @@ import { useTranslation } from "react-i18next";
 import { NameField } from "../../components/forms/FormField";
 import { SubmitButton } from "../../components/forms/SubmitButton";
 import { useAccountActions } from "../../hooks/useAccount";
-import { useEnterApp } from "../../navigation/useEnterApp";
+import type { ScreenProps } from "../../navigation/routes";
 import { LeavingMenu } from "../profile/LeavingMenu";
 import { AuthPage } from "./AuthPage";
 import { RoleChoice } from "./RoleChoice";
+import { useEnterWithAccount } from "./useEnterWithAccount";
 
-/** For a sign-in that has no account behind it, because registering or deleting was cut short. */
-export function FinishAccountScreen() {
+/** For a sign-in that has no account behind it, because registering was cut short. */
+export function FinishAccountScreen({ route }: ScreenProps<"FinishAccount">) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<NewAccount>({
     resolver: zodResolver(newAccountSchema),
     defaultValues: { role: "camper", displayName: "" },
   });
   const { field: role } = useController({ control, name: "role" });
-  const finishing = useMutation({
-    mutationFn: useAccountActions().finish,
-    onSuccess: useEnterApp(),
-  });
+  const finishing = useMutation({ mutationFn: useAccountActions().finish });
+  const enterApp = useEnterWithAccount(route.params);
 
   return (
     <AuthPage title={t("auth.finishTitle")} hint={t("auth.finishHint")} below={<LeavingMenu />}>
@@ -31,7 +30,7 @@ export function FinishAccountScreen() {
       <SubmitButton
         label={t("auth.finish")}
         attempt={finishing}
-        onPress={handleSubmit((account) => finishing.mutate(account))}
+        onPress={handleSubmit((account) => finishing.mutate(account, { onSuccess: enterApp }))}
       />
     </AuthPage>
   );

@@ -17,12 +17,13 @@ import { Row } from "../../components/layout/containers";
 import { SubmitButton } from "../../components/forms/SubmitButton";
 import { Caption, Text } from "../../components/controls/Text";
 import { Touchable } from "../../components/controls/Touchable";
+import { useLeaveSignal } from "../../hooks/useLeaveSignal";
 import { useSessionActions } from "../../hooks/useSession";
 import type { ScreenProps } from "../../navigation/routes";
-import { useEnterApp } from "../../navigation/useEnterApp";
 import { sizes, spacing } from "../../theme";
 import { AuthPage } from "./AuthPage";
 import { RoleChoice } from "./RoleChoice";
+import { useEnterWithAccount } from "./useEnterWithAccount";
 
 /** Refusals from the server that belong beside a field. */
 const FIELD_AT_FAULT: Partial<Record<ProblemCode, "email" | "password">> = {
@@ -35,13 +36,20 @@ export function RegisterScreen({ navigation, route }: ScreenProps<"Register">) {
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = useForm<Registration>({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { role: "camper", displayName: "", email: "", password: "" },
+    defaultValues: {
+      role: route.params.role ?? "camper",
+      displayName: "",
+      email: "",
+      password: "",
+    },
   });
   const { field: role } = useController({ control, name: "role" });
   const password = useWatch({ control, name: "password" });
+  const { register } = useSessionActions();
+  const leaveSignal = useLeaveSignal();
+  const enterApp = useEnterWithAccount(route.params);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: useSessionActions().register,
-    onSuccess: useEnterApp(route.params),
+    mutationFn: (registration: Registration) => register(registration, leaveSignal),
     onError(refusal) {
       const field = FIELD_AT_FAULT[problemOf(refusal)];
       if (field) setError(field, { message: problemOf(refusal) }, { shouldFocus: true });
@@ -75,7 +83,7 @@ export function RegisterScreen({ navigation, route }: ScreenProps<"Register">) {
       <SubmitButton
         label={t("auth.createAccount")}
         attempt={{ isPending, error: FIELD_AT_FAULT[problemOf(error)] ? null : error }}
-        onPress={handleSubmit((registration) => mutate(registration))}
+        onPress={handleSubmit((registration) => mutate(registration, { onSuccess: enterApp }))}
       />
     </AuthPage>
   );

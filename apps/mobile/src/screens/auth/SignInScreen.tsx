@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { credentialsSchema } from "@mashta/domain";
+import { credentialsSchema, type Credentials } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/controls/Button";
 import { EmailField, PasswordField } from "../../components/forms/FormField";
 import { SubmitButton } from "../../components/forms/SubmitButton";
+import { useLeaveSignal } from "../../hooks/useLeaveSignal";
 import { useSessionActions } from "../../hooks/useSession";
 import type { ScreenProps } from "../../navigation/routes";
 import { useEnterApp } from "../../navigation/useEnterApp";
@@ -17,11 +18,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: "", password: "" },
   });
-  const signingIn = useMutation({
-    mutationFn: useSessionActions().signIn,
-    onSuccess: useEnterApp(route.params),
-  });
-  const submit = handleSubmit((credentials) => signingIn.mutate(credentials));
+  const { signIn } = useSessionActions();
+  const leaveSignal = useLeaveSignal();
+  const enterApp = useEnterApp(route.params);
+  const signingIn = useMutation({ mutationFn: (typed: Credentials) => signIn(typed, leaveSignal) });
+  const submit = handleSubmit((typed) => signingIn.mutate(typed, { onSuccess: enterApp }));
 
   return (
     <AuthPage

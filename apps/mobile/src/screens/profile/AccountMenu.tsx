@@ -1,11 +1,11 @@
 import { displayNameFormSchema, type Account } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { Menu, MenuRow } from "../../components/controls/Menu";
 import { TextSheet } from "../../components/sheets/TextSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useAccountActions } from "../../hooks/useAccount";
+import { BecomeManagerSheet } from "./BecomeManagerSheet";
 
 export function AccountMenu({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -27,17 +27,6 @@ export function AccountMenu({ account }: { account: Account }) {
       />,
     );
 
-  const becomeManager = () =>
-    sheet.open(
-      <ConfirmSheet
-        title={t("profile.becomeManager")}
-        hint={t("profile.becomeManagerHint")}
-        confirmLabel={t("profile.becomeManagerConfirm")}
-        action={actions.becomeManager}
-        doneMessage={t("profile.becameManager")}
-      />,
-    );
-
   return (
     <Menu isCard>
       <MenuRow icon="person-outline" label={t("profile.changeName")} onPress={changeName} />
@@ -45,7 +34,7 @@ export function AccountMenu({ account }: { account: Account }) {
         <MenuRow
           icon="storefront-outline"
           label={t("profile.becomeManager")}
-          onPress={becomeManager}
+          onPress={() => sheet.open(<BecomeManagerSheet />)}
         />
       )}
       <MenuRow

@@ -8,14 +8,10 @@ import { SubmitButton } from "../../components/forms/SubmitButton";
 import { useSessionActions } from "../../hooks/useSession";
 import { useSheetAction } from "../../hooks/useSheetAction";
 
-export function DeleteAccountSheet({ onDone }: { onDone: () => void }) {
+export function DeleteAccountSheet() {
   const { t } = useTranslation();
   const { deleteAccount } = useSessionActions();
-  const deleting = useSheetAction({
-    action: deleteAccount,
-    doneMessage: t("profile.deleted"),
-    onDone,
-  });
+  const deleting = useSheetAction({ action: deleteAccount });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: "" },

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
@@ -7,23 +6,21 @@ import { Menu, MenuRow } from "../../components/controls/Menu";
 import { usePhoneCache } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
 import { useSessionActions } from "../../hooks/useSession";
-import { only } from "../../navigation/routes";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 
-/** Sign out, and delete account. */
+/** Sign out, and delete account. After either, `AccountGate` leads to Welcome. */
 export function LeavingMenu() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const sheet = useSheet();
-  const { uploadQueue, unsavedForms } = usePhoneCache();
-  const toWelcome = () => navigation.reset(only("Welcome"));
-  const signingOut = useMutation({ mutationFn: useSessionActions().signOut, onSuccess: toWelcome });
+  const { uploadQueue, unsavedForms, unsavedReviews } = usePhoneCache();
+  const signingOut = useMutation({ mutationFn: useSessionActions().signOut });
 
   function signOut() {
     const count = uploadQueue.all().length;
     const losses = [
       count > 0 && t("profile.queuedPhotos", { count }),
       unsavedForms.all().length > 0 && t("profile.unsavedCamp"),
+      unsavedReviews.all().length > 0 && t("profile.unsavedReview"),
     ].filter(Boolean);
     if (losses.length === 0) return signingOut.mutate();
     sheet.open(
@@ -51,7 +48,7 @@ export function LeavingMenu() {
           isDestructive
           icon="trash-outline"
           label={t("profile.delete")}
-          onPress={() => sheet.open(<DeleteAccountSheet onDone={toWelcome} />)}
+          onPress={() => sheet.open(<DeleteAccountSheet />)}
         />
       </Menu>
     </>

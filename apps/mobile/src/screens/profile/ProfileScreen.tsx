@@ -1,3 +1,4 @@
+import { isolated } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Column, Panel } from "../../components/layout/containers";
@@ -36,8 +37,14 @@ export function ProfileScreen() {
             <NotLoaded query={accountQuery} skeleton={{ rows: 1, height: 96 }} />
           )}
           {account?.deleting && <Notice tone="error" message={t("profile.deleting")} />}
+          {account?.suspended && (
+            <Notice
+              tone="error"
+              message={t("profile.suspended", { reason: isolated(account.suspended.reason) })}
+            />
+          )}
           <Shortcuts role={account?.role} />
-          {account && !account.deleting && <AccountMenu account={account} />}
+          {account && !account.deleting && !account.suspended && <AccountMenu account={account} />}
           <AppMenu />
           {!isGuest && <LeavingMenu />}
         </Column>

@@ -1,0 +1,147 @@
+import { call } from "../../apps/mobile/src/api/call";
+import { fillIn, signIn, tap } from "../helpers/actions";
+import { leaveAndReturn } from "../helpers/device/appState";
+import { storage } from "../helpers/device/storage";
+import { PASSWORD } from "../helpers/emulators";
+import { dropRequests, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { openAs, see, seeNo, startNewCamp, valueOf } from "../helpers/steps";
+import { camper, manager, overwrite, publishedCamp, storedIn } from "../helpers/world";
+
+async function deleteAccount(password = PASSWORD) {
+  await tap("Profile");
+  await tap("Delete account");
+  await fillIn("Password", password);
+  await tap("Delete my account");
+}
+
+async function signOut() {
+  await tap("Profile");
+  await tap("Sign out");
+  await see("Continue as guest");
+}
+
+describe("deleting an account", () => {
+  test("it needs the password", async () => {
+    await openAs(await camper());
+
+    await deleteAccount("not the password");
+
+    await see("The password is not right.");
+    expect(await storedIn("users")).toHaveLength(1);
+  });
+
+  test("it leaves nothing of the account on the server or the phone", async () => {
+    const owner = await manager();
+    await publishedCamp(owner);
+    const app = await openAs(owner);
+    await tap("Save Sidra Camp");
+
+    await deleteAccount();
+
+    await see("Your account is deleted.");
+    await tap("Continue as guest");
+    await see("No camps yet");
+    await app.restart();
+    expect([...(await storedIn("users")), ...(await storedIn("camps"))]).toEqual([]);
+    expect([...storage].join()).not.toContain(owner.uid);
+  });
+
+  test("an interrupted deletion can be finished", async () => {
+    const person = await camper();
+    await overwrite(`users/${person.uid}`, { deleting: true });
+    await openAs(person);
+
+    await deleteAccount();
+
+    await see("Your account is deleted.");
+    expect(await storedIn("users")).toEqual([]);
+  });
+
+  test("a request that never arrives leaves saved camps and unsent work alone", async () => {
+    const owner = await manager();
+    await publishedCamp(owner);
+    const app = await openAs(owner);
+    await tap("Save Sidra Camp");
+    await startNewCamp();
+    await fillIn("Camp name", "Half typed");
+    await app.restart();
+    dropRequests("deleteAccount");
+
+    await deleteAccount();
+
+    await see(/cannot tell whether this went through/);
+    await app.restart();
+    await tap("Remove Sidra Camp from saved");
+    expect(storage.get("mashta.unsavedForms")).toContain("Half typed");
+  });
+
+  test("a lost response leads to Welcome, which says that the account is deleted", async () => {
+    await openAs(await camper());
+    const request = holdResponse("deleteAccount");
+    await deleteAccount();
+    await request.untilArrived();
+
+    await skipSeconds(31);
+
+    await see("Your account is deleted.");
+  });
+
+  test("a deletion on another phone is noticed on return to the app", async () => {
+    const person = await manager();
+    await openAs(person);
+    await see("My camps");
+    await call(person, "deleteAccount", {});
+
+    await leaveAndReturn();
+
+    await see("Your account is deleted.");
+  });
+
+  test("a deletion on another phone is explained at the next start", async () => {
+    const person = await manager();
+    const app = await openAs(person);
+    await see("My camps");
+
+    await app.restart(() => call(person, "deleteAccount", {}));
+
+    await see(/You were signed out/);
+  });
+});
+
+describe("two people on one phone", () => {
+  let first;
+
+  beforeEach(async () => {
+    await publishedCamp(await manager());
+    first = await camper();
+    await openAs(first);
+    await tap("Save Sidra Camp");
+  });
+
+  test("the second sees none of the first's hearts, search or distances", async () => {
+    await fillIn(/^Search/, "sidra");
+    await tap(/^Sort by/);
+    await tap("Nearest", "radio");
+    await see(/\d km$/);
+    await signOut();
+
+    await signIn(await camper());
+
+    expect(await valueOf(/^Search/)).toBe("");
+    await seeNo(/\d km$/);
+    await tap("Saved");
+    await see("No saved camps");
+  });
+
+  test("the first gets their hearts back, even after the second deleted their account", async () => {
+    await signOut();
+    await signIn(await camper());
+    await deleteAccount();
+    await see("Your account is deleted.");
+
+    await signIn(first);
+
+    await tap("Saved");
+    await see("Sidra Camp");
+  });
+});
