@@ -40,7 +40,7 @@ const IMPORT_DIRECTIONS = [
 ];
 
 export default defineConfig(
-  globalIgnores(["**/dist", "**/.expo", "apps/mobile/{android,ios}", "coverage"]),
+  globalIgnores(["**/dist", "**/.expo", "{apps/mobile,dev}/{android,ios}", "coverage"]),
   expo,
   {
     files: ["**/*.{ts,tsx}"],

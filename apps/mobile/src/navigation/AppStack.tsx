@@ -77,7 +77,12 @@ export function AppStack({ onReady }: { onReady: () => void }) {
         <Stack.Screen name="CampList" component={CampListScreen} />
         <Stack.Screen name="CampMap" component={CampMapScreen} options={EDGE_SWIPE_BACK} />
         <Stack.Screen name="SavedCamps" component={SavedCampsScreen} />
-        <Stack.Screen name="CampDetail" component={CampDetailScreen} options={EDGE_SWIPE_BACK} />
+        <Stack.Screen
+          name="CampDetail"
+          component={CampDetailScreen}
+          getId={({ params }) => params.campId}
+          options={EDGE_SWIPE_BACK}
+        />
         <Stack.Screen name="Review" component={ReviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="AllReviews" component={AllReviewsScreen} />
         <Stack.Screen name="MyCamps" component={MyCampsScreen} />
