@@ -21,3 +21,10 @@ export async function clearSavedData(): Promise<void> {
 export function markSamplesLoaded(): Promise<void> {
   return writeFile(SAMPLES_LOADED, "");
 }
+
+/** An older checkout may have saved the data. Call it once the emulators are running. */
+export async function migrateSavedData(): Promise<void> {
+  // Imported late, because the Admin SDK looks for the emulators as it is loaded.
+  const { migrate } = await import("@mashta/backend/src/migrations/migrate");
+  await migrate();
+}

@@ -7,7 +7,13 @@ import { requireFreePort } from "../prerequisites";
 import { beforeExit, runCommand } from "../runCommand";
 import { loadSamples } from "../samples/loadSamples";
 import { LOGINS, SAMPLE_PASSWORD } from "../samples/people";
-import { clearSavedData, hasSavedData, markSamplesLoaded, SAVED_DATA_FOLDER } from "../savedData";
+import {
+  clearSavedData,
+  hasSavedData,
+  markSamplesLoaded,
+  migrateSavedData,
+  SAVED_DATA_FOLDER,
+} from "../savedData";
 
 const METRO_PORT = 8081;
 const FLAG = { type: "boolean", default: false } as const;
@@ -39,6 +45,8 @@ async function startWithData(options: EmulatorOptions): Promise<Emulators> {
     console.log("Loading the sample data…");
     await loadSamples(emulators.address);
     await markSamplesLoaded();
+  } else {
+    await migrateSavedData();
   }
   return emulators;
 }
