@@ -16,7 +16,7 @@ const node = {
   displayName: "node",
   testMatch: ["<rootDir>/{packages,backend,bench,dev,tests/backend,tests/phone}/**/*.test.ts"],
   transform: {
-    "\\.ts$": [
+    "\\.[jt]s$": [
       "babel-jest",
       {
         presets: ["@babel/preset-typescript"],
@@ -24,9 +24,10 @@ const node = {
       },
     ],
   },
+  transformIgnorePatterns: ["/node_modules/(?!p-timeout)"],
 };
 
-/** How the names start of the packages that ship Flow, TypeScript or ES modules only. */
+/** Name prefixes of the packages that ship only Flow, TypeScript or ES modules. */
 const UNCOMPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
@@ -37,10 +38,9 @@ const UNCOMPILED_PACKAGES = [
   "kdbush",
 ];
 
-const app = {
+const onPhone = (platform) => ({
   ...shared,
-  displayName: "app",
-  preset: "jest-expo",
+  preset: `jest-expo/${platform}`,
   resolver: "<rootDir>/tests/helpers/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/tests/helpers/device/mockDevice.ts"],
   // The clock runs by itself, and a test can also move it forward.
@@ -49,19 +49,39 @@ const app = {
     advanceTimers: 5,
     doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
   },
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
     "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
   ],
+});
+
+const app = {
+  ...onPhone("ios"),
+  displayName: "app",
   testMatch: [
     "<rootDir>/apps/mobile/src/**/*.test.{ts,tsx}",
-    "<rootDir>/{dev,tests/acceptance,tests/journeys}/**/*.test.tsx",
+    "<rootDir>/{dev,tests}/**/*.test.tsx",
+    "!**/*.android.test.tsx",
+  ],
+};
+
+const android = {
+  ...onPhone("android"),
+  displayName: "android",
+  testMatch: [
+    "<rootDir>/tests/acceptance/*.test.tsx",
+    "<rootDir>/tests/phone/{maps,*.android}.test.tsx",
   ],
 };
 
 export default {
-  projects: [node, app],
+  projects: [node, app, android],
   testTimeout: 60_000,
-  // A request that a test left hanging has a deadline of up to 70 s still running.
-  forceExit: true,
+  testSequencer: "<rootDir>/tests/helpers/sequencer.js",
 };

@@ -1,12 +1,22 @@
 import { execa } from "execa";
+import { availableParallelism, totalmem } from "node:os";
 import { environmentFor } from "../emulators/address";
 import { startPrivateEmulators } from "../emulators/start";
 import { beforeExit, CommandError, runCommand } from "../runCommand";
 
+const MAX_WORKERS = 4;
+/** Most of it goes to the Functions emulator, which runs a process per function. */
+const BYTES_PER_WORKER = 4 * 2 ** 30;
+
 runCommand(async () => {
-  // Tests clear the database, so each of Jest's two workers needs emulators of its own.
-  const emulators = await Promise.all([startPrivateEmulators(), startPrivateEmulators()]);
-  const jest = execa("jest", [`--maxWorkers=${emulators.length}`, ...process.argv.slice(2)], {
+  const workers = Math.min(
+    availableParallelism(),
+    Math.ceil(totalmem() / BYTES_PER_WORKER),
+    MAX_WORKERS,
+  );
+  // Tests clear the database, so each of Jest's workers needs emulators of its own.
+  const emulators = await Promise.all(Array.from({ length: workers }, startPrivateEmulators));
+  const jest = execa("jest", [`--maxWorkers=${workers}`, ...process.argv.slice(2)], {
     env: {
       ...process.env,
       EMULATORS_BY_WORKER: JSON.stringify(emulators.map(({ address }) => environmentFor(address))),
