@@ -30,7 +30,7 @@ async function closeApp() {
 
 beforeEach(clearEmulators);
 beforeEach(() => {
-  // Real answers and real timers arrive between a test's steps, where no `act` can wrap them.
+  // Real responses and real timers arrive between a test's steps, where no `act` can wrap them.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 afterEach(closeApp);

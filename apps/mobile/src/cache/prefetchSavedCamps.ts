@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { logUnexpected } from "../services/log";
+import noop from "lodash/noop";
 import type { Services } from "../services/services";
 import { campQuery, isOlderThanCard } from "./campDetails";
 import { allCards } from "./directory";
@@ -15,7 +15,7 @@ export function prefetchSavedCamps({ firebase, mediaStore }: Services, cache: Ph
   for (const card of cards) {
     const query = campQuery(firebase, card.id);
     if (isOlderThanCard(queryClient.getQueryData(query.queryKey), card)) {
-      queryClient.query({ ...query, staleTime: 0 }).catch(logUnexpected);
+      queryClient.query({ ...query, staleTime: 0 }).catch(noop);
     }
     // This makes no request for a cover that is on the disk already.
     if (card.coverKey) void Image.prefetch(mediaStore.urlFor(card.coverKey, "small"), "disk");

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 /** Tells React Query when the network, or the app itself, goes and comes back. */
 export function useFollowConnection() {
   useEffect(() => {
-    // Or iOS would ask a server of Google's every minute, for an answer that the app does not use.
+    // Otherwise iOS polls a Google server every minute, for a result that the app does not use.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     // NetInfo says null until it knows, and that must not refuse anything.
     return NetInfo.addEventListener(({ isConnected }) =>

@@ -6,7 +6,7 @@ import { Fill } from "../components/layout/containers";
 import { Page } from "../components/layout/Screen";
 import { only } from "../navigation/routes";
 
-/** Takes the place of a screen that threw while it was being drawn. */
+/** Takes the place of a screen that threw while rendering. */
 export function CrashScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

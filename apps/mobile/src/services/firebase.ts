@@ -9,7 +9,7 @@ export type FirebaseHandles = { auth: Auth; db: Firestore; functions: Functions 
 export function openFirebase(app: FirebaseApp, persistence: Persistence): FirebaseHandles {
   return {
     auth: initializeAuth(app, { persistence }),
-    // The lite client fails when offline. The full one answers with nothing, or never answers.
+    // The lite client fails when offline. The full one returns nothing, or never settles.
     db: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
