@@ -24,6 +24,8 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
   const page = await browser.newPage({ locale, viewport });
   page.on("pageerror", (error) => onError(error.stack ?? error.message));
   page.on("console", (message) => {
+    // Some walks cut the signal on purpose.
+    if (message.text().includes("ERR_INTERNET_DISCONNECTED")) return;
     if (message.type() === "error") onError(`${message.text()} (${message.location().url})`);
   });
 
