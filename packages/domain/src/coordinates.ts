@@ -1,16 +1,14 @@
 import { latinNumerals } from "./amount";
 import { spotSchema, type Spot } from "./spot";
 
-const NUMBER = String.raw`\d{1,3}(?:\.\d{1,20})?`;
-const UNDER_SIXTY = String.raw`[0-5]?\d(?:\.\d{1,20})?`;
-const ANGLE = `[-+]?${NUMBER}(?: ?°(?: ?${UNDER_SIXTY}'(?: ?${UNDER_SIXTY}")?)?)?`;
-const LATITUDE = `[NS] ?${ANGLE}|${ANGLE}(?: ?[NS])?`;
-const LONGITUDE = `[EW] ?${ANGLE}|${ANGLE}(?: ?[EW])?`;
-const PAIR = `(${LATITUDE})(?: ?[,;] ?| |(?<=[NS]))(${LONGITUDE})`;
+/** Degrees, then perhaps minutes, then perhaps seconds: 24.7, 24°42' or 24° 42' 49.5". */
+const ANGLE = /-?\d{1,3}(?:\.\d+)?(?: ?°(?: ?[0-5]?\d(?:\.\d+)?'(?: ?[0-5]?\d(?:\.\d+)?")?)?)?/g;
+/** Between two angles: the first one's compass letter, a separator, and the second one's letter. */
+const GAP = /^(?: ?([NS]))?( ?[,;] ?| )?(?:([EW]) ?)?\+?$/i;
+/** A compass letter that stands alone, unlike those in "it's" and "west". */
+const LETTER_BEFORE = /(^'?|[^\w.°'-])([NS]) ?\+?$/i;
+const LETTER_AFTER = /^( ?[EW])($|[^a-z\d])/i;
 
-const PAIR_ALONE = new RegExp(String.raw`^["'([]?${PAIR}[\p{P}\p{S}]{0,4}$`, "iu");
-/** Matches by looking ahead, so that a number before the pair does not use up its latitude. */
-const PAIRS_IN_TEXT = new RegExp(String.raw`(?<![\w.°'-])(?=${PAIR}(?![\w°']|\.\d))`, "gi");
 /** No price or camp number has a degree sign or a third decimal. */
 const SURELY_AN_ANGLE = /°|\.\d{3}/;
 
@@ -31,6 +29,49 @@ function plainNotation(text: string): string {
     .replace(HANDHELD_GPS_ANGLE, "$1$2°$3'");
 }
 
+/** Two angles with their compass letters, and the text on either side of them. */
+type Pair = { before: string; latitude: string; longitude: string; after: string };
+
+/** Null when `gap` does not join the two angles. */
+function withCompassLetters(pair: Pair, gap: string): Pair | null {
+  const [, northSouth, separator, eastWest] = GAP.exec(gap) ?? [];
+  if (!northSouth && !separator) return null;
+  return {
+    before: northSouth ? pair.before : pair.before.replace(LETTER_BEFORE, "$1"),
+    latitude: pair.latitude + (northSouth ?? LETTER_BEFORE.exec(pair.before)?.[2] ?? ""),
+    longitude: pair.longitude + (eastWest ?? LETTER_AFTER.exec(pair.after)?.[1] ?? ""),
+    after: eastWest ? pair.after : pair.after.replace(LETTER_AFTER, "$2"),
+  };
+}
+
+/** Pairs each angle with the next. The text around a pair ends with the neighbouring angles. */
+function pairsIn(typed: string): Pair[] {
+  const text = plainNotation(typed);
+  const angles = text.match(ANGLE) ?? [];
+  const gaps = text.split(ANGLE);
+  return angles.flatMap((latitude, index) => {
+    const [longitude, nextAngle = ""] = angles.slice(index + 1, index + 3);
+    if (longitude === undefined) return [];
+    const [gapBefore = "", gap = "", gapAfter = ""] = gaps.slice(index, index + 3);
+    const before = (angles[index - 1] ?? "") + gapBefore;
+    const after = gapAfter + nextAngle;
+    return withCompassLetters({ before, latitude, longitude, after }, gap) ?? [];
+  });
+}
+
+/** Only brackets, quotes, punctuation or emoji surround it. */
+function isWholeText({ before, after }: Pair): boolean {
+  return /^["'([]?\+?$/.test(before) && /^[\p{P}\p{S}]{0,4}$/u.test(after);
+}
+
+function isSurelyCoordinates({ before, latitude, longitude, after }: Pair): boolean {
+  const startsInWord = /[\w.°-]'?$/.test(before);
+  // 30°C is a word, but an angle written with spaces is never part of one.
+  const endsInWord = /^(?:[\w°']|\.\d)/.test(after) && !longitude.includes(" ");
+  if (startsInWord || endsInWord) return false;
+  return SURELY_AN_ANGLE.test(latitude) && SURELY_AN_ANGLE.test(longitude);
+}
+
 function degreesOf(angle: string): number {
   const [degrees = 0, minutes = 0, seconds = 0] = (angle.match(/[\d.]+/g) ?? []).map(Number);
   const size = degrees + minutes / 60 + seconds / 3600;
@@ -38,22 +79,18 @@ function degreesOf(angle: string): number {
   return Number((/[-SW]/i.test(angle) ? -size : size).toFixed(6));
 }
 
-function spotAt(latitude: string, longitude: string): Spot | null {
+function spotAt({ latitude, longitude }: Pair): Spot | null {
   return spotSchema.safeParse({ lat: degreesOf(latitude), lng: degreesOf(longitude) }).data ?? null;
 }
 
 /** Text that is only a latitude and a longitude, as decimals or as degrees, minutes and seconds. */
 export function parseCoordinates(text: string): Spot | null {
-  const [, latitude, longitude] = PAIR_ALONE.exec(plainNotation(text)) ?? [];
-  return latitude && longitude ? spotAt(latitude, longitude) : null;
+  const pair = pairsIn(text).find(isWholeText);
+  return pair ? spotAt(pair) : null;
 }
 
 /** The first pair of numbers in a message that can be nothing but coordinates. */
 export function findCoordinates(message: string): Spot | null {
-  for (const [, latitude = "", longitude = ""] of plainNotation(message).matchAll(PAIRS_IN_TEXT)) {
-    if (SURELY_AN_ANGLE.test(latitude) && SURELY_AN_ANGLE.test(longitude)) {
-      return spotAt(latitude, longitude);
-    }
-  }
-  return null;
+  const pair = pairsIn(message).find(isSurelyCoordinates);
+  return pair ? spotAt(pair) : null;
 }
