@@ -39,6 +39,21 @@ test("Arabic names follow the alphabet, whatever hamza they start with", () => {
   expect(sorted(camps, "name")).toBe("إبل أمل بدر وادي");
 });
 
+test("numbers in names are in order, in either kind of digits", () => {
+  const camps = ["واحة ١٠", "واحة 9", "واحة 100", "واحة ٢"].map((name) => ({ name }));
+
+  expect(sorted(camps, "name")).toBe("واحة ٢ واحة 9 واحة ١٠ واحة 100");
+});
+
+test("of two camps that both show 4.8, the one with more reviews comes first", () => {
+  const camps = [
+    { name: "4.80", ratingSum: 24, ratingCount: 5 },
+    { name: "4.77", ratingSum: 105, ratingCount: 22 },
+  ];
+
+  expect(sorted(camps, "rating")).toBe("4.77 4.80");
+});
+
 test("equal ratings go to the most reviewed, then to the newest", () => {
   const camps = [
     { name: "old", ratingSum: 4, ratingCount: 1, createdAt: 2 },
