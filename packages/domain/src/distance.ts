@@ -2,6 +2,7 @@ import type { Spot } from "./spot";
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE_OF_LATITUDE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** As the crow flies, by the haversine formula. */
 export function distanceKm(from: Spot, to: Spot): number {

@@ -1,5 +1,9 @@
+import fc from "fast-check";
+import { forAll } from "../testing/properties";
 import { namesOf, sampleCard } from "../testing/samples";
+import { distanceKm } from "./distance";
 import { activeFilterCount, citiesOf, filterCamps, NO_FILTERS, priceOn } from "./filters";
+import { PLACES } from "./places";
 
 const cards = [
   sampleCard({ name: "bare", city: "تبوك", priceSar: 0 }),
@@ -47,17 +51,54 @@ test.each([
 
 test.each([
   [{}, 0],
-  [{ priceDay: "weekend" }, 1],
+  [{ city: "تبوك", priceDay: "weekend" }, 0],
   [{ maxPrice: 0 }, 1],
-  [{ priceDay: "weekend", maxPrice: 900 }, 2],
-  [{ city: "تبوك", guests: 9, minRating: 3, facilities: ["guard", "hearth"] }, 5],
+  [{ guests: 9, minRating: 3, facilities: ["guard", "hearth"] }, 4],
 ])("the filters %j count as %d", (filters, count) => {
   expect(activeFilterCount({ ...NO_FILTERS, ...filters })).toBe(count);
 });
 
-test("the city with the most camps comes first", () => {
-  expect(citiesOf(cards)).toEqual([
-    { city: "الرياض", count: 2 },
-    { city: "تبوك", count: 1 },
-  ]);
+describe("a city", () => {
+  const thumamah = sampleCard({ city: "العيينة", lat: 25.142, lng: 46.648 });
+  const khuraim = sampleCard({ city: "روضة خريم", lat: 25.39, lng: 47.28 });
+  const inCity = (city, camps) => filterCamps(camps, { ...NO_FILTERS, city });
+
+  test("takes a camp on its outskirts that names another town", () => {
+    expect(inCity("الرياض", [thumamah, khuraim])).toEqual([thumamah]);
+  });
+
+  test("takes a camp that names it, however far out", () => {
+    expect(inCity("الرياض", [{ ...khuraim, city: "الرياض" }])).toHaveLength(1);
+  });
+
+  test("takes any other camp exactly when it is within 80 km", () => {
+    const offset = fc.integer({ min: -1000, max: 1000 }).map((thousandths) => thousandths / 1000);
+
+    forAll(fc.tuple(fc.constantFrom(...PLACES), offset, offset), ([place, north, east]) => {
+      const camp = { ...khuraim, lat: place.lat + north, lng: place.lng + east };
+      expect(inCity(place.ar, [camp]).length === 1).toBe(distanceKm(place, camp) <= 80);
+    });
+  });
+
+  test("that an owner typed takes only the camps that name it", () => {
+    expect(inCity("روضة خريم", [thumamah, khuraim])).toEqual([khuraim]);
+  });
+
+  test("is offered with the number of camps that it gives, the most named first", () => {
+    const inRiyadh = sampleCard({ city: "الرياض", lat: 24.3, lng: 47 });
+
+    expect(citiesOf([thumamah, khuraim, inRiyadh, inRiyadh], null).slice(0, 3)).toEqual([
+      { city: "الرياض", count: 3 },
+      { city: "العيينة", count: 1 },
+      { city: "روضة خريم", count: 1 },
+    ]);
+  });
+
+  test("that is large is offered for the camps around it, though none names it", () => {
+    expect(citiesOf([thumamah], null).map(({ city }) => city)).toEqual(["العيينة", "الرياض"]);
+  });
+
+  test("that is chosen stays on offer with no camps", () => {
+    expect(citiesOf([], "العلا")).toEqual([{ city: "العلا", count: 0 }]);
+  });
 });

@@ -1,5 +1,8 @@
 import type { Card } from "./card";
+import { distanceKm, KM_PER_DEGREE_OF_LATITUDE } from "./distance";
 import type { FacilityKey } from "./facilities";
+import { LIMITS } from "./limits";
+import { LARGE_CITIES, placeOf } from "./places";
 import { shownAverage } from "./rating";
 
 /** The weekend is Thursday and Friday. */
@@ -30,12 +33,27 @@ export function priceOn(
   return priceDay === "weekend" ? (card.weekendPriceSar ?? card.priceSar) : card.priceSar;
 }
 
+const CITY_RADIUS_IN_DEGREES = LIMITS.cityRadiusKm / KM_PER_DEGREE_OF_LATITUDE;
+
+/** The camps that name a city, and those in the desert around it. */
+function campsAround(cards: Card[], city: string): Card[] {
+  const centre = placeOf(city);
+  if (!centre) return cards.filter((card) => card.city === city);
+  return cards.filter(
+    (card) =>
+      card.city === city ||
+      // Latitude alone rules out most camps, far faster than the distance does.
+      (Math.abs(card.lat - centre.lat) <= CITY_RADIUS_IN_DEGREES &&
+        distanceKm(centre, card) <= LIMITS.cityRadiusKm),
+  );
+}
+
 /** A camp with no stated capacity, or no rating, does not pass a filter on it. */
 export function filterCamps(cards: Card[], filters: Filters): Card[] {
   const { city, priceDay, maxPrice, guests, facilities, minRating } = filters;
-  return cards.filter(
+  const inArea = city === null ? cards : campsAround(cards, city);
+  return inArea.filter(
     (card) =>
-      (city === null || card.city === city) &&
       (maxPrice === null || priceOn(card, priceDay) <= maxPrice) &&
       (guests === null || (card.capacity ?? 0) >= guests) &&
       (minRating === null || (shownAverage(card) ?? 0) >= minRating) &&
@@ -43,17 +61,26 @@ export function filterCamps(cards: Card[], filters: Filters): Card[] {
   );
 }
 
-/** Each chosen facility counts as one. */
-export function activeFilterCount(filters: Filters): number {
-  const { city, priceDay, maxPrice, guests, facilities, minRating } = filters;
-  const chosen = [city, maxPrice, guests, minRating].filter((value) => value !== null);
-  return chosen.length + facilities.length + (priceDay === "weekend" ? 1 : 0);
+/** Counts the filters other than the city and the day. Each chosen facility counts as one. */
+export function activeFilterCount({ maxPrice, guests, facilities, minRating }: Filters): number {
+  return [maxPrice, guests, minRating].filter((value) => value !== null).length + facilities.length;
 }
 
-/** The cities that have camps, those with the most first. */
-export function citiesOf(cards: Card[]): { city: string; count: number }[] {
-  const counts = new Map<string, number>();
-  for (const { city } of cards) counts.set(city, (counts.get(city) ?? 0) + 1);
-  const cities = Array.from(counts, ([city, count]) => ({ city, count }));
-  return cities.sort((a, b) => b.count - a.count || (a.city < b.city ? -1 : 1));
+export function onlyCityAndDay({ city, priceDay }: Filters): Filters {
+  return { ...NO_FILTERS, city, priceDay };
+}
+
+/**
+ * The cities to filter by, with how many camps each would give. Those that the most camps name come
+ * first: by count, a large city's suburbs would push every other city down.
+ */
+export function citiesOf(cards: Card[], chosen: string | null): { city: string; count: number }[] {
+  const timesNamed = new Map(LARGE_CITIES.map((place) => [place.ar, 0]));
+  if (chosen !== null) timesNamed.set(chosen, 0);
+  for (const { city } of cards) timesNamed.set(city, (timesNamed.get(city) ?? 0) + 1);
+
+  return [...timesNamed]
+    .sort(([, a], [, b]) => b - a)
+    .map(([city]) => ({ city, count: campsAround(cards, city).length }))
+    .filter(({ city, count }) => count > 0 || city === chosen);
 }

@@ -89,7 +89,7 @@ const LARGE_CITY_NAMES = [
   "Al Baha",
   "Sakaka",
 ];
-const LARGE_CITIES = PLACES.filter((place) => LARGE_CITY_NAMES.includes(place.en));
+export const LARGE_CITIES = PLACES.filter((place) => LARGE_CITY_NAMES.includes(place.en));
 /** People name the large city unless a town is this many times nearer. */
 const LARGE_CITY_PULL = 3;
 
