@@ -1,50 +1,129 @@
-import { fillIn, tap } from "../helpers/actions";
-import { openApp } from "../helpers/app";
-import { setSignal } from "../helpers/device/network";
+import { screen } from "@testing-library/react-native";
+import { fillIn, signIn, tap } from "../helpers/actions";
 import { phone } from "../helpers/device/phone";
-import { openAsGuest, openCamp, see, seeInOrder } from "../helpers/steps";
-import { manager, publishedCamp } from "../helpers/world";
+import { openAs, openAsGuest, see, seeInOrder, seeNo, valueOf } from "../helpers/steps";
+import { camper, manager, publishedCamp } from "../helpers/world";
 
-describe("among three camps", () => {
-  const CAMP_NAMES = /^\w+ Camp$/;
+const SEARCH = "Search by camp name or number";
+const CAMP_NAMES = /^\w+ Camp$/;
+const NEWEST_FIRST = ["Far Camp", "Dear Camp", "Near Camp"];
+
+async function threeCamps() {
+  const owner = await manager();
+  await publishedCamp(owner, {
+    name: "Near Camp",
+    weekendPriceSar: "800",
+    capacity: "40",
+    facilities: ["قسمين"],
+    location: { lat: 24.8, lng: 46.7 },
+  });
+  await publishedCamp(owner, {
+    name: "Dear Camp",
+    weekendPriceSar: "1200",
+    capacity: "40",
+    city: "Al Uyaynah",
+    addressText: "Al Thumamah",
+  });
+  await publishedCamp(owner, {
+    name: "Far Camp",
+    city: "Jeddah",
+    location: { lat: 21.9, lng: 39.1 },
+  });
+}
+
+async function choose(subject: "City" | "Day" | "Sort by", option: string) {
+  await tap(new RegExp(`^${subject}: `));
+  await tap(option, "radio");
+}
+
+async function requireTwoSections() {
+  await tap("Filters");
+  await tap("Two sections", "checkbox");
+  await tap("Show 1 camp");
+}
+
+describe("a guest among three camps", () => {
+  let app;
 
   beforeEach(async () => {
-    const owner = await manager();
-    const roomy = { capacity: "40", facilities: ["twoSections"] };
-    await publishedCamp(owner, {
-      ...roomy,
-      name: "Near Camp",
-      weekendPriceSar: "800",
-      location: { lat: 24.8, lng: 46.7 },
-    });
-    await publishedCamp(owner, { ...roomy, name: "Dear Camp", weekendPriceSar: "1200" });
-    await publishedCamp(owner, {
-      ...roomy,
-      name: "Far Camp",
-      city: "Jeddah",
-      location: { lat: 21.9, lng: 39.1 },
-    });
-    await openAsGuest();
+    await threeCamps();
+    app = await openAsGuest();
+    await see("3 camps");
   });
 
-  test("filters narrow the list, with a live count", async () => {
-    await tap("Filters");
-    await tap("City");
-    await tap("Riyadh", "radio");
-    await tap("Two sections", "checkbox");
-    await fillIn("Guests", "٣٠");
-    await fillIn("Highest price (SAR)", "900");
-    await see("Show 2 camps");
+  test("finds a camp by its area", async () => {
+    await fillIn(SEARCH, "camps in thumamah");
 
-    await tap("Thursday and Friday", "radio");
+    await seeInOrder(CAMP_NAMES, ["Dear Camp"]);
+  });
+
+  test("gets the camps around a city too, and is told so", async () => {
+    await choose("City", "Riyadh");
+
+    await seeInOrder(CAMP_NAMES, ["Dear Camp", "Near Camp"]);
+    await see("In Riyadh and within 80 km of it");
+  });
+
+  test("sees beside each city how many camps it gives with the other filters", async () => {
+    await requireTwoSections();
+
+    await tap("City: All cities");
+
+    expect(await screen.findByRole("radio", { name: "Riyadh" })).toHaveTextContent(/1 camp$/);
+  });
+
+  test("has the chosen city again after a restart, but not the order", async () => {
+    await choose("City", "Riyadh");
+    await choose("Sort by", "Nearest");
+
+    await app.restart();
+
+    await seeInOrder(CAMP_NAMES, ["Dear Camp", "Near Camp"]);
+  });
+
+  test("sees the chosen day's price on a card, with its days", async () => {
+    await choose("Day", "Thursday and Friday");
+
+    const card = await screen.findByRole("button", { name: /^Near Camp/ });
+    expect(card).toHaveTextContent(/SAR 800 \/\snight\s?Thu and Fri/);
+  });
+
+  test("narrows the list by the chosen day's price, with a live count", async () => {
+    await choose("Day", "Thursday and Friday");
+    await tap("Filters");
+
+    await fillIn("Guests", "٣٠");
+    await see("Show 2 camps");
+    await fillIn("Highest price (SAR)", "900");
     await tap("Show 1 camp");
 
     await seeInOrder(CAMP_NAMES, ["Near Camp"]);
-    await see("SAR 800 / night");
   });
 
-  test("No camps match offers to clear the search and the filters", async () => {
-    await fillIn("Search by camp name or number", "nowhere");
+  test("finds the facilities under headings", async () => {
+    await tap("Filters");
+
+    await seeInOrder(/^(Essentials|Families|Reachable by saloon car|Fire and cooking|Kitchen)$/, [
+      "Essentials",
+      "Families",
+      "Reachable by saloon car",
+      "Fire and cooking",
+      "Kitchen",
+    ]);
+  });
+
+  test("keeps the city when clearing the filter sheet", async () => {
+    await choose("City", "Riyadh");
+    await requireTwoSections();
+    await tap("Filters");
+
+    await tap("Clear");
+
+    await see("Show 2 camps");
+  });
+
+  test("can clear a search that no camps match", async () => {
+    await fillIn(SEARCH, "nowhere");
     await see("No camps match");
 
     await tap("Clear search and filters");
@@ -52,33 +131,97 @@ describe("among three camps", () => {
     await see("3 camps");
   });
 
-  test("Nearest asks for location only when chosen, and shows distances", async () => {
-    await tap("Sort by: Newest");
-    expect(phone.wasAskedForLocation).toBe(false);
+  test("is offered all cities when the match is outside the chosen one", async () => {
+    await choose("City", "Riyadh");
+    await fillIn(SEARCH, "Far Camp (No. 3)");
 
-    await tap("Nearest", "radio");
+    await tap("Show all cities");
+
+    await seeInOrder(CAMP_NAMES, ["Far Camp"]);
+  });
+
+  test("is not asked for location just for opening the sort menu", async () => {
+    await tap("Sort by: Newest");
+
+    expect(phone.wasAskedForLocation).toBe(false);
+  });
+
+  test("sees distances when sorting by Nearest", async () => {
+    await choose("Sort by", "Nearest");
 
     await seeInOrder(CAMP_NAMES, ["Near Camp", "Dear Camp", "Far Camp"]);
     await see("9.9 km");
   });
 
-  test("Nearest with location denied explains, and keeps the order", async () => {
+  test("who denies location is told why the order stays", async () => {
     phone.allows.location = false;
-    await tap("Sort by: Newest");
 
-    await tap("Nearest", "radio");
+    await choose("Sort by", "Nearest");
 
     await see(/not allowed to see where you are/);
-    await seeInOrder(CAMP_NAMES, ["Far Camp", "Dear Camp", "Near Camp"]);
+    await seeInOrder(CAMP_NAMES, NEWEST_FIRST);
   });
 
-  test("on the map a cluster splits, and a pin opens its camp's card", async () => {
-    await see("3 camps");
-    await tap("Map");
+  test("keeps the search after signing in", async () => {
+    await fillIn(SEARCH, "dear");
+    await see("1 camp");
+    await tap("Profile");
 
-    await tap("2 camps");
-    await tap("Near Camp");
+    await signIn(await camper());
 
-    await see("No. 1 · Riyadh");
+    await seeInOrder(CAMP_NAMES, ["Dear Camp"]);
   });
+
+  describe("on the map", () => {
+    beforeEach(() => tap("Map"));
+
+    test("splits a cluster, and opens a pin's card with the days of its price", async () => {
+      await tap("2 camps");
+      await tap("Near Camp");
+
+      const card = await screen.findByRole("button", { name: /No\. 1 · Riyadh/ });
+      expect(card).toHaveTextContent(/SAR 350 \/\snight\s?Weekdays/);
+    });
+
+    test("filters the pins", async () => {
+      await requireTwoSections();
+
+      await screen.findByRole("button", { name: "Near Camp" });
+      expect(screen.queryByRole("button", { name: "Far Camp" })).toBeNull();
+    });
+
+    test("is taken to the city just chosen", async () => {
+      await tap("2 camps");
+
+      await choose("City", "Jeddah");
+
+      expect(await screen.findByRole("button", { name: "Far Camp" })).toBeOnTheScreen();
+    });
+
+    test("is told when no camps match", async () => {
+      await tap("Filters");
+      await fillIn("Guests", "500");
+
+      await tap("Show 0 camps");
+
+      await see("No camps match");
+    });
+  });
+});
+
+test("after a sign-out, the next person sees nothing of what the last one looked for", async () => {
+  await threeCamps();
+  await openAs(await camper());
+  await choose("Sort by", "Nearest");
+  await choose("City", "Riyadh");
+  await fillIn(SEARCH, "dear");
+  await see("1 camp");
+
+  await tap("Profile");
+  await tap("Sign out");
+  await tap("Continue as guest");
+
+  await seeInOrder(CAMP_NAMES, NEWEST_FIRST);
+  await seeNo(/km/);
+  expect(await valueOf(SEARCH)).toBe("");
 });

@@ -18,3 +18,18 @@ export function useFoundCards(): Card[] {
     [sorted, filters, search],
   );
 }
+
+/** The same cards unsorted, which is enough to count them or to put them on the map. */
+export function useMatchingCards(): Card[] {
+  return useMatchesIn(useFinder().filters.city);
+}
+
+/** The cards that would match if `city` were the chosen one. Null is every city. */
+export function useMatchesIn(city: string | null): Card[] {
+  const cards = useCards();
+  const { search, filters } = useFinder();
+  return useMemo(
+    () => searchCamps(filterCamps(cards, { ...filters, city }), search),
+    [cards, filters, city, search],
+  );
+}

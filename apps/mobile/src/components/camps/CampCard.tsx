@@ -1,4 +1,4 @@
-import { cityName, distanceKm, priceOn, type Card, type PriceDay, type Spot } from "@mashta/domain";
+import { cityName, distanceKm, type Card, type PriceDay, type Spot } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,26 +10,25 @@ import { CampCover } from "./CampCover";
 import { HeartButton } from "./HeartButton";
 import { Icon } from "../controls/Icon";
 import { Row, Wrap } from "../layout/containers";
-import { Price } from "./Price";
+import { DayPrice } from "./Price";
 import { Rating } from "../reviews/Rating";
 import { Tag } from "../controls/Tag";
 import { Caption, Text } from "../controls/Text";
 import { Touchable } from "../controls/Touchable";
 
-type CampCardProps = { card: Card; priceDay?: PriceDay; origin?: Spot | null };
+type CampCardProps = { card: Card; priceDay: PriceDay; origin: Spot | null };
 
-export const CampCard = memo(function CampCard({
-  card,
-  priceDay = "weekday",
-  origin,
-}: CampCardProps) {
+export const CampCard = memo(function CampCard({ card, priceDay, origin }: CampCardProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const navigation = useNavigation();
 
   return (
     <View style={styles.card}>
-      <Touchable onPress={() => navigation.navigate("CampDetail", { campId: card.id })}>
+      <Touchable
+        onPress={() => navigation.navigate("CampDetail", { campId: card.id })}
+        style={styles.growing}
+      >
         <CampCover coverKey={card.coverKey} style={styles.cover}>
           <Tag tone="overPhoto" label={t("camp.number", { number: card.campNumber })} />
           {origin && <Tag tone="overPhoto" label={formatKilometres(t, distanceKm(origin, card))} />}
@@ -38,7 +37,7 @@ export const CampCard = memo(function CampCard({
           <Text variant="strong" numberOfLines={2}>
             {card.name}
           </Text>
-          <Price riyals={priceOn(card, priceDay)} unit={card.priceUnit} />
+          <DayPrice camp={card} day={priceDay} />
           <Wrap style={styles.lastLine}>
             <Row gap={3} style={styles.shrinking}>
               <Icon name="location-outline" size={14} color="secondary" />
@@ -67,8 +66,10 @@ const styles = StyleSheet.create({
     borderTopStartRadius: corners.card,
     borderTopEndRadius: corners.card,
   },
-  facts: { paddingHorizontal: 10, paddingVertical: spacing.sm },
-  lastLine: { justifyContent: "space-between" },
+  growing: { flexGrow: 1 },
+  facts: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: spacing.sm },
+  // Level with that of the next card, whose name or price may take more lines.
+  lastLine: { marginTop: "auto", justifyContent: "space-between" },
   shrinking: { flexShrink: 1 },
   heart: { position: "absolute", top: 0, end: 0 },
 });

@@ -1,9 +1,11 @@
+import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 import { Divider } from "../layout/containers";
 import { OptionRow } from "./Menu";
 
 type OptionListProps<Value> = {
+  header?: ReactElement;
   options: { value: Value; label: string; aside?: string }[];
   chosen: Value;
   onChoose: (value: Value) => void;
@@ -22,6 +24,7 @@ export function OptionList<Value extends string | null>(props: OptionListProps<V
           onPress={() => props.onChoose(value)}
         />
       )}
+      ListHeaderComponent={props.header}
       ItemSeparatorComponent={Divider}
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ type NumberFilterProps = {
   onChange: (value: number | null) => void;
 };
 
-/** A number that filters as it is typed. Text that is no number filters nothing, and says why. */
+/** A number that filters as it is typed. Other text filters nothing, and shows an error. */
 export function NumberFilter({ label, rule, value, onChange }: NumberFilterProps) {
   const [text, setText] = useState(String(value ?? ""));
   const issue = rule.safeParse(text).error?.issues[0];

@@ -1,52 +1,49 @@
-import { useNavigation } from "@react-navigation/native";
+import { cityName, LIMITS, placeOf } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../components/controls/Chip";
-import { Column, Wrap } from "../../components/layout/containers";
-import { Notice } from "../../components/feedback/Notice";
 import { Caption, Heading } from "../../components/controls/Text";
-import { useRoom } from "../../components/layout/useRoom";
+import { Wrap } from "../../components/layout/containers";
+import { ModerationChip } from "../../components/moderation/ModerationChip";
 import { useFinder } from "../../context/FinderContext";
 import { useAccount } from "../../hooks/useAccount";
-import { MapChip } from "./MapChip";
+import { useLanguage } from "../../hooks/useLanguage";
+import { MyCampsChip } from "../myCamps/MyCampsChip";
+import { SortChip } from "./SortChip";
 
-export function ResultsHeading({ count, isPartial }: { count: number; isPartial?: boolean }) {
+export function ResultsHeading({ count }: { count: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { filters } = useFinder();
-  const { isNarrow } = useRoom();
   const role = useAccount().data?.role;
+  const hasResults = count > 0;
 
   return (
-    <Column>
-      <Wrap>
+    <View>
+      <Wrap style={styles.row}>
         <View style={styles.count}>
-          {count > 0 && <Heading>{t("list.count", { count })}</Heading>}
+          {hasResults && <Heading>{t("list.count", { count })}</Heading>}
         </View>
-        {isNarrow && count > 0 && <MapChip />}
-        {role === "manager" && (
-          <Chip
-            look="tinted"
-            icon="storefront-outline"
-            label={t("myCamps.title")}
-            onPress={() => navigation.navigate("MyCamps")}
-          />
-        )}
-        {role === "supervisor" && (
-          <Chip
-            look="tinted"
-            icon="shield-outline"
-            label={t("moderation.title")}
-            onPress={() => navigation.navigate("Moderation")}
-          />
-        )}
+        {hasResults && <SortChip />}
+        {role === "manager" && <MyCampsChip />}
+        {role === "supervisor" && <ModerationChip />}
       </Wrap>
-      {count > 0 && filters.priceDay === "weekend" && <Caption>{t("list.weekendPrices")}</Caption>}
-      {isPartial && <Notice tone="warning" message={t("list.partial")} />}
-    </Column>
+      {hasResults && <CityReach />}
+    </View>
+  );
+}
+
+/** Explains why camps of other towns are listed. A city that an owner typed has no radius. */
+function CityReach() {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { city } = useFinder().filters;
+  if (city === null || !placeOf(city)) return null;
+  return (
+    <Caption>
+      {t("list.cityReach", { city: cityName(city, language), km: LIMITS.cityRadiusKm })}
+    </Caption>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { justifyContent: "flex-end" },
   count: { flexGrow: 1 },
 });

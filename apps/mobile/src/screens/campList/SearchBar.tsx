@@ -1,4 +1,3 @@
-import { activeFilterCount } from "@mashta/domain";
 import debounce from "lodash/debounce";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,21 +5,19 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../components/controls/Icon";
 import { IconButton } from "../../components/controls/IconButton";
 import { Row } from "../../components/layout/containers";
-import { Text } from "../../components/controls/Text";
 import { BareInput } from "../../components/forms/TextField";
-import { Touchable } from "../../components/controls/Touchable";
 import { useFinder } from "../../context/FinderContext";
-import { colors, corners, sizes, spacing } from "../../theme";
+import { colors, corners, spacing } from "../../theme";
+import { FilterButton } from "./FilterButton";
 
 const DEBOUNCE_MS = 300;
 
-export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }) {
+export function SearchBar() {
   const { t } = useTranslation();
-  const { search, filters, change } = useFinder();
-  // Keystrokes stay here until typing pauses, so that they redraw nothing but this bar.
+  const { search, change } = useFinder();
+  // Keystrokes stay here until typing pauses, so that they re-render only this bar.
   const [typing, setTyping] = useState<string | null>(null);
   const text = typing ?? search;
-  const filterCount = activeFilterCount(filters);
 
   const searchSoon = useMemo(
     () =>
@@ -57,14 +54,7 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }) {
           onPress={() => type("")}
         />
       )}
-      <Touchable aria-label={t("filters.title")} onPress={onOpenFilters} style={styles.filters}>
-        <Icon name="options-outline" color="inverse" />
-        {filterCount > 0 && (
-          <Text variant="chip" color="inverse">
-            {filterCount}
-          </Text>
-        )}
-      </Touchable>
+      <FilterButton />
     </Row>
   );
 }
@@ -77,14 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.page,
-  },
-  filters: {
-    height: sizes.touch,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    paddingHorizontal: spacing.gap,
-    borderRadius: corners.input,
-    backgroundColor: colors.primary,
   },
 });

@@ -1,23 +1,27 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Fill } from "../../components/layout/containers";
+import { Fill, Row } from "../../components/layout/containers";
 import { OfflineBanner } from "../../components/feedback/OfflineBanner";
 import { Screen } from "../../components/layout/Screen";
 import { Tag } from "../../components/controls/Tag";
 import { useServices } from "../../context/appContexts";
 import { useDirectory } from "../../hooks/useDirectory";
-import { useFoundCards } from "../../hooks/useFoundCards";
+import { useMatchingCards } from "../../hooks/useFoundCards";
 import type { MapPin } from "../../services/maps";
-import { areaAround, clusterCamps } from "./clusters";
+import { FilterButton } from "../campList/FilterButton";
+import { clusterCamps } from "./clusters";
+import { MapFilters } from "./MapFilters";
+import { MapNotice } from "./MapNotice";
 import { PinCards } from "./PinCards";
+import { useMapFocus } from "./useMapFocus";
 
 export function CampMapScreen() {
   const { t } = useTranslation();
   const { maps } = useServices();
   const directory = useDirectory();
-  const found = useFoundCards();
+  const found = useMatchingCards();
   const clusters = useMemo(() => clusterCamps(found), [found]);
-  const [focus, setFocus] = useState(() => areaAround(found));
+  const [focus, setFocus] = useMapFocus(found);
   const [visibleArea, setVisibleArea] = useState(focus);
   const [openedIds, setOpenedIds] = useState<Set<string> | null>(null);
 
@@ -40,7 +44,14 @@ export function CampMapScreen() {
   return (
     <Screen
       title={t("map.title")}
-      action={<Tag tone="primary" label={t("list.count", { count: found.length })} />}
+      action={
+        <Row>
+          {found.length > 0 && (
+            <Tag tone="primary" label={t("list.count", { count: found.length })} />
+          )}
+          <FilterButton />
+        </Row>
+      }
     >
       <OfflineBanner query={directory} />
       <Fill>
@@ -50,6 +61,9 @@ export function CampMapScreen() {
           onPinPress={openPin}
           onAreaChange={setVisibleArea}
         />
+        <MapFilters>
+          <MapNotice hasPins={found.length > 0} />
+        </MapFilters>
         {shownCards.length > 0 && (
           <PinCards cards={shownCards} onClose={() => setOpenedIds(null)} />
         )}

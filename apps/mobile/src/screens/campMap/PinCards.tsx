@@ -1,11 +1,11 @@
-import { priceOn, type Card } from "@mashta/domain";
+import type { Card } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CampTitle } from "../../components/camps/CampTitle";
 import { IconButton } from "../../components/controls/IconButton";
 import { ItemList } from "../../components/lists/ItemList";
-import { Price } from "../../components/camps/Price";
+import { DayPrice } from "../../components/camps/Price";
 import { Rating } from "../../components/reviews/Rating";
 import { WideCard } from "../../components/camps/WideCard";
 import { useFinder } from "../../context/FinderContext";
@@ -33,7 +33,7 @@ function PinCard({ card }: { card: Card }) {
       onPress={() => navigation.navigate("CampDetail", { campId: card.id })}
     >
       <CampTitle camp={card} />
-      <Price riyals={priceOn(card, filters.priceDay)} unit={card.priceUnit} />
+      <DayPrice camp={card} day={filters.priceDay} />
       <Rating totals={card} />
     </WideCard>
   );

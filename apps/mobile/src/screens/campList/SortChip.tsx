@@ -7,8 +7,22 @@ import { SheetBody } from "../../components/sheets/SheetBody";
 import { useFinder } from "../../context/FinderContext";
 import { useSheet } from "../../context/SheetContext";
 import { locateMe } from "../../device/location";
+import { SheetChip } from "./SheetChip";
 
-export function SortSheet() {
+export function SortChip() {
+  const { t } = useTranslation();
+  const { sort } = useFinder();
+  return (
+    <SheetChip
+      icon="swap-vertical-outline"
+      subject={t("sort.title")}
+      choice={t(`sort.${sort}`)}
+      sheet={<SortSheet />}
+    />
+  );
+}
+
+function SortSheet() {
   const { t } = useTranslation();
   const sheet = useSheet();
   const finder = useFinder();

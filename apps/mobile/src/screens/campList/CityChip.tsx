@@ -1,0 +1,59 @@
+import { citiesOf, cityName, LIMITS } from "@mashta/domain";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { OptionList } from "../../components/controls/OptionList";
+import { Caption } from "../../components/controls/Text";
+import { SheetTitle } from "../../components/sheets/SheetBody";
+import { useFinder } from "../../context/FinderContext";
+import { useSheet } from "../../context/SheetContext";
+import { useMatchesIn } from "../../hooks/useFoundCards";
+import { useLanguage } from "../../hooks/useLanguage";
+import { SheetChip } from "./SheetChip";
+
+export function CityChip() {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { city } = useFinder().filters;
+  return (
+    <SheetChip
+      icon="location"
+      subject={t("filters.city")}
+      choice={city === null ? t("filters.allCities") : cityName(city, language)}
+      isActive={city !== null}
+      sheet={<CitySheet />}
+    />
+  );
+}
+
+/** Each count is what the list would show for that city, with the search and the other filters. */
+function CitySheet() {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const sheet = useSheet();
+  const { filters, changeFilters } = useFinder();
+  const anywhere = useMatchesIn(null);
+  const cities = useMemo(() => citiesOf(anywhere, filters.city), [anywhere, filters.city]);
+
+  const options = [{ city: null, count: anywhere.length }, ...cities].map(({ city, count }) => ({
+    value: city,
+    label: city === null ? t("filters.allCities") : cityName(city, language),
+    aside: t("list.count", { count }),
+  }));
+
+  function choose(city: string | null) {
+    changeFilters({ city });
+    sheet.close();
+  }
+
+  return (
+    <>
+      <SheetTitle title={t("filters.city")} />
+      <OptionList
+        header={<Caption>{t("filters.cityHint", { km: LIMITS.cityRadiusKm })}</Caption>}
+        options={options}
+        chosen={filters.city}
+        onChoose={choose}
+      />
+    </>
+  );
+}
