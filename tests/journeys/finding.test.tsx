@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { t } from "i18next";
 import { fillIn, signIn, tap } from "../helpers/actions";
 import { phone } from "../helpers/device/phone";
+import { dropRequests, holdResponse } from "../helpers/interruptions";
 import { openAs, openAsGuest, see, seeInOrder, seeNo, valueOf } from "../helpers/steps";
-import { camper, manager, publishedCamp } from "../helpers/world";
+import { camper, manager, overwrite, publishedCamp } from "../helpers/world";
 
 const SEARCH = "Search by camp name or number";
 const CAMP_NAMES = /^\w+ Camp$/;
@@ -224,4 +226,49 @@ test("after a sign-out, the next person sees nothing of what the last one looked
   await seeInOrder(CAMP_NAMES, NEWEST_FIRST);
   await seeNo(/km/);
   expect(await valueOf(SEARCH)).toBe("");
+});
+
+describe("before the last page of camps is in", () => {
+  const LAST_PAGE = "/directory/0";
+
+  beforeEach(async () => {
+    const owner = await manager();
+    await publishedCamp(owner, { name: "Old Camp", facilities: ["twoSections"] });
+    await overwrite("counters/campNumber", { value: 200 });
+    await publishedCamp(owner, { name: "New Camp" });
+  });
+
+  test.each(["list", "map"])("an empty %s says that camps are still loading", async (view) => {
+    holdResponse(LAST_PAGE);
+    await openAsGuest();
+    await see("New Camp");
+    if (view === "map") await tap("Map");
+
+    await tap("Filters");
+    await tap("Two sections", "checkbox");
+    await tap("Show camps");
+
+    await see("Camps are still loading…");
+    await seeNo(/No camps/);
+  });
+
+  test("a load that has stopped says so, and Retry finishes it", async () => {
+    const outage = dropRequests(LAST_PAGE);
+    await openAsGuest();
+    await see("Some camps have not loaded yet.");
+    outage.stop();
+
+    await tap("Retry");
+
+    await see("2 camps");
+    await seeNo(/not loaded|still loading/);
+  });
+});
+
+test("No camps yet invites an owner to list one", async () => {
+  await openAsGuest();
+
+  await see("No camps yet");
+
+  await see(t("auth.listCamp"));
 });

@@ -1,34 +1,24 @@
 import type { Card } from "@mashta/domain";
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { FlatList } from "react-native";
 import { CampCard } from "../../components/camps/CampCard";
 import { QueryList } from "../../components/lists/QueryList";
 import { Column } from "../../components/layout/containers";
 import { Page } from "../../components/layout/Screen";
 import { useFinder } from "../../context/FinderContext";
-import { useAccount } from "../../hooks/useAccount";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFoundCards } from "../../hooks/useFoundCards";
-import { only, type ScreenProps } from "../../navigation/routes";
 import { NoCampsMatch, NoCampsYet } from "./EmptyList";
 import { ListHeader } from "./ListHeader";
 import { MapButton, MapButtonSpace } from "./MapButton";
 import { ResultsHeading } from "./ResultsHeading";
 import { StillLoading } from "./StillLoading";
 
-export function CampListScreen({ navigation }: ScreenProps<"CampList">) {
+export function CampListScreen() {
   const directory = useDirectory();
   const found = useFoundCards();
   const { search, filters, sort, origin } = useFinder();
   const list = useRef<FlatList<Card>>(null);
-  const isAccountUnfinished = useAccount().data === null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isAccountUnfinished) navigation.reset(only("FinishAccount"));
-    }, [isAccountUnfinished, navigation]),
-  );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,21 +1,28 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/controls/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import type { QueryStatus } from "../../components/feedback/NotLoaded";
+import { Column } from "../../components/layout/containers";
+import type { ReadStatus } from "../../hooks/useReadStatus";
+import { spacing } from "../../theme";
+import { ListCampInvitation } from "../auth/ListCampInvitation";
 import { useWiderSearch } from "./useWiderSearch";
 
-export function NoCampsYet({ directory }: { directory: QueryStatus }) {
+export function NoCampsYet({ directory }: { directory: ReadStatus }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon="bonfire-outline"
-      title={t("list.empty")}
-      hint={t("list.emptyHint")}
-      action={{
-        label: t("list.refresh"),
-        onPress: directory.refetch,
-        isBusy: directory.isFetching,
-      }}
-    />
+    <>
+      <EmptyState icon="bonfire-outline" title={t("list.empty")} hint={t("list.emptyHint")} />
+      <Column style={styles.actions}>
+        <ListCampInvitation />
+        <Button
+          look="outlined"
+          label={t("list.refresh")}
+          isBusy={directory.isFetching}
+          onPress={directory.refetch}
+        />
+      </Column>
+    </>
   );
 }
 
@@ -24,3 +31,7 @@ export function NoCampsMatch() {
   const { hint, action } = useWiderSearch(t("list.clear"));
   return <EmptyState icon="search-outline" title={t("list.noMatch")} hint={hint} action={action} />;
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -spacing.lg, paddingHorizontal: spacing.lg },
+});

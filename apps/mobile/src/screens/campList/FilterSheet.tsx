@@ -11,7 +11,7 @@ import { SheetBody } from "../../components/sheets/SheetBody";
 import { Text } from "../../components/controls/Text";
 import { useFinder } from "../../context/FinderContext";
 import { useSheet } from "../../context/SheetContext";
-import { useHeldDirectory } from "../../hooks/useDirectory";
+import { useIsDirectoryComplete } from "../../hooks/useDirectory";
 import { useMatchingCards } from "../../hooks/useFoundCards";
 import { spacing } from "../../theme";
 import { NumberFilter } from "./NumberFilter";
@@ -24,7 +24,7 @@ export function FilterSheet() {
   const sheet = useSheet();
   const { filters, changeFilters } = useFinder();
   const count = useMatchingCards().length;
-  const hasEveryCamp = useHeldDirectory()?.isPartial === false;
+  const hasEveryCamp = useIsDirectoryComplete();
   const showLabel = hasEveryCamp ? t("filters.show", { count }) : t("filters.showCamps");
 
   function clear() {

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Caption } from "../../components/controls/Text";
-import type { QueryStatus } from "../../components/feedback/NotLoaded";
 import { Notice } from "../../components/feedback/Notice";
 import { Fill, Row } from "../../components/layout/containers";
+import type { ReadStatus } from "../../hooks/useReadStatus";
 import { colors, corners, sizes, spacing } from "../../theme";
 
 /** Says that the phone does not have every camp yet, and offers Retry if loading has stopped. */
-export function StillLoading({ directory }: { directory: QueryStatus }) {
+export function StillLoading({ directory }: { directory: ReadStatus }) {
   const { t } = useTranslation();
   if (!directory.isFetching) {
     const retry = { label: t("common.retry"), onPress: directory.refetch };
