@@ -8,7 +8,7 @@ test("check 3, draft camp: a name alone is saved as a numbered draft that a gues
   await startNewCamp();
 
   await fillIn("Camp name", "Sidra Camp");
-  await tap("Save");
+  await tap("Save draft");
 
   await see("Saved as a draft");
   expect(await storedIn("camps")).toMatchObject([{ status: "draft", campNumber: 1 }]);
@@ -32,15 +32,21 @@ test("check 4, publish camp: price, phone, city and a pin publish the draft", as
   await tap("Set location");
   await tapMapCentre();
   await tap("Confirm location");
-  await tap("Save");
+  await tap("Publish");
 
   await see("Your camp is published");
   expect(await storedIn("camps")).toMatchObject([
-    { status: "published", priceSar: 350, phone: "+966551234567", city: "الدرعية" },
+    {
+      status: "published",
+      priceSar: 350,
+      phone: "+966551234567",
+      city: "الدرعية",
+    },
   ]);
   await tap("Back");
   await openCamp();
   expect(screen.getByLabelText("The camp on the map")).toBeOnTheScreen();
+  await tap("Coordinates");
   await see("24.71360, 46.67530");
 });
 
@@ -50,7 +56,7 @@ test("check 5, invalid phone: an inline error shows and nothing is saved", async
 
   await fillIn("Camp name", "Sidra Camp");
   await fillIn("Phone", "12345");
-  await tap("Save");
+  await tap("Save draft");
 
   await see("Enter a Saudi mobile number: 05 and 8 more digits.");
   expect(await storedIn("camps")).toEqual([]);

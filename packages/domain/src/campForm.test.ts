@@ -1,5 +1,12 @@
+import { anyText, forAll } from "../testing/properties";
 import { sampleCamp } from "../testing/samples";
-import { BLANK_CAMP_FORM, campFormOf, campFormSchema, missingInForm } from "./campForm";
+import {
+  BLANK_CAMP_FORM,
+  campFormOf,
+  campFormSchema,
+  differingFields,
+  missingInForm,
+} from "./campForm";
 
 const parse = (typed) => campFormSchema.safeParse({ ...BLANK_CAMP_FORM, name: "السدرة", ...typed });
 const tags = (count) => Array.from({ length: count }, (_, index) => `tag ${index}`);
@@ -52,4 +59,26 @@ test("a field that is filled in wrongly is still missing for publishing", () => 
 
 test.each(["ـــ", "\u064E\u064E\u064E"])("%j has no letters, and is no name", (name) => {
   expect(campFormSchema.shape.name.safeParse(name).success).toBe(false);
+});
+
+describe("comparing forms", () => {
+  const saved = campFormOf(sampleCamp({ priceSar: 350, phone: "+966500000001", city: "الرياض" }));
+
+  test("the same values typed in another way are no difference", () => {
+    const typed = { ...saved, priceSar: "٣٥٠", phone: "+966 50 000 0001", city: "riyadh" };
+
+    expect(differingFields(saved, typed)).toEqual([]);
+  });
+
+  test("a field that is filled in wrongly differs from an empty one", () => {
+    expect(differingFields(saved, { ...saved, capacity: "many" })).toEqual(["capacity"]);
+  });
+
+  test("whatever text is sent, the camp that stores it does not differ from it", () => {
+    forAll(anyText, (text) => {
+      const sent = { ...saved, addressText: text, description: text };
+      const stored = campFormSchema.safeParse(sent).data;
+      if (stored) expect(differingFields(campFormOf(sampleCamp(stored)), sent)).toEqual([]);
+    });
+  });
 });

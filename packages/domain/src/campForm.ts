@@ -44,6 +44,7 @@ export const campFormSchema = z.strictObject({
 });
 export type CampForm = z.input<typeof campFormSchema>;
 export type ParsedCampForm = z.output<typeof campFormSchema>;
+export type CampField = keyof CampForm;
 
 export const BLANK_CAMP_FORM: CampForm = {
   name: "",
@@ -76,6 +77,18 @@ export function campFormOf(camp: Camp): CampForm {
     features: camp.features,
     description: camp.description,
   };
+}
+
+/** A field as it would be stored, or as typed when it is not valid. */
+function comparable(form: CampForm, field: CampField): string {
+  const parsed = campFormSchema.shape[field].safeParse(form[field]);
+  return JSON.stringify(parsed.success ? parsed.data : form[field]);
+}
+
+/** The fields that two forms would store differently. "٣٥٠" and "350" are the same price. */
+export function differingFields(one: CampForm, other: CampForm): CampField[] {
+  const fields = campFormSchema.keyof().options;
+  return fields.filter((field) => comparable(one, field) !== comparable(other, field));
 }
 
 /** What a form still lacks to be published. A field that is filled in wrongly counts as missing. */

@@ -1,5 +1,5 @@
 import { anySpot, anyText, forAll } from "../testing/properties";
-import { parseMapLink, whyNotAMapLink } from "./mapLink";
+import { followableLinkIn, parseMapLink, whyNotAMapLink } from "./mapLink";
 
 const CAMP = { lat: 25.2125, lng: 46.6375 };
 const GOOGLE = "https://www.google.com/maps";
@@ -134,4 +134,32 @@ test("a link is found whatever text surrounds it", () => {
   forAll(anyText, (text) =>
     expect(parseMapLink(`${text} ${GOOGLE}?q=25.2125,46.6375 ${text}`)).toEqual(CAMP),
   );
+});
+
+test.each([
+  ["https://maps.app.goo.gl/Qw3_r-Ty?g_st=iw", "https://maps.app.goo.gl/Qw3_r-Ty"],
+  ["الموقع:\u200Fhttps://maps.app.goo.gl/Qw3rTy.", "https://maps.app.goo.gl/Qw3rTy"],
+  ["HTTP://Maps.App.Goo.gl/Qw3rTy", "https://maps.app.goo.gl/Qw3rTy"],
+  ["goo.gl/maps/Qw3rTy", "https://goo.gl/maps/Qw3rTy"],
+  ["https://maps.apple/p/Qw3.r~Ty", "https://maps.apple/p/Qw3.r~Ty"],
+])("%j is followed as %s", (text, link) => {
+  expect(followableLinkIn(text)).toBe(link);
+});
+
+test.each([
+  "https://maps.app.goo.gl/",
+  "https://goo.gl/Qw3rTy",
+  "https://bit.ly/Qw3rTy",
+  "https://maps.app.goo.gl.example.test/Qw3rTy",
+  "https://maps.app.goo.gl@example.test/Qw3rTy",
+  "https://not-maps.app.goo.gl/Qw3rTy",
+])("%s is not followed", (text) => {
+  expect(followableLinkIn(text)).toBeNull();
+});
+
+test("no text around a short link changes the host that is contacted", () => {
+  forAll(anyText, (text) => {
+    const link = followableLinkIn(`${text} maps.app.goo.gl/a${text}`);
+    expect(new URL(link).origin).toBe("https://maps.app.goo.gl");
+  });
 });

@@ -27,6 +27,10 @@ export function saveCamp(firebase: FirebaseHandles, input: CallInput<"saveCamp">
   return call(firebase, "saveCamp", input);
 }
 
+export function setCampPaused(firebase: FirebaseHandles, input: CallInput<"setCampPaused">) {
+  return call(firebase, "setCampPaused", input);
+}
+
 export function confirmCamp(firebase: FirebaseHandles, campId: string) {
   return call(firebase, "confirmCamp", { campId });
 }

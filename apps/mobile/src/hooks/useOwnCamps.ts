@@ -1,7 +1,16 @@
-import { campIdFor, type CallInput, type Camp } from "@mashta/domain";
+import {
+  campFormOf,
+  campIdFor,
+  differingFields,
+  Problem,
+  problemOf,
+  type CallInput,
+  type Camp,
+} from "@mashta/domain";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import * as campsApi from "../api/ownCampsApi";
+import { fetchCamp } from "../api/campsApi";
+import * as ownCampsApi from "../api/ownCampsApi";
 import { showChangedCamp, showDeletedCamp } from "../cache/campUpdates";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices } from "../context/appContexts";
@@ -11,19 +20,10 @@ const newestFirst = (camps: Camp[]) => [...camps].sort((a, b) => b.campNumber - 
 
 export function useOwnCamps({ enabled } = { enabled: true }) {
   const { firebase } = useServices();
-  const { uploadQueue } = usePhoneCache();
   const uid = useUid();
-
-  async function fetchOwnCamps(ownerId: string) {
-    const camps = await campsApi.fetchOwnCamps(firebase, ownerId);
-    // A first save whose answer was lost has left its photos held.
-    for (const camp of camps) uploadQueue.release(camp.id);
-    return camps;
-  }
-
   return useQuery({
     queryKey: keys.ownCamps(uid),
-    queryFn: uid ? () => fetchOwnCamps(uid) : skipToken,
+    queryFn: uid ? () => ownCampsApi.fetchOwnCamps(firebase, uid) : skipToken,
     select: newestFirst,
     enabled,
   });
@@ -38,20 +38,45 @@ export function useCampActions() {
   const { firebase } = useServices();
   const cache = usePhoneCache();
 
+  /** A write that is refused as stale has still succeeded if the camp holds what it sent. */
+  async function settle(campId: string, write: Promise<Camp>, holdsIt: (camp: Camp) => boolean) {
+    const camp = await write.catch(async (error: unknown) => {
+      if (problemOf(error) === "campGone") return null;
+      if (problemOf(error) !== "staleRevision") throw error;
+      const latest = await fetchCamp(firebase, campId);
+      if (!latest || holdsIt(latest)) return latest;
+      showChangedCamp(cache, latest);
+      throw error;
+    });
+    if (!camp) {
+      showDeletedCamp(cache, campId);
+      throw new Problem("campGone");
+    }
+    showChangedCamp(cache, camp);
+    return camp;
+  }
+
   return {
-    save: async (input: CallInput<"saveCamp">) => {
-      const camp = await campsApi.saveCamp(firebase, input);
-      showChangedCamp(cache, camp);
-      cache.uploadQueue.release(camp.id);
-      return camp;
-    },
+    save: (input: CallInput<"saveCamp">) =>
+      settle(
+        input.campId,
+        ownCampsApi.saveCamp(firebase, input),
+        (camp) => differingFields(campFormOf(camp), input.form).length === 0,
+      ),
+
+    setPaused: ({ id: campId, revision }: Camp, paused: boolean) =>
+      settle(
+        campId,
+        ownCampsApi.setCampPaused(firebase, { campId, revision, paused }),
+        (camp) => camp.paused === paused,
+      ),
 
     confirm: async (campId: string) => {
-      showChangedCamp(cache, await campsApi.confirmCamp(firebase, campId));
+      showChangedCamp(cache, await ownCampsApi.confirmCamp(firebase, campId));
     },
 
     delete: async (campId: string) => {
-      await campsApi.deleteCamp(firebase, campId);
+      await ownCampsApi.deleteCamp(firebase, campId);
       showDeletedCamp(cache, campId);
     },
   };

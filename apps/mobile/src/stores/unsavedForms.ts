@@ -1,34 +1,33 @@
-import { priceUnitSchema, spotSchema, type CampForm } from "@mashta/domain";
+import { differingFields, type Camp, type CampField } from "@mashta/domain";
 import { z } from "zod";
 import { openPersistedStore } from "./persistedStore";
-
-/** The form as typed, right or wrong. */
-const typedFormSchema = z.object({
-  name: z.string(),
-  priceSar: z.string(),
-  weekendPriceSar: z.string(),
-  priceUnit: priceUnitSchema,
-  phone: z.string(),
-  city: z.string(),
-  location: spotSchema.nullable(),
-  addressText: z.string(),
-  capacity: z.string(),
-  facilities: z.array(z.string()),
-  features: z.array(z.string()),
-  description: z.string(),
-}) satisfies z.ZodType<CampForm>;
+import { formToSave, typedFormSchema, type TypedForm } from "./typedCampForm";
 
 const unsavedFormSchema = z.object({
   campId: z.string(),
   isNew: z.boolean(),
-  /** Only the fields that differ from the saved camp. */
+  /** The fields that the owner has touched. */
   changes: typedFormSchema.partial(),
+  /** What the form held before the first change. */
+  original: typedFormSchema.partial().optional(),
+  /** The revision that was named by a save with no known outcome. */
+  sentRevision: z.int().optional(),
 });
-type UnsavedForm = z.infer<typeof unsavedFormSchema>;
+export type UnsavedForm = z.infer<typeof unsavedFormSchema>;
+
+/** A save may still land for as long as the camp has the revision that it named. */
+export function isOutcomeUnknown({ sentRevision }: UnsavedForm, camp: Camp | undefined): boolean {
+  return sentRevision === (camp?.revision ?? 0);
+}
+
+/** The fields that saving this form would change. */
+export function unsavedFields({ changes }: UnsavedForm, saved: TypedForm): CampField[] {
+  return differingFields(saved, formToSave({ ...saved, ...changes }));
+}
 
 export type UnsavedForms = Awaited<ReturnType<typeof openUnsavedForms>>;
 
-/** Camp forms that were being edited, so that they come back after the app is killed. */
+/** Camp forms that are being edited or were kept for later. They outlast the app being killed. */
 export async function openUnsavedForms() {
   const store = await openPersistedStore({
     key: "mashta.unsavedForms",
@@ -40,9 +39,10 @@ export async function openUnsavedForms() {
   const allBut = (campId: string) => all().filter((unsaved) => unsaved.campId !== campId);
 
   return {
+    store,
     all,
     find: (campId: string) => all().find((unsaved) => unsaved.campId === campId),
-    keep: (unsaved: UnsavedForm) => store.setState({ forms: [...allBut(unsaved.campId), unsaved] }),
+    put: (unsaved: UnsavedForm) => store.setState({ forms: [unsaved, ...allBut(unsaved.campId)] }),
     drop: (campId: string) => store.setState({ forms: allBut(campId) }),
     clear: () => store.setState({ forms: [] }),
   };

@@ -1,122 +1,98 @@
-import { missingInForm, type Camp } from "@mashta/domain";
-import { useMutation } from "@tanstack/react-query";
+import { problemOf, type ParsedCampForm } from "@mashta/domain";
+import { formatMissing } from "@mashta/texts";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/controls/Button";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { CampStatusTag, shownStatus } from "../../components/camps/CampStatusTag";
 import { FormScroll } from "../../components/forms/FormScroll";
-import { HiddenNotice } from "../../components/moderation/HiddenNotice";
-import { Notice } from "../../components/feedback/Notice";
-import { Screen } from "../../components/layout/Screen";
 import { SubmitButton } from "../../components/forms/SubmitButton";
-import { STATUS_TONES, Tag } from "../../components/controls/Tag";
+import { Screen } from "../../components/layout/Screen";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useToast } from "../../context/ToastContext";
-import { useCampActions } from "../../hooks/useOwnCamps";
-import { formatMissing, joinFacts } from "@mashta/texts";
 import type { ScreenProps } from "../../navigation/routes";
-import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import { BasicsSection } from "./BasicsSection";
+import { DeletedCamp } from "./DeletedCamp";
 import { DetailsSection } from "./DetailsSection";
 import { LocationSection } from "./LocationSection";
 import { PhotosSection } from "./PhotosSection";
-import { PublishChecklist } from "./PublishChecklist";
+import { SavedCampActions } from "./SavedCampActions";
+import { SaveNotice } from "./SaveNotice";
+import { StatusNotices } from "./StatusNotices";
 import { useCampForm } from "./useCampForm";
+import { useEditedCamp } from "./useEditedCamp";
+import { useLeaveEditor } from "./useLeaveEditor";
+import { usePublishing } from "./usePublishing";
+import { useSaveCamp } from "./useSaveCamp";
+import { useUnsavedWork } from "./useUnsavedWork";
 
-export function CampEditorScreen({ navigation, route }: ScreenProps<"CampEditor">) {
+export function CampEditorScreen({ route }: ScreenProps<"CampEditor">) {
   const { t } = useTranslation();
   const toast = useToast();
   const sheet = useSheet();
-  const actions = useCampActions();
-  const { camp, campId, isNew, form, typed, isRestored, hasChanges, finish, discard } = useCampForm(
-    route.params.campId,
-  );
-  const leaveUnasked = useLeaveGuard({ hasChanges, onDiscard: discard });
-  const missing = missingInForm(typed);
+  const edited = useEditedCamp(route.params);
+  const work = useUnsavedWork(edited);
+  const form = useCampForm(edited, work);
+  const saving = useSaveCamp(edited, work, form);
+  const leave = useLeaveEditor(edited, work, saving);
+  const publishing = usePublishing(edited.camp, form);
+  const [isDeletedHere, setIsDeletedHere] = useState(false);
+  const { campId, camp, isNew } = edited;
 
-  function leave() {
-    finish();
-    leaveUnasked();
+  function save(parsed: ParsedCampForm) {
+    saving.start(parsed, (saved) => {
+      toast(t(`editor.saved.${shownStatus(saved)}`));
+      leave();
+    });
   }
 
-  const saving = useMutation({
-    mutationFn: () =>
-      actions.save({ campId, revision: camp?.revision ?? 0, form: form.getValues() }),
-    onSuccess(saved) {
-      toast(t(`editor.saved.${saved.status}`));
-      leave();
-    },
-  });
-
-  function save() {
-    const wouldLeaveList = camp?.status === "published" && missing.length > 0;
-    if (!wouldLeaveList) return saving.mutate();
+  function submit(parsed: ParsedCampForm) {
+    if (!publishing.wouldLeaveList) return save(parsed);
     sheet.open(
       <ConfirmSheet
         isDestructive
         title={t("editor.unpublishQuestion")}
-        hint={t("editor.unpublishHint", { missing: formatMissing(t, missing) })}
+        hint={t("editor.unpublishHint", { missing: formatMissing(t, publishing.missing) })}
         confirmLabel={t("editor.unpublish")}
-        cancelLabel={t("editor.keepEditing")}
-        action={saving.mutate}
+        cancelLabel={t("leaving.keepEditing")}
+        action={() => save(parsed)}
       />,
     );
   }
 
-  const confirmDeleting = () =>
-    sheet.open(
-      <ConfirmSheet
-        isDestructive
-        title={t("editor.deleteQuestion")}
-        hint={t("editor.deleteHint")}
-        confirmLabel={t("common.delete")}
-        action={() => actions.delete(campId)}
-        doneMessage={t("editor.deleted")}
-        onDone={leave}
-      />,
-    );
+  function leaveDeleted() {
+    setIsDeletedHere(true);
+    leave();
+  }
 
+  const isGone = edited.isDeleted || problemOf(saving.error) === "campGone";
+  if (isGone && !isDeletedHere) return <DeletedCamp form={form} />;
+
+  const footer = (
+    <>
+      <SaveNotice edited={edited} work={work} saving={saving} />
+      <SubmitButton
+        label={publishing.buttonLabel}
+        attempt={saving}
+        onPress={form.handleSubmit(submit)}
+      />
+    </>
+  );
   return (
     <Screen
-      title={t(camp ? "editor.title" : "editor.newTitle")}
-      action={camp && <StatusTag camp={camp} />}
-      footer={
-        <SubmitButton label={t("common.save")} attempt={saving} onPress={form.handleSubmit(save)} />
-      }
+      title={t(isNew ? "editor.newTitle" : "editor.title")}
+      action={camp && <CampStatusTag hasNumber camp={camp} />}
+      footer={footer}
     >
       <FormScroll isLocked={saving.isPending}>
-        <PublishChecklist missing={missing} />
-        {camp && <HiddenNotice target={camp} />}
-        {isRestored && <Notice tone="primary" message={t("editor.restored")} />}
+        <StatusNotices edited={edited} work={work} publishing={publishing} />
         <BasicsSection control={form.control} />
         <LocationSection form={form} picked={route.params.picked} />
-        <PhotosSection campId={campId} isNew={isNew} isPrivate={camp?.status !== "published"} />
+        <PhotosSection campId={campId} camp={camp} />
         <DetailsSection control={form.control} />
         {!isNew && (
-          <>
-            <Button
-              look="plain"
-              icon="eye-outline"
-              label={t("editor.view")}
-              onPress={() => navigation.navigate("CampDetail", { campId })}
-            />
-            <Button
-              look="plainDanger"
-              icon="trash-outline"
-              label={t("editor.delete")}
-              onPress={confirmDeleting}
-            />
-          </>
+          <SavedCampActions campId={campId} hasChanges={work.exists} onDeleted={leaveDeleted} />
         )}
       </FormScroll>
     </Screen>
   );
-}
-
-function StatusTag({ camp }: { camp: Camp }) {
-  const { t } = useTranslation();
-  const label = joinFacts(
-    t(`status.${camp.status}`),
-    t("camp.number", { number: camp.campNumber }),
-  );
-  return <Tag tone={STATUS_TONES[camp.status]} label={label} />;
 }

@@ -24,7 +24,7 @@ export function CitySheet({ city, onChoose }: { city: string; onChoose: (city: s
   }));
   const asTyped =
     typed.data && !places.some((place) => place.value === typed.data)
-      ? [{ value: typed.data, label: t("editor.useTypedCity", { city: typed.data }) }]
+      ? [{ value: typed.data, label: t("editor.use", { text: typed.data }) }]
       : [];
 
   function choose(chosen: string) {

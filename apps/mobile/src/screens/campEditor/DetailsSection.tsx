@@ -1,4 +1,4 @@
-import { campFormSchema, isFacilityKey } from "@mashta/domain";
+import { isFacilityKey, LIMITS } from "@mashta/domain";
 import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,7 +14,6 @@ export const DetailsSection = memo(function DetailsSection({
 }: Pick<EditorForm, "control">) {
   const { t } = useTranslation();
   const facilities = useController({ control, name: "facilities" });
-  const features = useController({ control, name: "features" });
   return (
     <>
       <Panel>
@@ -28,8 +27,8 @@ export const DetailsSection = memo(function DetailsSection({
         <Heading>{t("camp.facilities")}</Heading>
         <FacilityChoices chosen={facilities.field.value} onChange={facilities.field.onChange} />
         <TagsField
-          list={facilities}
-          rule={campFormSchema.shape.facilities}
+          control={control}
+          name="facilities"
           label={t("editor.otherFacility")}
           isShownElsewhere={isFacilityKey}
         />
@@ -37,12 +36,19 @@ export const DetailsSection = memo(function DetailsSection({
       <Panel>
         <Heading>{t("camp.features")}</Heading>
         <TagsField
-          list={features}
-          rule={campFormSchema.shape.features}
+          control={control}
+          name="features"
           label={t("editor.feature")}
           placeholder={t("editor.featureHint")}
         />
-        <FormField multiline control={control} name="description" label={t("camp.description")} />
+        <FormField
+          multiline
+          control={control}
+          name="description"
+          label={t("camp.description")}
+          placeholder={t("editor.descriptionHint")}
+          limit={LIMITS.descriptionMax}
+        />
       </Panel>
     </>
   );

@@ -1,30 +1,35 @@
-import { nearestPlace } from "@mashta/domain";
+import { cityName, LIMITS } from "@mashta/domain";
+import { isolated } from "@mashta/texts";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/controls/Button";
 import { CityField } from "../../components/camps/CityField";
+import { Button } from "../../components/controls/Button";
+import { Chip } from "../../components/controls/Chip";
+import { Caption } from "../../components/controls/Text";
 import { FormField } from "../../components/forms/FormField";
-import { Panel } from "../../components/layout/containers";
+import { Panel, Wrap } from "../../components/layout/containers";
 import { useServices } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
+import { useLanguage } from "../../hooks/useLanguage";
 import type { PickedLocation } from "../../navigation/routes";
-import { colors, corners } from "../../theme";
+import { colors, corners, spacing } from "../../theme";
 import { CitySheet } from "./CitySheet";
 import type { EditorForm } from "./useCampForm";
+import { usePickedLocation } from "./usePickedLocation";
 
 type LocationSectionProps = { form: EditorForm; picked: PickedLocation | undefined };
 
 export function LocationSection({ form, picked }: LocationSectionProps) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const navigation = useNavigation();
   const sheet = useSheet();
   const { maps } = useServices();
   const { control, setValue } = form;
   const [city, pin] = useWatch({ control, name: ["city", "location"] });
-  useTakePicked(form, picked);
+  const offered = usePickedLocation(form, picked);
 
   return (
     <Panel>
@@ -34,6 +39,10 @@ export function LocationSection({ form, picked }: LocationSectionProps) {
         onPress={() =>
           sheet.open(<CitySheet city={city} onChoose={(chosen) => setValue("city", chosen)} />)
         }
+      />
+      <PinOffer
+        text={cityName(offered.city, language)}
+        onAccept={() => setValue("city", offered.city)}
       />
       {pin && (
         <View style={styles.map}>
@@ -51,26 +60,32 @@ export function LocationSection({ form, picked }: LocationSectionProps) {
         name="addressText"
         label={t("editor.address")}
         placeholder={t("editor.addressHint")}
+        limit={LIMITS.addressMax}
+      />
+      <PinOffer
+        text={offered.addressText}
+        onAccept={() => setValue("addressText", offered.addressText, { shouldValidate: true })}
       />
     </Panel>
   );
 }
 
-/** Takes the picker's pin. Its city and address fill only what the owner has not filled in. */
-function useTakePicked({ getValues, setValue }: EditorForm, picked: PickedLocation | undefined) {
-  const lastSuggested = useRef({ city: "", addressText: "" });
-
-  useEffect(() => {
-    if (!picked) return;
-    setValue("location", picked.spot);
-    const suggested = { city: nearestPlace(picked.spot).ar, addressText: picked.address ?? "" };
-    for (const field of ["city", "addressText"] as const) {
-      const current = getValues(field).trim();
-      if (current !== "" && current !== lastSuggested.current[field]) continue;
-      setValue(field, suggested[field]);
-      lastSuggested.current[field] = suggested[field];
-    }
-  }, [picked, getValues, setValue]);
+/** What the new pin suggests for the field above. It shows nothing without a text. */
+function PinOffer({ text, onAccept }: { text: string; onAccept: () => void }) {
+  const { t } = useTranslation();
+  if (text === "") return null;
+  return (
+    <Wrap style={styles.offer}>
+      <Caption>{t("editor.fromPin")}</Caption>
+      <Chip
+        look="tinted"
+        icon="location"
+        label={t("editor.use", { text: isolated(text) })}
+        spokenLabel={t("editor.use", { text })}
+        onPress={onAccept}
+      />
+    </Wrap>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -80,4 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.input,
     backgroundColor: colors.sand,
   },
+  offer: { marginTop: -spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Column, Wrap } from "../../components/layout/containers";
 import { Caption } from "../../components/controls/Text";
 import { formatMissing } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
+import type { Publishing } from "./usePublishing";
 
 const ICONS: Record<Requirement, IconName> = {
   name: "create-outline",
@@ -15,8 +16,15 @@ const ICONS: Record<Requirement, IconName> = {
   location: "location-outline",
 };
 
-export function PublishChecklist({ missing }: { missing: Requirement[] }) {
+export function PublishChecklist({ missing, mayWait }: Publishing) {
   const { t } = useTranslation();
+
+  function summary() {
+    if (missing.length === REQUIREMENTS.length) return t("editor.start");
+    if (missing.length > 0) return t("editor.toPublish", { missing: formatMissing(t, missing) });
+    return t(mayWait ? "editor.mayWait" : "editor.complete");
+  }
+
   return (
     <Column gap={spacing.xs} style={styles.band}>
       {/* The sentence below says the same to a screen reader. */}
@@ -37,10 +45,8 @@ export function PublishChecklist({ missing }: { missing: Requirement[] }) {
           );
         })}
       </Wrap>
-      <Caption isCentred color={missing.length > 0 ? "warning" : "primary"}>
-        {missing.length > 0
-          ? t("editor.toPublish", { missing: formatMissing(t, missing) })
-          : t("editor.complete")}
+      <Caption isCentred color={missing.length > 0 ? "secondary" : "primary"}>
+        {summary()}
       </Caption>
     </Column>
   );

@@ -1,41 +1,38 @@
-import { cleanLine, problemOfMessage, type CampForm } from "@mashta/domain";
-import { useState } from "react";
-import type { UseControllerReturn } from "react-hook-form";
+import { campFormSchema, problemOfMessage } from "@mashta/domain";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
 import { Chip } from "../../components/controls/Chip";
 import { IconButton } from "../../components/controls/IconButton";
-import { Wrap } from "../../components/layout/containers";
 import { TextField } from "../../components/forms/TextField";
+import { Wrap } from "../../components/layout/containers";
+import { withTag } from "../../stores/typedCampForm";
+import type { EditorForm } from "./useCampForm";
 
-type TagsFieldProps = {
-  list: UseControllerReturn<CampForm, "facilities" | "features">;
-  rule: z.ZodType<string[], string[]>;
+const TEXT_FIELDS = { facilities: "nextFacility", features: "nextFeature" } as const;
+
+type TagsFieldProps = Pick<EditorForm, "control"> & {
+  name: keyof typeof TEXT_FIELDS;
   label: string;
   placeholder?: string;
   isShownElsewhere?: (tag: string) => boolean;
 };
 
-/** Free entries as chips. The one being typed is in the form already, so Save never loses it. */
-export function TagsField({ list, rule, label, placeholder, isShownElsewhere }: TagsFieldProps) {
+/** A list of free entries as chips, under the field that adds to it. */
+export function TagsField({ control, name, label, placeholder, isShownElsewhere }: TagsFieldProps) {
   const { t } = useTranslation();
-  const { ref, value: tags, onChange } = list.field;
-  const [text, setText] = useState("");
-  const typedAt = tags.lastIndexOf(text);
-  const finished = tags.filter((_, index) => index !== typedAt);
-  const chips = finished.filter((tag) => !isShownElsewhere?.(tag));
-  const checked = rule.safeParse(tags);
-  const issue = checked.error?.issues[0];
+  const { ref, value: tags, onChange: setTags } = useController({ control, name }).field;
+  const { value: text, onChange: setText } = useController({
+    control,
+    name: TEXT_FIELDS[name],
+  }).field;
+  const chips = tags.filter((tag) => !isShownElsewhere?.(tag));
+  const withText = campFormSchema.shape[name].safeParse(withTag(tags, text));
+  const issue = withText.error?.issues[0];
 
-  function type(typed: string) {
-    setText(typed);
-    onChange(cleanLine(typed) === "" ? finished : [...finished, typed]);
-  }
-
-  function finish() {
-    if (!checked.success) return;
+  function add() {
+    if (!withText.success) return;
+    setTags(withText.data);
     setText("");
-    onChange(checked.data);
   }
 
   return (
@@ -47,14 +44,14 @@ export function TagsField({ list, rule, label, placeholder, isShownElsewhere }: 
         value={text}
         problem={issue && problemOfMessage(issue.message)}
         submitBehavior="submit"
-        onChangeText={type}
-        onSubmitEditing={finish}
+        onChangeText={setText}
+        onSubmitEditing={add}
         trailing={
           <IconButton
             icon="add-circle"
             color="primary"
             label={t("editor.addTo", { field: label })}
-            onPress={finish}
+            onPress={add}
           />
         }
       />
@@ -67,7 +64,7 @@ export function TagsField({ list, rule, label, placeholder, isShownElsewhere }: 
               endIcon="close"
               label={tag}
               spokenLabel={t("common.remove", { name: tag })}
-              onPress={() => onChange(tags.filter((_, index) => index !== tags.indexOf(tag)))}
+              onPress={() => setTags(tags.filter((other) => other !== tag))}
             />
           ))}
         </Wrap>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/controls/Chip";
 import { FailureNotice } from "../../components/feedback/FailureNotice";
 import { spacing } from "../../theme";
-import type { MyLocation } from "./useMyLocation";
+import type { MyLocation } from "../../hooks/useMyLocation";
 
 export function LocateButton({ isAllowed, locate, isPending, error }: MyLocation) {
   const { t } = useTranslation();

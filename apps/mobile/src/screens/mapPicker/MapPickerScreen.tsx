@@ -9,12 +9,14 @@ import { Screen } from "../../components/layout/Screen";
 import { Caption, Text } from "../../components/controls/Text";
 import { useServices } from "../../context/appContexts";
 import { formatCoordinates, leftToRight } from "@mashta/texts";
+import { useMyLocation } from "../../hooks/useMyLocation";
+import { usePastedSpot } from "../../hooks/usePastedSpot";
 import type { ScreenProps } from "../../navigation/routes";
+import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import type { MapArea } from "../../services/maps";
 import { spacing } from "../../theme";
 import { LocateButton } from "./LocateButton";
 import { PastedLocation } from "./PastedLocation";
-import { useMyLocation } from "./useMyLocation";
 
 const RIYADH: MapArea = { lat: 24.7136, lng: 46.6753, latSpan: 1.2, lngSpan: 1.2 };
 
@@ -33,19 +35,26 @@ export function MapPickerScreen({ navigation, route }: ScreenProps<"MapPicker">)
     address.mutate(spot);
   }
 
-  function goTo(spot: Spot) {
+  const pasted = usePastedSpot((spot) => {
     place(spot);
     setFocus(closeTo(spot));
+  });
+
+  function placeByHand(spot: Spot) {
+    pasted.clear();
+    place(spot);
   }
 
-  function confirm(spot: Spot) {
-    if (spot === route.params.pin) return navigation.goBack();
-    navigation.popTo(
-      "CampEditor",
-      { picked: { spot, address: address.data ?? null } },
-      { merge: true },
-    );
-  }
+  const newPin = pin === route.params.pin ? null : pin;
+  const confirm = useLeaveGuard({
+    hasChanges: newPin !== null,
+    hint: t("picker.unconfirmed"),
+    exit() {
+      if (!newPin) return navigation.goBack();
+      const picked = { spot: newPin, address: address.data ?? null };
+      navigation.popTo("CampEditor", { picked }, { merge: true });
+    },
+  });
 
   const aboutPin = {
     idle: t("picker.hint"),
@@ -63,19 +72,19 @@ export function MapPickerScreen({ navigation, route }: ScreenProps<"MapPicker">)
           <Caption aria-live="polite">{aboutPin}</Caption>
         </Fill>
       </Row>
-      <Button label={t("picker.confirm")} isDisabled={!pin} onPress={() => pin && confirm(pin)} />
+      <Button label={t("picker.confirm")} isDisabled={!pin} onPress={confirm} />
     </>
   );
   return (
     <Screen title={t("picker.title")} footer={footer}>
-      <PastedLocation onFound={goTo} />
+      <PastedLocation {...pasted} />
       <Fill>
         <maps.PickerMap
           label={t("picker.map")}
           focus={focus}
           pin={pin}
           showsUser={myLocation.isAllowed}
-          onPick={place}
+          onPick={placeByHand}
         />
         <LocateButton {...myLocation} />
       </Fill>

@@ -1,35 +1,23 @@
-import { pastedCampSpot, type ProblemCode, type Spot } from "@mashta/domain";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
+import { Caption } from "../../components/controls/Text";
 import { TextField } from "../../components/forms/TextField";
+import { Column, Row } from "../../components/layout/containers";
+import type { PastedSpot } from "../../hooks/usePastedSpot";
 import { colors, spacing } from "../../theme";
 
 /** Takes coordinates or a map link, for when the map is blank or the spot is hard to find. */
-export function PastedLocation({ onFound }: { onFound: (spot: Spot) => void }) {
+export function PastedLocation({ text, problem, isFollowingLink, type, submit }: PastedSpot) {
   const { t } = useTranslation();
-  const [text, setText] = useState("");
-  const [problem, setProblem] = useState<ProblemCode>();
 
-  /** The pin follows the text. A paste is judged at once, and keystrokes only when submitted. */
-  function type(typed: string) {
-    const isPasted = typed !== "" && Math.abs(typed.length - text.length) !== 1;
-    const { spot, problem: found } = pastedCampSpot(typed);
-    setText(typed);
-    setProblem(isPasted ? found : undefined);
-    if (spot) onFound(spot);
-  }
-
-  function submit() {
-    const { spot, problem: found } = pastedCampSpot(text);
-    if (!spot) return setProblem(found);
-    onFound(spot);
+  function showOnMap() {
     Keyboard.dismiss();
+    submit();
   }
 
   return (
-    <View style={styles.band}>
+    <Column gap={spacing.xs} style={styles.band}>
       <TextField
         label={t("picker.paste")}
         icon="link-outline"
@@ -39,12 +27,18 @@ export function PastedLocation({ onFound }: { onFound: (spot: Spot) => void }) {
         value={text}
         problem={problem}
         onChangeText={type}
-        onSubmitEditing={submit}
+        onSubmitEditing={showOnMap}
         trailing={
-          <IconButton icon="search" color="primary" label={t("picker.go")} onPress={submit} />
+          <IconButton icon="search" color="primary" label={t("picker.go")} onPress={showOnMap} />
         }
       />
-    </View>
+      {isFollowingLink && (
+        <Row aria-live="polite">
+          <ActivityIndicator color={colors.primary} />
+          <Caption>{t("picker.followingLink")}</Caption>
+        </Row>
+      )}
+    </Column>
   );
 }
 

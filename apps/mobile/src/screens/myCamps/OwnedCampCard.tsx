@@ -1,94 +1,65 @@
-import { missingToPublish, needsConfirming, type Camp } from "@mashta/domain";
-import { useState } from "react";
+import { missingToPublish, type Camp } from "@mashta/domain";
+import { formatMissing } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { ActionChip } from "../../components/controls/ActionChip";
+import { CampStatusTag } from "../../components/camps/CampStatusTag";
 import { CampTitle } from "../../components/camps/CampTitle";
-import { Wrap } from "../../components/layout/containers";
-import { Price } from "../../components/camps/Price";
-import { Rating } from "../../components/reviews/Rating";
-import { STATUS_TONES, Tag } from "../../components/controls/Tag";
-import { Caption } from "../../components/controls/Text";
+import { BothPrices } from "../../components/camps/Price";
 import { WideCard } from "../../components/camps/WideCard";
-import { useCampActions } from "../../hooks/useOwnCamps";
-import { useQueuedPhotos } from "../../hooks/useUploads";
-import { formatHiddenReason, formatMissing } from "@mashta/texts";
+import { Caption } from "../../components/controls/Text";
+import { useUnsavedForm } from "../../hooks/useUnsavedForms";
+import { useUploadProgress } from "../../hooks/useUploads";
+import { isOutcomeUnknown } from "../../stores/unsavedForms";
+import { OwnedCampFooter } from "./OwnedCampFooter";
 
 export function OwnedCampCard({ camp, onPress }: { camp: Camp; onPress: () => void }) {
-  const { t } = useTranslation();
   return (
     <WideCard
       coverKey={camp.photoKeys[0]}
       isPrivate={camp.status !== "published"}
       onPress={onPress}
-      footer={<NextStep camp={camp} />}
+      footer={<OwnedCampFooter camp={camp} />}
     >
-      <CampTitle
-        camp={camp}
-        tag={<Tag tone={STATUS_TONES[camp.status]} label={t(`status.${camp.status}`)} />}
-      />
-      <Standing camp={camp} />
-      <Uploads campId={camp.id} />
+      <CampTitle camp={camp} tag={<CampStatusTag camp={camp} />} />
+      <PricesOrNeeds camp={camp} />
+      <UnsavedChanges camp={camp} />
+      <Uploads camp={camp} />
     </WideCard>
   );
 }
 
-function Standing({ camp }: { camp: Camp }) {
+function PricesOrNeeds({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
   if (camp.deleting) return <Caption color="error">{t("myCamps.deleting")}</Caption>;
-  if (camp.status === "hidden") {
-    return (
-      <Caption color="error" numberOfLines={3}>
-        {formatHiddenReason(t, camp)}
-      </Caption>
-    );
-  }
-  if (camp.status === "draft" || camp.priceSar === null) {
-    const missing = formatMissing(t, missingToPublish(camp));
-    return <Caption color="warning">{t("myCamps.missing", { missing })}</Caption>;
-  }
+
+  const missing = missingToPublish(camp);
+  if (missing.length === 0) return <BothPrices camp={camp} />;
   return (
-    <Wrap style={styles.spread}>
-      <Price riyals={camp.priceSar} unit={camp.priceUnit} />
-      <Rating totals={camp} />
-    </Wrap>
+    <Caption color="warning">
+      {t("myCamps.missing", { missing: formatMissing(t, missing) })}
+    </Caption>
   );
 }
 
-function Uploads({ campId }: { campId: string }) {
+function UnsavedChanges({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
-  const queued = useQueuedPhotos(campId);
-  if (queued.some((photo) => photo.state === "failed"))
-    return <Caption color="error">{t("myCamps.photosFailed")}</Caption>;
-  return queued.length > 0 ? <Caption color="warning">{t("myCamps.photosWaiting")}</Caption> : null;
-}
-
-function NextStep({ camp }: { camp: Camp }) {
-  const { t } = useTranslation();
-  const actions = useCampActions();
-  const [now] = useState(Date.now);
-
-  if (camp.deleting) {
-    return (
-      <ActionChip
-        icon="trash-outline"
-        label={t("myCamps.finishDeleting")}
-        action={() => actions.delete(camp.id)}
-        doneMessage={t("editor.deleted")}
-      />
-    );
-  }
-  if (!needsConfirming(camp, now)) return null;
+  const unsaved = useUnsavedForm(camp.id);
+  if (!unsaved) return null;
   return (
-    <ActionChip
-      icon="checkmark-done"
-      label={t("myCamps.confirm")}
-      action={() => actions.confirm(camp.id)}
-      doneMessage={t("myCamps.confirmed")}
-    />
+    <Caption color="warning">
+      {t(isOutcomeUnknown(unsaved, camp) ? "editor.outcomeUnknown" : "myCamps.unsavedChanges")}
+    </Caption>
   );
 }
 
-const styles = StyleSheet.create({
-  spread: { justifyContent: "space-between" },
-});
+function Uploads({ camp }: { camp: Camp }) {
+  const { t } = useTranslation();
+  const progress = useUploadProgress(camp);
+  if (!progress) return null;
+  const { uploaded, total, hasFailed } = progress;
+  return (
+    <>
+      <Caption>{t("myCamps.photosUploaded", { uploaded, total })}</Caption>
+      {hasFailed && <Caption color="error">{t("myCamps.photosFailed")}</Caption>}
+    </>
+  );
+}

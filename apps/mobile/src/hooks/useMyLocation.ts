@@ -1,7 +1,7 @@
 import type { Spot } from "@mashta/domain";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { MEMORY_ONLY } from "../../cache/queryPersistence";
-import { isLocationAllowed, locateMe } from "../../device/location";
+import { MEMORY_ONLY } from "../cache/queryPersistence";
+import { isLocationAllowed, locateMe } from "../device/location";
 
 export type MyLocation = ReturnType<typeof useMyLocation>;
 

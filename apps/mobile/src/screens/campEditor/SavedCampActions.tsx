@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/controls/Button";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { useSheet } from "../../context/SheetContext";
+import { useToast } from "../../context/ToastContext";
+import { useCampActions } from "../../hooks/useOwnCamps";
+
+type SavedCampActionsProps = { campId: string; hasChanges: boolean; onDeleted: () => void };
+
+export function SavedCampActions({ campId, hasChanges, onDeleted }: SavedCampActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  const toast = useToast();
+  const actions = useCampActions();
+
+  function view() {
+    navigation.navigate("CampDetail", { campId });
+    if (hasChanges) toast(t("editor.viewingSaved"), "warning");
+  }
+
+  const confirmDeleting = () =>
+    sheet.open(
+      <ConfirmSheet
+        isDestructive
+        title={t("editor.deleteQuestion")}
+        hint={t("editor.deleteHint")}
+        confirmLabel={t("common.delete")}
+        action={() => actions.delete(campId)}
+        doneMessage={t("editor.deleted")}
+        onDone={onDeleted}
+      />,
+    );
+
+  return (
+    <>
+      <Button look="plain" icon="eye-outline" label={t("editor.view")} onPress={view} />
+      <Button
+        look="plainDanger"
+        icon="trash-outline"
+        label={t("editor.delete")}
+        onPress={confirmDeleting}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { problemOf, type Camp, type ParsedCampForm, type ProblemCode } from "@mashta/domain";
+import { useMutation } from "@tanstack/react-query";
+import { useCampActions } from "../../hooks/useOwnCamps";
+import { formToSave } from "../../stores/typedCampForm";
+import type { EditorForm } from "./useCampForm";
+import type { EditedCamp } from "./useEditedCamp";
+import type { UnsavedWork } from "./useUnsavedWork";
+
+/** After any other failure, the save was refused or never left the phone. */
+const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"];
+
+export type Saving = ReturnType<typeof useSaveCamp>;
+
+export function useSaveCamp({ campId, revision }: EditedCamp, work: UnsavedWork, form: EditorForm) {
+  const actions = useCampActions();
+
+  const mutation = useMutation({
+    async mutationFn(madeFrom: number) {
+      const sentEarlier = work.sentRevision;
+      // Recorded first, since the app may be killed before the response arrives.
+      work.setSentRevision(madeFrom);
+      try {
+        const typed = formToSave(form.getValues());
+        return await actions.save({ campId, revision: madeFrom, form: typed });
+      } catch (error) {
+        if (!UNKNOWN_OUTCOMES.includes(problemOf(error))) work.setSentRevision(sentEarlier);
+        throw error;
+      }
+    },
+    onSuccess: work.markSaved,
+  });
+
+  /** Or a tag would show twice, as a chip and as text, once a save with no response has landed. */
+  function addTypedTags({ facilities, features }: ParsedCampForm) {
+    form.setValue("facilities", facilities);
+    form.setValue("features", features);
+    form.setValue("nextFacility", "");
+    form.setValue("nextFeature", "");
+  }
+
+  // Once the camp has another revision, the failure of a save from the old one says nothing.
+  const isOvertaken = mutation.isError && mutation.variables !== revision;
+
+  return {
+    isPending: mutation.isPending,
+    isOvertaken,
+    error: isOvertaken ? null : mutation.error,
+    start(parsed: ParsedCampForm, onSuccess: (camp: Camp) => void) {
+      addTypedTags(parsed);
+      mutation.mutate(revision, { onSuccess });
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { differingFields } from "@mashta/domain";
+import isEqual from "lodash/isEqual";
+import { useEffect, useEffectEvent } from "react";
+import { usePhoneCache } from "../../context/appContexts";
+import { useUnsavedForm } from "../../hooks/useUnsavedForms";
+import { useHeldPhotos } from "../../hooks/useUploads";
+import type { TypedForm } from "../../stores/typedCampForm";
+import { isOutcomeUnknown, unsavedFields, type UnsavedForm } from "../../stores/unsavedForms";
+import type { EditedCamp } from "./useEditedCamp";
+
+export type UnsavedWork = ReturnType<typeof useUnsavedWork>;
+
+/** What the owner has done in the editor and the server has not confirmed. It is persisted. */
+export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedCamp) {
+  const { unsavedForms } = usePhoneCache();
+  const heldPhotos = useHeldPhotos(campId);
+  const untouched: UnsavedForm = { campId, isNew, changes: {}, original: base };
+  const stored = useUnsavedForm(campId);
+  const unsaved = stored ?? untouched;
+  /** Several fields can change between two renders. */
+  const latest = () => unsavedForms.find(campId) ?? untouched;
+
+  const fields = unsavedFields(unsaved, base);
+  const mayStillLand = isOutcomeUnknown(unsaved, camp);
+  const hasHeldPhotos = isNew && heldPhotos.count > 0;
+  const exists = !isDeleted && (fields.length > 0 || mayStillLand || hasHeldPhotos);
+
+  const persist = useEffectEvent(() => unsavedForms.put(latest()));
+  useEffect(() => {
+    if (exists && !stored) persist();
+    if (!exists && stored && stored === unsavedForms.find(campId)) unsavedForms.drop(campId);
+  }, [exists, stored, campId, unsavedForms]);
+
+  function change<Field extends keyof TypedForm>(field: Field, value: TypedForm[Field]) {
+    const { [field]: earlier, ...others } = latest().changes;
+    // A field that is typed back stays touched while a save with its other value may still land.
+    const isTouched = !isEqual(value, base[field]) || (mayStillLand && earlier !== undefined);
+    unsavedForms.put({ ...latest(), changes: isTouched ? { ...others, [field]: value } : others });
+  }
+
+  const savedMeanwhile = differingFields({ ...base, ...unsaved.original }, base);
+  const isOwnChange = (field: (typeof fields)[number]) =>
+    field in unsaved.changes && !fields.includes(field);
+
+  return {
+    exists,
+    mayStillLand,
+    changes: unsaved.changes,
+    sentRevision: unsaved.sentRevision,
+    /** The fields that a save would change. */
+    fields,
+    /** The fields that got another value on the server after the owner began to edit. */
+    changedMeanwhile: savedMeanwhile.filter((field) => !isOwnChange(field)),
+    change,
+    setSentRevision: (sentRevision: number | undefined) =>
+      unsavedForms.put({ ...latest(), sentRevision }),
+    markSaved: () => unsavedForms.drop(campId),
+    discard() {
+      if (isNew) heldPhotos.discard();
+      unsavedForms.drop(campId);
+    },
+  };
+}
