@@ -1,30 +1,39 @@
-import { PHOTO_MAX_BYTES, type CampPhoto } from "@mashta/domain";
+import { PHOTO_MAX_BYTES, type Camp, type CampPhoto } from "@mashta/domain";
 import sharp from "sharp";
 import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
-import { idsOf, newPhoto, pendingPhoto, publishedCamp } from "./helpers/content";
+import { draftCamp, idsOf, newPhoto, pendingPhoto, uploadedPhoto } from "./helpers/content";
 import { stored, storedCamp } from "./helpers/database";
-import { canvas, noise, plainPhoto, sidewaysPhotoWithGps } from "./helpers/images";
-import { askMedia, download, giveUp, upload } from "./helpers/mediaClient";
+import {
+  canvas,
+  noise,
+  plainPhoto,
+  sidewaysPhotoWithGps,
+  withSizeInHeader,
+} from "./helpers/images";
+import { askMedia, download, cancelUpload, upload } from "./helpers/mediaClient";
 import { manager, outcomeOf, supervisor, type Person } from "./helpers/people";
 import { buildWorld, type World } from "./helpers/world";
 
 let world: World;
 let owner: Person;
+let camp: Camp;
 let photo: CampPhoto;
 let key: string;
 
 beforeAll(async () => {
   world = await buildWorld();
   owner = world.people.owner;
+  camp = world.published.camp;
 });
 
 beforeEach(async () => {
-  photo = await pendingPhoto(owner, await publishedCamp(owner));
+  photo = await pendingPhoto(owner, camp);
   key = photo.storageKey;
 });
 
-const camp = () => ({ id: photo.campId });
-const reserveAgain = () => owner.direct.reserveCampPhoto(newPhoto(camp(), photo.id));
+afterEach(() => owner.direct.deleteCampPhoto(idsOf(photo)));
+
+const reserveAgain = () => owner.direct.reserveCampPhoto(newPhoto(camp, photo.id));
 const uploadPlainPhoto = async (sender = owner) => upload(sender, key, await plainPhoto());
 const settle = () => owner.direct.settleCampPhoto({ ...idsOf(photo), uploadState: "uploaded" });
 const served = async (size?: string) => sharp((await download(owner, key, size)).bytes).metadata();
@@ -36,7 +45,7 @@ async function expectNoBytes() {
 
 describe("an upload", () => {
   test("is served as WebP at 1600 px, or at 480 px when asked for small", async () => {
-    await upload(owner, key, await plainPhoto(2000, 1000));
+    await upload(owner, key, await plainPhoto(1600, 800));
 
     expect(await served()).toMatchObject({ format: "webp", width: 1600, height: 800 });
     expect(await served("small")).toMatchObject({ format: "webp", width: 480, height: 240 });
@@ -65,7 +74,7 @@ describe("an upload", () => {
     expect(topRight).toBeLessThan(20);
   });
 
-  test("that is too detailed for a document is kept at 1080 px", async () => {
+  test("that is too detailed for a document is stored at 1080 px", async () => {
     await upload(owner, key, await noise(1600).jpeg({ quality: 95 }).toBuffer());
 
     expect(await served()).toMatchObject({ width: 1080, height: 1080 });
@@ -83,7 +92,9 @@ describe("an upload", () => {
 
     for (const step of [...steps.slice(0, stepsDone), ...steps]) await step();
 
-    expect(await storedCamp(camp())).toMatchObject({ photoKeys: [key] });
+    expect(await storedCamp(camp)).toMatchObject({
+      photoKeys: [world.published.photo.storageKey, key],
+    });
     expect((await download(world.people.guest, key)).status).toBe(200);
   });
 });
@@ -98,7 +109,8 @@ describe("a bad file", () => {
 
   test.each([
     ["10 MB", "imageTooLarge", async () => Buffer.concat([await plainPhoto()], PHOTO_MAX_BYTES)],
-    ["over 50 megapixels", "imageTooManyPixels", () => plainPhoto(10_000, 5_001)],
+    ["1601 px high", "imageTooManyPixels", () => plainPhoto(64, 1601)],
+    ["10,000,000 px wide by its header", "imageTooManyPixels", () => withSizeInHeader(1e7, 5)],
     ["half a JPEG", "imageCutShort", () => firstHalfOf("jpeg")],
     ["half a PNG", "imageCutShort", () => firstHalfOf("png")],
     ["half a WebP", "imageCutShort", () => firstHalfOf("webp")],
@@ -137,7 +149,7 @@ describe.each([
   test("cannot remove the owner's key", async () => {
     await uploadPlainPhoto();
 
-    expect((await giveUp(await stranger(), key)).outcome).toBe(problem);
+    expect((await cancelUpload(await stranger(), key)).outcome).toBe(problem);
     expect((await download(owner, key)).status).toBe(200);
   });
 });
@@ -157,39 +169,71 @@ test("somebody who is no longer a supervisor cannot use their key of the album",
   expect((await upload(curator, storageKey, await plainPhoto())).outcome).toBe("notAllowed");
 });
 
-describe("giving an upload up", () => {
+describe("a suspended owner", () => {
+  let suspended: Person, uploaded: CampPhoto, pending: CampPhoto;
+
+  beforeAll(async () => {
+    suspended = await manager();
+    const draft = await draftCamp(suspended);
+    uploaded = await uploadedPhoto(suspended, draft);
+    pending = await pendingPhoto(suspended, draft);
+    await world.people.supervisor.direct.suspendAccount({ userId: suspended.uid, reason: "Fraud" });
+  });
+
+  test("can still fetch their own private photo", async () => {
+    expect((await download(suspended, uploaded.storageKey)).status).toBe(200);
+  });
+
+  test("cannot finish an upload", async () => {
+    const { outcome } = await upload(suspended, pending.storageKey, await plainPhoto());
+
+    expect(outcome).toBe("accountSuspended");
+  });
+});
+
+describe("cancelling an upload", () => {
   beforeEach(() => uploadPlainPhoto());
 
   test("drops its bytes, and succeeds when repeated", async () => {
-    await giveUp(owner, key);
+    await cancelUpload(owner, key);
 
     await expectNoBytes();
-    expect((await giveUp(owner, key)).status).toBe(200);
+    expect((await cancelUpload(owner, key)).status).toBe(200);
   });
 
   test("keeps a late call from showing the photo without bytes", async () => {
-    await giveUp(owner, key);
+    await cancelUpload(owner, key);
 
     expect(await outcomeOf(settle())).toBe("photoGone");
   });
 
   test("leaves the photo free to be tried again", async () => {
-    await giveUp(owner, key);
+    await cancelUpload(owner, key);
 
     await reserveAgain();
 
     expect((await uploadPlainPhoto()).status).toBe(200);
   });
 
-  test("is refused once the photo is on show", async () => {
+  test("makes the next upload of that photo count toward the daily limit", async () => {
+    const photosToday = async () => (await stored(`users/${owner.uid}`)).today.photos;
+    const before = await photosToday();
+    await cancelUpload(owner, key);
+
+    await reserveAgain();
+
+    expect(await photosToday()).toBe(before + 1);
+  });
+
+  test("is refused once the photo is uploaded", async () => {
     await settle();
 
-    expect((await giveUp(owner, key)).outcome).toBe("notAllowed");
+    expect((await cancelUpload(owner, key)).outcome).toBe("notAllowed");
     expect((await download(owner, key)).status).toBe(200);
   });
 
   test("is refused for a photo in the general album", async () => {
-    const { outcome } = await giveUp(world.people.supervisor, world.albumPhoto.storageKey);
+    const { outcome } = await cancelUpload(world.people.supervisor, world.albumPhoto.storageKey);
 
     expect(outcome).toBe("notAllowed");
   });
@@ -236,7 +280,7 @@ describe("fetching", () => {
     expect(status).toBe(200);
   });
 
-  test("a photo lets the phone keep it, and no shared cache", async () => {
+  test("a photo may be cached by the phone, but not by a shared cache", async () => {
     const { headers } = await download(world.people.guest, world.published.photo.storageKey);
 
     expect(headers).toMatchObject({
@@ -246,7 +290,7 @@ describe("fetching", () => {
     });
   });
 
-  test("a photo that is not there yet gets an answer that is not kept", async () => {
+  test("a photo that is not there yet gets a response that is not cached", async () => {
     const { status, headers } = await download(owner, key);
 
     expect([status, headers["cache-control"]]).toEqual([404, "no-store"]);

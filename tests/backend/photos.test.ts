@@ -49,10 +49,35 @@ describe("a camp's photo", () => {
   test("becomes the cover once uploaded, whichever store holds its bytes", async () => {
     const photo = await pendingPhoto(owner, camp);
 
-    const answer = await settle(photo, "uploaded");
+    const response = await settle(photo, "uploaded");
 
-    expect(answer).toEqual({ camp: await storedCamp(camp), photos: await storedIn("photos") });
+    expect(response).toEqual({ camp: await storedCamp(camp), photos: await storedIn("photos") });
     expect(await storedCard(camp)).toMatchObject({ coverKey: photo.storageKey });
+  });
+
+  test("cannot take another photo's storage key", async () => {
+    const [{ storageKey }, photo] = [
+      await pendingPhoto(owner, camp),
+      await pendingPhoto(owner, camp),
+    ];
+
+    const settling = owner.settleCampPhoto({
+      ...idsOf(photo),
+      uploadState: "uploaded",
+      storageKey,
+    });
+
+    expect(await outcomeOf(settling)).toBe("notAllowed");
+  });
+
+  test("leaves no reservation when deleted under a key of its store's", async () => {
+    const photo = await pendingPhoto(owner, camp);
+    const storageKey = `camps/${photo.storageKey}.jpg`;
+    await owner.settleCampPhoto({ ...idsOf(photo), uploadState: "uploaded", storageKey });
+
+    await owner.deleteCampPhoto(idsOf(photo));
+
+    expect(await tracesOf(photo.storageKey)).toEqual([]);
   });
 
   test("stays out of sight when it has failed", async () => {
@@ -83,24 +108,42 @@ describe("a camp's photo", () => {
   test("keeps its place when a later one finishes first", async () => {
     const [first, second] = [await pendingPhoto(owner, camp), await uploadedPhoto(owner, camp)];
 
-    const answer = await settle(first, "uploaded");
+    const response = await settle(first, "uploaded");
 
-    expect(answer.camp.photoKeys).toEqual([first.storageKey, second.storageKey]);
+    expect(response.camp.photoKeys).toEqual([first.storageKey, second.storageKey]);
   });
 
   test("moves to the front when listed, past unknown ids and before the unlisted", async () => {
     for (const id of ["a", "b", "c", "d"]) await uploadedPhoto(owner, camp, id);
 
-    const answer = await owner.reorderCampPhotos({
+    const response = await owner.reorderCampPhotos({
       campId: camp.id,
       photoIds: ["d", "x", "b", "d"],
     });
 
-    const keys = answer.photos.map((photo) => photo.storageKey);
-    expect(answer.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
+    const keys = response.photos.map((photo) => photo.storageKey);
+    expect(response.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
     expect((await storedIn("photos")).map(({ order }) => order)).toEqual([2, 1, 3, 0]);
     expect(await storedCamp(camp)).toMatchObject({ photoKeys: keys });
     expect(await storedCard(camp)).toMatchObject({ coverKey: keys[0] });
+  });
+
+  describe("that was moved", () => {
+    const moveTo = (photoIds) =>
+      owner.reorderCampPhotos({ campId: camp.id, photoIds, previousIds: ["a", "b", "c"] });
+
+    beforeEach(async () => {
+      for (const id of ["a", "b", "c"]) await owner.direct.reserveCampPhoto(newPhoto(camp, id));
+      await moveTo(["c", "a", "b"]);
+    });
+
+    test("accepts the same move again", async () => {
+      expect(await outcomeOf(moveTo(["c", "a", "b"]))).toBe("accepted");
+    });
+
+    test("refuses another move that was made from the old order", async () => {
+      expect(await outcomeOf(moveTo(["b", "a", "c"]))).toBe("staleRevision");
+    });
   });
 
   test("leaves no bytes when deleted, and the next is the cover", async () => {
@@ -114,9 +157,9 @@ describe("a camp's photo", () => {
 
   test("can be deleted twice", async () => {
     const photo = await uploadedPhoto(owner, camp);
-    await owner.deleteCampPhoto(idsOf(photo));
+    const response = await owner.deleteCampPhoto(idsOf(photo));
 
-    expect(await owner.deleteCampPhoto(idsOf(photo))).toEqual({ camp, photos: [] });
+    expect(await owner.deleteCampPhoto(idsOf(photo))).toEqual(response);
   });
 
   test("does not come back when settled after its deletion", async () => {
@@ -124,6 +167,12 @@ describe("a camp's photo", () => {
     await owner.deleteCampPhoto(idsOf(photo));
 
     expect(await outcomeOf(settle(photo, "uploaded"))).toBe("photoGone");
+  });
+
+  test("cannot be reserved after its deletion", async () => {
+    await owner.deleteCampPhoto({ campId: camp.id, photoId: "late" });
+
+    expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp, "late")))).toBe("photoGone");
   });
 
   test("is refused as the 21st, until another is deleted", async () => {
@@ -160,6 +209,15 @@ describe("a photo of the general album", () => {
     expect(await storedIn("albumPhotos")).toEqual([
       { id: photoId, storageKey, caption: "Dunes", addedBy: curator.uid, createdAt },
     ]);
+  });
+
+  test("keeps an edited caption when a late request adds it again", async () => {
+    const { id, caption } = await albumPhoto(curator);
+    await overwrite(`albumPhotos/${id}`, { caption: "Edited" });
+
+    await curator.addAlbumPhoto({ photoId: id, caption });
+
+    expect(await storedIn("albumPhotos")).toMatchObject([{ caption: "Edited" }]);
   });
 
   test("cannot be added without a reservation", async () => {

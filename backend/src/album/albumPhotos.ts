@@ -1,11 +1,10 @@
 import type { AlbumPhoto, CallData } from "@mashta/domain";
-import type { Transaction } from "firebase-admin/firestore";
 import { readSupervisor } from "../accounts/caller";
-import { countAgainstDailyLimit } from "../accounts/dailyLimits";
-import { albumPhotos, media, type Reservation } from "../collections";
-import { readAll, readOne, transact } from "../database";
+import { albumPhotos } from "../collections";
+import { readOne, transact } from "../database";
 import {
   deleteMedia,
+  findReservation,
   finishUpload,
   newStorageKey,
   requireOwnReservation,
@@ -15,23 +14,26 @@ import {
 export function reserveAlbumPhoto(uid: string, { photoId }: CallData<"reserveAlbumPhoto">) {
   return transact(async (tx) => {
     const supervisor = await readSupervisor(tx, uid);
-    const earlier = await findReservation(tx, photoId);
+    const earlier = await findReservation(tx, { campId: null, photoId });
     if (earlier) return { storageKey: requireOwnReservation(uid, earlier).storageKey };
 
-    countAgainstDailyLimit(tx, supervisor, "photos");
     const storageKey = newStorageKey();
-    reserveKey(tx, { storageKey, ownerId: uid, campId: null, photoId });
+    reserveKey(tx, supervisor, { storageKey, campId: null, photoId });
     return { storageKey };
   });
 }
 
-export function addAlbumPhoto(uid: string, { photoId, caption }: CallData<"addAlbumPhoto">) {
+export function addAlbumPhoto(uid: string, input: CallData<"addAlbumPhoto">) {
+  const { photoId, caption } = input;
   return transact(async (tx) => {
     await readSupervisor(tx, uid);
     const earlier = await readOne(tx, albumPhotos.doc(photoId));
-    const { storageKey } = finishUpload(tx, uid, await findReservation(tx, photoId));
+    const reservation = await findReservation(tx, { campId: null, photoId });
+    const storageKey = finishUpload(tx, uid, reservation, input.storageKey);
+    // A late repeat must not undo a caption that was edited since.
+    if (earlier) return earlier;
 
-    const createdAt = earlier?.createdAt ?? Date.now();
+    const createdAt = Date.now();
     const photo: AlbumPhoto = { id: photoId, storageKey, caption, addedBy: uid, createdAt };
     tx.set(albumPhotos.doc(photoId), photo);
     return photo;
@@ -41,15 +43,10 @@ export function addAlbumPhoto(uid: string, { photoId, caption }: CallData<"addAl
 export function deleteAlbumPhoto(uid: string, { photoId }: CallData<"deleteAlbumPhoto">) {
   return transact(async (tx) => {
     await readSupervisor(tx, uid);
-    const reservation = await findReservation(tx, photoId);
+    const reservation = await findReservation(tx, { campId: null, photoId });
 
     tx.delete(albumPhotos.doc(photoId));
     if (reservation) deleteMedia(tx, reservation.storageKey);
     return null;
   });
-}
-
-async function findReservation(tx: Transaction, photoId: string): Promise<Reservation | undefined> {
-  const inAlbum = media.where("campId", "==", null);
-  return (await readAll(tx, inAlbum.where("photoId", "==", photoId)))[0];
 }

@@ -3,7 +3,7 @@ import { requireOpenAccount } from "../accounts/caller";
 import { mayReadCamp } from "../camps/campAccess";
 import { camps, sizesOf, users } from "../collections";
 
-/** Gives the asker's uid, or null for a guest. */
+/** Returns the viewer's uid, or null for a guest. */
 type Identify = () => Promise<string | null>;
 
 /**

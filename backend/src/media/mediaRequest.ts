@@ -5,7 +5,7 @@ import type { HttpsFunction, Request } from "firebase-functions/https";
 import { auth } from "../firebase";
 import { refusalOf } from "../refusal";
 import { readPicture } from "./downloads";
-import { giveUpUpload, storeUpload } from "./uploads";
+import { cancelUpload, storeUpload } from "./uploads";
 
 type Response = Parameters<HttpsFunction>[1];
 
@@ -15,7 +15,7 @@ const CACHE_FOR_A_YEAR = "private, max-age=31536000, immutable";
 export async function handleMediaRequest(request: Request, response: Response): Promise<void> {
   response.set({ "X-Content-Type-Options": "nosniff", "Cache-Control": "no-store" });
   try {
-    await answer(request, response);
+    await respond(request, response);
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
     const refusal = refusalOf(error);
@@ -23,7 +23,7 @@ export async function handleMediaRequest(request: Request, response: Response): 
   }
 }
 
-async function answer(request: Request, response: Response): Promise<Response> {
+async function respond(request: Request, response: Response): Promise<Response> {
   switch (request.method) {
     case "GET":
     case "HEAD": {
@@ -34,7 +34,7 @@ async function answer(request: Request, response: Response): Promise<Response> {
       await storeUpload(await signedInUidOf(request), keyOf(request), await fileOf(request));
       return response.json({});
     case "DELETE":
-      await giveUpUpload(await signedInUidOf(request), keyOf(request));
+      await cancelUpload(await signedInUidOf(request), keyOf(request));
       return response.json({});
     default:
       response.set("Allow", "GET, HEAD, PUT, DELETE");

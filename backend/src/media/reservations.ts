@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
-import { Problem, photoSizeSchema } from "@mashta/domain";
+import { Problem, photoSizeSchema, type Account } from "@mashta/domain";
 import type { DocumentReference, Query, Transaction } from "firebase-admin/firestore";
+import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { media, sizesOf, type Reservation } from "../collections";
-import { removeEach } from "../database";
+import { readAll, removeEach } from "../database";
 import { db } from "../firebase";
 
 export function newStorageKey(): string {
@@ -10,11 +11,15 @@ export function newStorageKey(): string {
   return `k${randomBytes(16).toString("base64url")}`;
 }
 
+/** A reservation allows one upload, so each one counts toward the daily limit. */
 export function reserveKey(
   tx: Transaction,
-  reservation: Omit<Reservation, "hasBytes" | "finished">,
+  owner: Account,
+  photo: Pick<Reservation, "storageKey" | "campId" | "photoId">,
 ): void {
-  tx.set(media.doc(reservation.storageKey), { ...reservation, hasBytes: false, finished: false });
+  countAgainstDailyLimit(tx, owner, "photos");
+  const reservation = { ...photo, ownerId: owner.id, hasBytes: false, finished: false };
+  tx.set(media.doc(photo.storageKey), reservation);
 }
 
 export function requireOwnReservation(uid: string, found: Reservation | undefined): Reservation {
@@ -23,15 +28,31 @@ export function requireOwnReservation(uid: string, found: Reservation | undefine
   return found;
 }
 
-/** Refuses an upload that was given up. It asks for no bytes: another MediaStore may hold them. */
+/** A null `campId` is the general album. */
+export async function findReservation(
+  tx: Transaction,
+  { campId, photoId }: Pick<Reservation, "campId" | "photoId">,
+): Promise<Reservation | undefined> {
+  const query = media.where("campId", "==", campId).where("photoId", "==", photoId);
+  return (await readAll(tx, query))[0];
+}
+
+/**
+ * Returns the photo's final storage key, and refuses a cancelled upload. It does not look for the
+ * bytes, since another MediaStore may hold them.
+ */
 export function finishUpload(
   tx: Transaction,
   uid: string,
   found: Reservation | undefined,
-): Reservation {
-  const finished = { ...requireOwnReservation(uid, found), finished: true };
-  tx.set(media.doc(finished.storageKey), finished);
-  return finished;
+  keyFromStore: string | undefined,
+): string {
+  const reservedKey = requireOwnReservation(uid, found).storageKey;
+  const storageKey = keyFromStore ?? reservedKey;
+  // Otherwise a caller could claim somebody else's photo.
+  if (!storageKey.includes(reservedKey)) throw new Problem("notAllowed");
+  tx.update(media.doc(reservedKey), { finished: true });
+  return storageKey;
 }
 
 /** Deletes a key's reservation and its bytes, in a transaction or a batch. */

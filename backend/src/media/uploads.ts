@@ -6,7 +6,7 @@ import { readOne, transact } from "../database";
 import { deleteMedia, requireOwnReservation } from "./reservations";
 
 export async function storeUpload(uid: string, storageKey: string, file: Buffer): Promise<void> {
-  // Asked before decoding, so that no stranger can make us decode, and again before writing.
+  // Checked before decoding, so that no stranger can make us decode, and again before writing.
   if ((await transact((tx) => readOpenReservation(tx, uid, storageKey))).hasBytes) return;
   if (file.length >= PHOTO_MAX_BYTES) throw new Problem("imageTooLarge");
 
@@ -25,13 +25,13 @@ export async function storeUpload(uid: string, storageKey: string, file: Buffer)
   });
 }
 
-export function giveUpUpload(uid: string, storageKey: string): Promise<void> {
+export function cancelUpload(uid: string, storageKey: string): Promise<void> {
   return transact(async (tx) => {
     await readCaller(tx, uid);
     const reservation = await readOne(tx, media.doc(storageKey));
     if (!reservation) return;
 
-    // A photo on show loses its bytes only together with its record.
+    // An uploaded photo loses its bytes only together with its record.
     if (requireOwnReservation(uid, reservation).finished) throw new Problem("notAllowed");
     deleteMedia(tx, storageKey);
   });

@@ -1,27 +1,40 @@
-import { LIMITS, Problem, type CallData, type Camp, type CampPhoto } from "@mashta/domain";
+import { isDeepStrictEqual } from "node:util";
+import {
+  LIMITS,
+  Problem,
+  type Account,
+  type CallData,
+  type Camp,
+  type CampPhoto,
+} from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { readCaller } from "../accounts/caller";
-import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { readOwnCamp } from "../camps/campAccess";
 import { changeCamp } from "../camps/campStore";
 import { camps, media, photosOf } from "../collections";
 import { readAll, readOne, transactInTurn } from "../database";
-import { deleteMedia, finishUpload, newStorageKey, reserveKey } from "../media/reservations";
+import {
+  deleteMedia,
+  findReservation,
+  finishUpload,
+  newStorageKey,
+  reserveKey,
+} from "../media/reservations";
 
 export function reserveCampPhoto(
   uid: string,
   { campId, photoId, width, height }: CallData<"reserveCampPhoto">,
 ) {
   return transactInTurn(camps.doc(campId), async (tx) => {
-    const { owner, photos } = await readOwnPhotos(tx, uid, campId);
+    const { owner, camp, photos } = await readOwnPhotos(tx, uid, campId);
+    if (camp.deletedPhotoIds.includes(photoId)) throw new Problem("photoGone");
     const earlier = photos.find(({ id }) => id === photoId);
-    if (earlier) return reserveAgain(tx, uid, earlier);
+    if (earlier) return reserveAgain(tx, owner, earlier);
 
     if (photos.length >= LIMITS.photosPerCamp) throw new Problem("tooManyPhotos");
-    countAgainstDailyLimit(tx, owner, "photos");
 
     const storageKey = newStorageKey();
-    reserveKey(tx, { storageKey, ownerId: uid, campId, photoId });
+    reserveKey(tx, owner, { storageKey, campId, photoId });
     return storePhoto(tx, {
       id: photoId,
       campId,
@@ -37,7 +50,7 @@ export function reserveCampPhoto(
 
 export function settleCampPhoto(
   uid: string,
-  { campId, photoId, uploadState }: CallData<"settleCampPhoto">,
+  { campId, photoId, uploadState, storageKey }: CallData<"settleCampPhoto">,
 ) {
   return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
@@ -45,40 +58,43 @@ export function settleCampPhoto(
     if (!photo) throw new Problem("photoGone");
     if (photo.uploadState === "uploaded") return { camp, photos };
 
-    const isUploaded = uploadState === "uploaded";
-    if (isUploaded) finishUpload(tx, uid, await readOne(tx, media.doc(photo.storageKey)));
-    const uploadedAt = isUploaded ? Date.now() : photo.uploadedAt;
-    const settled = storePhoto(tx, { ...photo, uploadState, uploadedAt });
-    return showPhotos(tx, camp, photos.with(photos.indexOf(photo), settled));
+    const settled =
+      uploadState === "uploaded"
+        ? await markUploaded(tx, uid, photo, storageKey)
+        : storePhoto(tx, { ...photo, uploadState });
+    return updatePhotoKeys(tx, camp, photos.with(photos.indexOf(photo), settled));
   });
 }
 
 export function reorderCampPhotos(
   uid: string,
-  { campId, photoIds }: CallData<"reorderCampPhotos">,
+  { campId, photoIds, previousIds }: CallData<"reorderCampPhotos">,
 ) {
-  const placeOf = ({ id }: CampPhoto) =>
-    photoIds.includes(id) ? photoIds.indexOf(id) : photoIds.length;
-
   return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
-    const reordered = photos
-      .toSorted((a, b) => placeOf(a) - placeOf(b))
-      .map((photo, order) => (photo.order === order ? photo : storePhoto(tx, { ...photo, order })));
-    return showPhotos(tx, camp, reordered);
+    // A repeat finds the order that it asks for. Any other order comes from a later move.
+    if (!isInOrder(photos, previousIds) && !isInOrder(photos, photoIds)) {
+      throw new Problem("staleRevision");
+    }
+    const reordered = sortedAs(photos, photoIds).map((photo, order) =>
+      photo.order === order ? photo : storePhoto(tx, { ...photo, order }),
+    );
+    return updatePhotoKeys(tx, camp, reordered);
   });
 }
 
 export function deleteCampPhoto(uid: string, { campId, photoId }: CallData<"deleteCampPhoto">) {
   return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
-    const photo = photos.find(({ id }) => id === photoId);
-    if (!photo) return { camp, photos };
+    if (camp.deletedPhotoIds.includes(photoId)) return { camp, photos };
+    const reservation = await findReservation(tx, { campId, photoId });
 
     tx.delete(photosOf(campId).doc(photoId));
-    deleteMedia(tx, photo.storageKey);
+    if (reservation) deleteMedia(tx, reservation.storageKey);
     const rest = photos.filter(({ id }) => id !== photoId);
-    return showPhotos(tx, camp, rest);
+    // Recorded for an unknown photo too, since its reservation may still be on its way.
+    const deletedPhotoIds = [...camp.deletedPhotoIds, photoId].slice(-LIMITS.photosPerCamp);
+    return updatePhotoKeys(tx, camp, rest, { deletedPhotoIds });
   });
 }
 
@@ -88,14 +104,33 @@ async function readOwnPhotos(tx: Transaction, uid: string, campId: string) {
   return { owner, camp, photos: await readAll(tx, photosOf(campId).orderBy("order")) };
 }
 
-async function reserveAgain(tx: Transaction, ownerId: string, photo: CampPhoto) {
+async function reserveAgain(tx: Transaction, owner: Account, photo: CampPhoto) {
   if (photo.uploadState === "uploaded") return photo;
 
   const { storageKey, campId, id: photoId } = photo;
-  const wasGivenUp = !(await readOne(tx, media.doc(storageKey)));
-  if (wasGivenUp) reserveKey(tx, { storageKey, ownerId, campId, photoId });
+  const wasCancelled = !(await readOne(tx, media.doc(storageKey)));
+  if (wasCancelled) reserveKey(tx, owner, { storageKey, campId, photoId });
   if (photo.uploadState === "pending") return photo;
   return storePhoto(tx, { ...photo, uploadState: "pending" });
+}
+
+async function markUploaded(tx: Transaction, uid: string, photo: CampPhoto, keyFromStore?: string) {
+  const reservation = await readOne(tx, media.doc(photo.storageKey));
+  const storageKey = finishUpload(tx, uid, reservation, keyFromStore);
+  return storePhoto(tx, { ...photo, storageKey, uploadState: "uploaded", uploadedAt: Date.now() });
+}
+
+/** Photos that `photoIds` does not list go last. */
+function sortedAs(photos: CampPhoto[], photoIds: string[]): CampPhoto[] {
+  const positionOf = ({ id }: CampPhoto) =>
+    photoIds.includes(id) ? photoIds.indexOf(id) : photoIds.length;
+  return photos.toSorted((a, b) => positionOf(a) - positionOf(b));
+}
+
+/** Ignores photos that were added or deleted since `photoIds` was made. */
+function isInOrder(photos: CampPhoto[], photoIds: string[]): boolean {
+  const listed = photos.filter(({ id }) => photoIds.includes(id));
+  return isDeepStrictEqual(listed, sortedAs(listed, photoIds));
 }
 
 function storePhoto(tx: Transaction, photo: CampPhoto): CampPhoto {
@@ -104,9 +139,14 @@ function storePhoto(tx: Transaction, photo: CampPhoto): CampPhoto {
 }
 
 /** Copies the uploaded photos' keys to the camp, which is all that campers read. */
-function showPhotos(tx: Transaction, camp: Camp, photos: CampPhoto[]) {
+function updatePhotoKeys(
+  tx: Transaction,
+  camp: Camp,
+  photos: CampPhoto[],
+  changes?: Partial<Camp>,
+) {
   const photoKeys = photos
     .filter((photo) => photo.uploadState === "uploaded")
     .map((photo) => photo.storageKey);
-  return { camp: changeCamp(tx, camp, { photoKeys }), photos };
+  return { camp: changeCamp(tx, camp, { ...changes, photoKeys }), photos };
 }

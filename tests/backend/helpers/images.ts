@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { crc32 } from "node:zlib";
 import sharp from "sharp";
 
 export function canvas(width: number, height: number) {
@@ -6,7 +7,8 @@ export function canvas(width: number, height: number) {
 }
 
 export function plainPhoto(width = 64, height = 48) {
-  return canvas(width, height).jpeg().toBuffer();
+  // Optimising would hold the whole picture in memory.
+  return canvas(width, height).jpeg({ optimiseCoding: false }).toBuffer();
 }
 
 /** The picture that compresses worst. It is the same on every run. */
@@ -24,4 +26,22 @@ export function sidewaysPhotoWithGps() {
     .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "24/1 42/1 0/1" } })
     .jpeg()
     .toBuffer();
+}
+
+/** Black on the left, and transparent on the right. */
+export function halfTransparentPng() {
+  return sharp({ create: { width: 32, height: 32, channels: 4, background: "black" } })
+    .extend({ right: 32, background: "transparent" })
+    .png()
+    .toBuffer();
+}
+
+/** A tiny PNG whose header claims this size. Anything that tried to decode it would fail. */
+export async function withSizeInHeader(width: number, height: number) {
+  const file = await canvas(1, 1).png().toBuffer();
+  const header = file.subarray(12, 29);
+  header.writeUInt32BE(width, 4);
+  header.writeUInt32BE(height, 8);
+  file.writeUInt32BE(crc32(header), 29);
+  return file;
 }

@@ -23,6 +23,6 @@ export function download(sender: Sender, storageKey: string, size?: string) {
   return askMedia(sender, "GET", size ? `${storageKey}?size=${size}` : storageKey);
 }
 
-export function giveUp(sender: Sender, storageKey: string) {
+export function cancelUpload(sender: Sender, storageKey: string) {
   return askMedia(sender, "DELETE", storageKey);
 }
