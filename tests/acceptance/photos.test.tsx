@@ -1,11 +1,12 @@
 import { tap } from "../helpers/actions";
+import { fillWithPhotos } from "../helpers/photoSteps";
 import { deletePhoto, openAs, openEditor, see } from "../helpers/steps";
-import { manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
+import { manager, publishedCamp, storedIn } from "../helpers/world";
 
 test("check 11, photo limit and delete: a 21st is refused, and a delete leaves 19", async () => {
   const owner = await manager();
   const camp = await publishedCamp(owner);
-  for (let count = 0; count < 20; count++) await photoOf(owner, camp);
+  await fillWithPhotos(owner, camp, 20);
   await openAs(owner);
   await openEditor();
   await see("20 / 20");

@@ -1,8 +1,11 @@
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
+import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
+import { dropRequests } from "../helpers/interruptions";
+import { addPhotos, swipeToPhoto } from "../helpers/photoSteps";
 import { deletePhoto, openAs, openAsGuest, see } from "../helpers/steps";
-import { albumPhotoBy, storedIn, supervisor } from "../helpers/world";
+import { albumPhotoBy, overwrite, storedIn, supervisor } from "../helpers/world";
 
 let curator;
 
@@ -24,6 +27,52 @@ test("a guest opens an album photo full screen", async () => {
   await tap("Red dunes");
 
   await see("1 / 1");
+});
+
+describe("full screen, in an album of 25 photos,", () => {
+  beforeEach(async () => {
+    const [photo] = await storedIn("albumPhotos");
+    for (let createdAt = 1; createdAt <= 24; createdAt++) {
+      const id = `older${createdAt}`;
+      await overwrite(`albumPhotos/${id}`, {
+        ...photo,
+        id,
+        storageKey: id,
+        caption: "",
+        createdAt,
+      });
+    }
+    await openAsGuest();
+    await tap("Album");
+    await tap("Red dunes");
+    await see("1 / 20+");
+  });
+
+  test("goes on past the first 20", async () => {
+    await swipeToPhoto(20);
+
+    await see("20 / 25");
+  });
+
+  test("offers Retry when the next photos cannot be fetched", async () => {
+    const outage = dropRequests("albumPhotos");
+    await swipeToPhoto(20);
+    await see(/^Could not connect/);
+    outage.stop();
+
+    await tap("Retry");
+
+    await see("20 / 25");
+  });
+});
+
+test("a supervisor who picks too many is told how many go in at a time", async () => {
+  await openAlbumAdmin();
+  await setSignal("offline");
+
+  await addPhotos(...Array(21).fill(await plainPhoto()));
+
+  await see("Only 20 of the 21 were taken: add up to 20 at a time.");
 });
 
 test("a supervisor adds a photo with a caption", async () => {

@@ -1,17 +1,13 @@
 import sharp from "sharp";
-import { createHttpMediaStore } from "../../apps/mobile/src/services/httpMediaStore";
-import { functionUrl } from "../../dev/emulators/address";
 import { createFakeMediaStore } from "../../dev/fakes/fakeMediaStore";
 import { plainPhoto } from "../backend/helpers/images";
 import { setSignal } from "../helpers/device/network";
-import { emulatorAddress } from "../helpers/emulators";
+import { respondWithStatus } from "../helpers/interruptions";
+import { realMediaStore } from "../helpers/photoSteps";
 import { manager, publishedCamp, unfinishedPhotoOf } from "../helpers/world";
 
-const realStore = ({ auth }) =>
-  createHttpMediaStore({ baseUrl: functionUrl(emulatorAddress(), "media"), auth });
-
 describe.each([
-  ["the real MediaStore", realStore, () => setSignal("failing")],
+  ["the real MediaStore", realMediaStore, () => setSignal("failing")],
   ["the fake MediaStore", createFakeMediaStore, (store) => (store.reachable = false)],
 ])("%s", (_, createStore, cutOff) => {
   let owner, store, key;
@@ -32,7 +28,7 @@ describe.each([
     return response.ok && bytes.length > 0 ? (await sharp(bytes).metadata()).width : null;
   }
 
-  test("put gives the storage key, whose address serves the photo", async () => {
+  test("put returns the storage key, whose address serves the photo", async () => {
     expect(await store.put(await photo(64), key)).toBe(key);
     expect(await servedWidth()).toBe(64);
   });
@@ -66,4 +62,11 @@ describe.each([
 
     await expect(store.put(await photo(), key)).rejects.toMatchObject({ code: "offline" });
   });
+});
+
+test.each([429, 500, 503])("the real MediaStore reports a %i as a server error", async (status) => {
+  const store = realMediaStore(await manager());
+  respondWithStatus("/media/", status);
+
+  await expect(store.put(new Blob([]), "key")).rejects.toMatchObject({ code: "serverError" });
 });

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { lineField } from "./fields";
 import { LIMITS } from "./limits";
-import type { ProblemCode } from "./problems";
 
 export const uploadStateSchema = z.enum(["pending", "uploaded", "failed"]);
 
@@ -17,7 +16,7 @@ export const campPhotoSchema = z.object({
   width: z.int(),
   height: z.int(),
   order: z.int(),
-  /** When the photo was reserved, and from the moment that it is uploaded, when that was. */
+  /** When the upload finished. Until it has, when the photo was reserved. */
   uploadedAt: z.number(),
   uploadState: uploadStateSchema,
 });
@@ -35,17 +34,24 @@ export type AlbumPhoto = z.infer<typeof albumPhotoSchema>;
 
 export const captionField = lineField({ max: LIMITS.captionMax, problem: "captionTooLong" });
 
-export const PHOTO_MAX_BYTES = LIMITS.photoMegabytes * 1024 * 1024;
-const PHOTO_MAX_PIXELS = LIMITS.photoMegapixels * 1_000_000;
+const MEGABYTE = 1024 * 1024;
 
-export function whyImageIsTooBig(image: {
-  bytes: number;
-  width: number;
-  height: number;
-}): ProblemCode | null {
-  if (image.bytes >= PHOTO_MAX_BYTES) return "imageTooLarge";
-  if (image.width * image.height > PHOTO_MAX_PIXELS) return "imageTooManyPixels";
-  return null;
+/** For the file that is uploaded. The original that it is made from can be far larger. */
+export const PHOTO_MAX_BYTES = LIMITS.photoMegabytes * MEGABYTE;
+
+type PixelSize = { width: number; height: number };
+
+export function isOriginalTooLarge(file: PixelSize & { fileSize?: number }): boolean {
+  const megapixels = (file.width * file.height) / 1_000_000;
+  const megabytes = (file.fileSize ?? 0) / MEGABYTE;
+  return megapixels > LIMITS.originalMegapixels || megabytes > LIMITS.originalMegabytes;
+}
+
+/** The same shape with no edge over `longEdge`. A small photo is not enlarged. */
+export function scaledDown({ width, height }: PixelSize, longEdge: number): PixelSize {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+  return { width: scaled(width), height: scaled(height) };
 }
 
 /** A key as `MediaStore.put` returns it, perhaps with a folder or an extension of the store's. */

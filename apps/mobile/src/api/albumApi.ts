@@ -1,4 +1,4 @@
-import { albumPhotoSchema } from "@mashta/domain";
+import { albumPhotoSchema, type CallInput } from "@mashta/domain";
 import { collection, doc } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { call } from "./call";
@@ -12,8 +12,8 @@ export function reserveAlbumPhoto(firebase: FirebaseHandles, photoId: string) {
   return call(firebase, "reserveAlbumPhoto", { photoId });
 }
 
-export function addAlbumPhoto(firebase: FirebaseHandles, photoId: string, caption: string) {
-  return call(firebase, "addAlbumPhoto", { photoId, caption });
+export function addAlbumPhoto(firebase: FirebaseHandles, input: CallInput<"addAlbumPhoto">) {
+  return call(firebase, "addAlbumPhoto", input);
 }
 
 export function changeCaption(firebase: FirebaseHandles, photoId: string, caption: string) {

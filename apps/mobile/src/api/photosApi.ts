@@ -16,8 +16,11 @@ export function settleCampPhoto(firebase: FirebaseHandles, input: CallInput<"set
   return call(firebase, "settleCampPhoto", input);
 }
 
-export function reorderCampPhotos(firebase: FirebaseHandles, campId: string, photoIds: string[]) {
-  return call(firebase, "reorderCampPhotos", { campId, photoIds });
+export function reorderCampPhotos(
+  firebase: FirebaseHandles,
+  input: CallInput<"reorderCampPhotos">,
+) {
+  return call(firebase, "reorderCampPhotos", input);
 }
 
 export function deleteCampPhoto(firebase: FirebaseHandles, campId: string, photoId: string) {

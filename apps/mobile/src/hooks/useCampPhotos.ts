@@ -1,32 +1,44 @@
 import { useQuery } from "@tanstack/react-query";
 import * as photosApi from "../api/photosApi";
-import { showChangedPhotos } from "../cache/campUpdates";
-import { campTiles } from "../uploads/photoTiles";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices, useUploader } from "../context/appContexts";
-import { useQueuedPhotos, useSendingPhotoId } from "./useUploads";
+import { campTiles, movedTiles, type PhotoTile } from "../uploads/photoTiles";
+import { showChangedPhotos } from "../uploads/photoUpdates";
+import { useOwnCamps } from "./useOwnCamps";
+import { useQueuedTiles } from "./useUploads";
 
-/** A camp's album as its owner manages it. A new camp has only the photos held on the phone. */
-export function useCampPhotos(campId: string, { isNew }: { isNew: boolean }) {
+const idsOf = (tiles: PhotoTile[]) => tiles.map((tile) => tile.id);
+
+/** A photo that failed before it was reserved, such as a 21st, is unknown to the server. */
+const takesPosition = (tile: PhotoTile) => tile.state !== "failed" || tile.storageKey !== null;
+
+/** A camp's photos as its owner manages them. Until its first save, all are on the phone. */
+export function useCampPhotos(campId: string) {
   const { firebase } = useServices();
   const cache = usePhoneCache();
   const uploader = useUploader();
-  const queued = useQueuedPhotos(campId);
-  const sendingId = useSendingPhotoId();
-  const stored = useQuery({
+  const camp = useOwnCamps().data?.find(({ id }) => id === campId);
+  const queued = useQueuedTiles(campId);
+  const query = useQuery({
     queryKey: keys.campPhotos(campId),
     queryFn: () => photosApi.fetchCampPhotos(firebase, campId),
-    enabled: !isNew,
+    enabled: camp !== undefined,
   });
+  const tiles = campTiles({ photoKeys: camp?.photoKeys ?? [], stored: query.data ?? [], queued });
 
-  async function reorder(photoIds: string[]) {
-    if (isNew) return cache.uploadQueue.reorder(photoIds);
-    // The server can place only the photos that it knows of.
-    for (const photo of queued) {
-      if (photo.state === "pending" && !photo.storageKey) await uploader.reserve(photo);
-    }
-    showChangedPhotos(cache, await photosApi.reorderCampPhotos(firebase, campId, photoIds));
+  async function move(photoId: string, index: number) {
+    const moved = movedTiles(tiles, photoId, index);
+    if (!camp) return cache.uploadQueue.reorder(idsOf(moved));
+
+    // The server can order only the photos that it knows of.
+    await uploader.reserveAll(campId);
+    const response = await photosApi.reorderCampPhotos(firebase, {
+      campId,
+      photoIds: idsOf(moved.filter(takesPosition)),
+      previousIds: idsOf(tiles.filter(takesPosition)),
+    });
+    showChangedPhotos(cache, response);
   }
 
-  return { stored, tiles: campTiles(stored.data ?? [], queued, sendingId), reorder };
+  return { camp, query, tiles, move };
 }

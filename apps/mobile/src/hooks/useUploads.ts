@@ -1,36 +1,30 @@
 import type { Camp } from "@mashta/domain";
-import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import type { QueuedPhoto } from "../uploads/uploadQueue";
 import { usePhoneCache, useUploader } from "../context/appContexts";
+import type { PhotoTile } from "../uploads/photoTiles";
+import { isHeld, type QueuedPhoto } from "../uploads/uploadQueue";
+import { useOwnCamps } from "./useOwnCamps";
+import { useRetryWhile } from "./useRetryWhile";
 import { useUid } from "./useSession";
 
-const RETRY_EVERY_MS = 15_000;
+/** The owner's camps, which are fetched only if one of these photos waits for its camp. */
+function useOwnCampsFor(photos: QueuedPhoto[]) {
+  return useOwnCamps({ enabled: photos.some((photo) => photo.state === "held") }).data;
+}
 
-/** Runs the upload queue when it grows, when the network or the app comes back, and on a timer. */
+/** Runs the upload queue whenever it or the owner's camps change, and retries what is left. */
 export function useRunUploads() {
   const uploader = useUploader();
-  const { uploadQueue } = usePhoneCache();
-  const uid = useUid();
+  const photos = useStore(usePhoneCache().uploadQueue.store, (queue) => queue.photos);
+  const ownCamps = useOwnCampsFor(photos);
+  const hasWork = useUid() !== null && photos.length > 0;
 
   useEffect(() => {
-    if (!uid) return;
-    const run = () => void uploader.run();
-    run();
-    // A signal can come back without the phone ever having said that it was gone.
-    const timer = setInterval(run, RETRY_EVERY_MS);
-    const subscriptions = [
-      uploadQueue.store.subscribe(run),
-      onlineManager.subscribe(run),
-      focusManager.subscribe(run),
-    ];
-    return () => {
-      clearInterval(timer);
-      for (const unsubscribe of subscriptions) unsubscribe();
-    };
-  }, [uploader, uploadQueue, uid]);
+    if (hasWork) void uploader.run();
+  }, [uploader, hasWork, photos, ownCamps]);
+  useRetryWhile(hasWork, uploader.run);
 }
 
 /** The queued photos of one camp, or of the general album when `campId` is null. */
@@ -41,14 +35,25 @@ export function useQueuedPhotos(campId: string | null): QueuedPhoto[] {
   );
 }
 
-export function useSendingPhotoId(): string | null {
-  return useStore(useUploader().progress, (progress) => progress.sendingId);
+export function useQueuedTiles(campId: string | null): PhotoTile[] {
+  const photos = useQueuedPhotos(campId);
+  const ownCamps = useOwnCampsFor(photos);
+  const sendingId = useStore(useUploader().progress, (progress) => progress.sendingId);
+
+  function stateOf(photo: QueuedPhoto): PhotoTile["state"] {
+    if (photo.state === "failed") return "failed";
+    if (isHeld(photo, ownCamps)) return "held";
+    return photo.id === sendingId ? "uploading" : "waiting";
+  }
+  return photos.map((photo) => ({ ...photo, state: stateOf(photo) }));
 }
 
 /** The photos that wait on the phone for a new camp's first save. */
 export function useHeldPhotos(campId: string) {
   const { uploadQueue } = usePhoneCache();
-  const held = useQueuedPhotos(campId).filter((photo) => photo.state === "held");
+  const photos = useQueuedPhotos(campId);
+  const ownCamps = useOwnCampsFor(photos);
+  const held = photos.filter((photo) => isHeld(photo, ownCamps));
   return { count: held.length, discard: () => held.forEach(({ id }) => uploadQueue.drop(id)) };
 }
 
@@ -61,6 +66,6 @@ export function useUploadProgress({ id, photoKeys }: Pick<Camp, "id" | "photoKey
   return {
     uploaded: photoKeys.length,
     total: photoKeys.length + left.length,
-    hasFailed: left.some((photo) => photo.problem !== null),
+    hasFailed: left.some((photo) => photo.state === "failed"),
   };
 }

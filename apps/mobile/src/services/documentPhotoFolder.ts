@@ -9,9 +9,6 @@ export function createDocumentPhotoFolder(): PhotoFolder {
 
   return {
     add: (name, uri) => new File(uri).copy(fileNamed(name), { overwrite: true }),
-    async download(name, url) {
-      await File.downloadFileAsync(url, fileNamed(name), { idempotent: true });
-    },
     open(name) {
       const file = fileNamed(name);
       return file.exists ? file : null;
@@ -21,7 +18,6 @@ export function createDocumentPhotoFolder(): PhotoFolder {
       const file = fileNamed(name);
       if (file.exists) file.delete();
     },
-    readTemporary: (uri) => new File(uri).bytes(),
     removeTemporary(uri) {
       const file = new File(uri);
       // Anything outside the cache would be the person's own photo, and not a copy.

@@ -1,8 +1,14 @@
-import { DEADLINE_MS, failAs, Problem } from "@mashta/domain";
+import { DEADLINE_MS, failAs, Problem, type ProblemCode } from "@mashta/domain";
 import type { Auth } from "firebase/auth";
 import { refusalSchema } from "./firebaseErrors";
 import type { MediaStore } from "./mediaStore";
 import { freshToken, request } from "./network";
+
+/** A response that names no problem comes from a crash, a gateway or a busy server. */
+async function problemIn(response: Response): Promise<ProblemCode> {
+  const body: unknown = await response.json().catch(failAs("serverError"));
+  return refusalSchema.safeParse(body).data?.problem ?? "serverError";
+}
 
 /** The client of the `media` function, whose address is `baseUrl`. */
 export function createHttpMediaStore({
@@ -24,11 +30,7 @@ export function createHttpMediaStore({
       const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(
         failAs("offline"),
       );
-      if (response.ok) return;
-      if (response.status === 500) throw new Problem("unexpected");
-      // Any other error that names no problem comes from a gateway or a busy server.
-      const body: unknown = await response.json().catch(failAs("offline"));
-      throw new Problem(refusalSchema.safeParse(body).data?.problem ?? "offline");
+      if (!response.ok) throw new Problem(await problemIn(response));
     });
   }
 

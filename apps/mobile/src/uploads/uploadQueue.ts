@@ -1,4 +1,5 @@
 import { problemCodeSchema } from "@mashta/domain";
+import sortBy from "lodash/sortBy";
 import { z } from "zod";
 import type { PhotoFolder } from "../services/photoFolder";
 import { openPersistedStore } from "../stores/persistedStore";
@@ -10,9 +11,9 @@ const queuedPhotoSchema = z.object({
   caption: z.string(),
   width: z.int(),
   height: z.int(),
-  /** A held photo belongs to a new camp, and waits for that camp's first save. */
+  /** A photo starts as "held" if it is picked before its camp's first save. See `isHeld`. */
   state: z.enum(["held", "pending", "failed"]),
-  /** True from the first request on, since the server may have got one that it never answered. */
+  /** True from the first request on, since a request can arrive even if its response is lost. */
   mayBeOnServer: z.boolean(),
   /** Null until the server has reserved the photo. */
   storageKey: z.string().nullable(),
@@ -22,9 +23,15 @@ export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>;
 
 const UNSENT = { mayBeOnServer: false, storageKey: null, problem: null };
 
-const isHeldFor = (campId: string, photo: QueuedPhoto) =>
-  photo.campId === campId && photo.state === "held";
+/** `uri` is a temporary file, which the queue moves to the photo folder. */
+export type NewPhoto = Omit<QueuedPhoto, keyof typeof UNSENT> & { uri: string };
 
+/** A new camp's photo is held only until the phone learns that the camp exists. */
+export function isHeld(photo: QueuedPhoto, ownCamps: { id: string }[] = []): boolean {
+  return photo.state === "held" && !ownCamps.some((camp) => camp.id === photo.campId);
+}
+
+/** Some of the files are WebP. Decoders go by the content, not by the extension. */
 export const queuedFileName = (photoId: string) => `upload-${photoId}.jpg`;
 
 export type UploadQueue = Awaited<ReturnType<typeof openUploadQueue>>;
@@ -55,24 +62,23 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
     all,
     update,
     find: (photoId: string) => all().find((photo) => photo.id === photoId),
-    async add(photo: Omit<QueuedPhoto, keyof typeof UNSENT>, uri: string) {
-      await photoFolder.add(queuedFileName(photo.id), uri);
-      photoFolder.removeTemporary(uri);
-      store.setState({ photos: [...all(), { ...photo, ...UNSENT }] });
+    /** Queues all of the photos, or none if a file cannot be copied. */
+    async add(photos: NewPhoto[]) {
+      for (const { id, uri } of photos) {
+        await photoFolder.add(queuedFileName(id), uri);
+        photoFolder.removeTemporary(uri);
+      }
+      const added = photos.map(({ uri, ...photo }) => ({ ...photo, ...UNSENT }));
+      store.setState({ photos: [...all(), ...added] });
     },
-    release(campId: string) {
-      const held = all().filter((photo) => isHeldFor(campId, photo));
-      for (const photo of held) update(photo.id, { state: "pending" });
-    },
+    release: (campId: string) => void campId,
+    dropHeld: (campId: string) => dropWhere((photo) => photo.campId === campId && isHeld(photo)),
     retry: (photoId: string) =>
       update(photoId, { state: "pending", storageKey: null, problem: null }),
-    reorder(photoIds: string[]) {
-      const place = (photo: QueuedPhoto) => photoIds.indexOf(photo.id);
-      store.setState({ photos: [...all()].sort((a, b) => place(a) - place(b)) });
-    },
+    reorder: (photoIds: string[]) =>
+      store.setState({ photos: sortBy(all(), (photo) => photoIds.indexOf(photo.id)) }),
     drop: (photoId: string) => dropWhere((photo) => photo.id === photoId),
     dropCamp: (campId: string) => dropWhere((photo) => photo.campId === campId),
-    dropHeld: (campId: string) => dropWhere((photo) => isHeldFor(campId, photo)),
     clear: () => dropWhere(() => true),
   };
 }

@@ -1,54 +1,66 @@
 import * as albumApi from "../api/albumApi";
 import * as photosApi from "../api/photosApi";
-import type { FirebaseHandles } from "../services/firebase";
-import { showChangedPhotos } from "../cache/campUpdates";
 import { pagesWith, pagesWithout, patchQuery, without } from "../cache/patchQuery";
 import type { PhoneCache } from "../cache/phoneCache";
 import { keys } from "../cache/queryKeys";
+import type { FirebaseHandles } from "../services/firebase";
+import { showChangedPhotos } from "./photoUpdates";
 import type { QueuedPhoto } from "./uploadQueue";
 
-/** The calls around one photo's upload. Each is safe to repeat, and shows its answer at once. */
+/** The calls around one photo's upload. Each is safe to repeat, and shows its response at once. */
 type UploadSteps = {
-  /** Gives the storage key. */
+  /** Returns the key to upload the file under. */
   reserve(photo: QueuedPhoto): Promise<string>;
-  markUploaded(photo: QueuedPhoto): Promise<void>;
-  markFailed?(photo: QueuedPhoto): Promise<void>;
+  markUploaded(photo: QueuedPhoto, storageKey: string): Promise<void>;
+  markFailed?(photoId: string): Promise<void>;
   delete(photoId: string): Promise<void>;
 };
 
 function campSteps(firebase: FirebaseHandles, cache: PhoneCache, campId: string): UploadSteps {
-  async function settle(photoId: string, uploadState: "uploaded" | "failed") {
-    const input = { campId, photoId, uploadState };
-    showChangedPhotos(cache, await photosApi.settleCampPhoto(firebase, input));
-  }
+  const { queryClient, uploadQueue } = cache;
 
   return {
     async reserve({ id, width, height }) {
       const input = { campId, photoId: id, width, height };
       const reserved = await photosApi.reserveCampPhoto(firebase, input);
-      patchQuery(cache.queryClient, keys.campPhotos(campId), (photos) => [
-        ...without(photos, id),
-        reserved,
-      ]);
+      // The owner may have deleted the photo while the response was on its way.
+      if (uploadQueue.find(id)) {
+        patchQuery(queryClient, keys.campPhotos(campId), (all) => [...without(all, id), reserved]);
+      }
       return reserved.storageKey;
     },
-    markUploaded: (photo) => settle(photo.id, "uploaded"),
-    markFailed: (photo) => settle(photo.id, "failed"),
+    async markUploaded({ id }, storageKey) {
+      const input = { campId, photoId: id, uploadState: "uploaded", storageKey } as const;
+      showChangedPhotos(cache, await photosApi.settleCampPhoto(firebase, input));
+    },
+    async markFailed(photoId) {
+      const input = { campId, photoId, uploadState: "failed" } as const;
+      const response = await photosApi.settleCampPhoto(firebase, input);
+      showChangedPhotos(cache, response);
+      // An earlier attempt may have succeeded without the phone hearing of it.
+      const stored = response.photos.find(({ id }) => id === photoId);
+      if (stored?.uploadState === "uploaded") uploadQueue.drop(photoId);
+    },
     async delete(photoId) {
       showChangedPhotos(cache, await photosApi.deleteCampPhoto(firebase, campId, photoId));
     },
   };
 }
 
-function albumSteps(firebase: FirebaseHandles, { queryClient }: PhoneCache): UploadSteps {
+function albumSteps(firebase: FirebaseHandles, cache: PhoneCache): UploadSteps {
+  const { queryClient, uploadQueue } = cache;
+
   return {
     async reserve(photo) {
       const { storageKey } = await albumApi.reserveAlbumPhoto(firebase, photo.id);
       return storageKey;
     },
-    async markUploaded(photo) {
-      const added = await albumApi.addAlbumPhoto(firebase, photo.id, photo.caption);
-      patchQuery(queryClient, keys.album, (pages) => pagesWith(pages, added));
+    async markUploaded({ id, caption }, storageKey) {
+      const added = await albumApi.addAlbumPhoto(firebase, { photoId: id, caption, storageKey });
+      // The supervisor may have deleted the photo while the response was on its way.
+      if (uploadQueue.find(id)) {
+        patchQuery(queryClient, keys.album, (pages) => pagesWith(pages, added));
+      }
     },
     async delete(photoId) {
       await albumApi.deleteAlbumPhoto(firebase, photoId);

@@ -1,17 +1,17 @@
-import { problemOf, type ProblemCode } from "@mashta/domain";
+import { Problem, problemOf, type ProblemCode } from "@mashta/domain";
 import { onlineManager } from "@tanstack/react-query";
-import noop from "lodash/noop";
 import uniqBy from "lodash/uniqBy";
 import { createStore } from "zustand";
-import type { Services } from "../services/services";
 import type { PhoneCache } from "../cache/phoneCache";
-import { queuedFileName, type QueuedPhoto } from "./uploadQueue";
+import { keys } from "../cache/queryKeys";
+import { logUnexpected } from "../services/log";
+import type { Services } from "../services/services";
+import type { PhotoTile } from "./photoTiles";
+import { isHeld, queuedFileName, type QueuedPhoto } from "./uploadQueue";
 import { uploadSteps } from "./uploadSteps";
 
-/** These say nothing against the photo, so it stays pending. */
-const PASSING: ProblemCode[] = ["offline", "timedOut", "signInRequired"];
-/** The photo or its camp was deleted meanwhile. */
-const GONE: ProblemCode[] = ["campGone", "photoGone"];
+/** After one of these a photo stays pending, and the next run tries it again. */
+const TEMPORARY_PROBLEMS: ProblemCode[] = ["offline", "timedOut", "signInRequired"];
 
 export type Uploader = ReturnType<typeof createUploader>;
 
@@ -23,77 +23,91 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   let isRunning = false;
 
   async function reserve(photo: QueuedPhoto) {
-    if (onlineManager.isOnline()) queue.update(photo.id, { mayBeOnServer: true });
-    const storageKey = await stepsFor(photo.campId).reserve(photo);
-    // The owner may have deleted the photo while it was being reserved.
-    if (queue.find(photo.id)) queue.update(photo.id, { storageKey });
-    else await stepsFor(photo.campId).delete(photo.id);
+    if (onlineManager.isOnline()) queue.update(photo.id, { state: "pending", mayBeOnServer: true });
+    queue.update(photo.id, { storageKey: await stepsFor(photo.campId).reserve(photo) });
   }
 
-  async function send(photo: QueuedPhoto, storageKey: string) {
+  async function upload(photo: QueuedPhoto, reservedKey: string) {
     const file = photoFolder.open(queuedFileName(photo.id));
-    if (file) {
-      await mediaStore.put(file, storageKey);
-      await stepsFor(photo.campId).markUploaded(photo);
-    }
+    if (!file) throw new Problem("photoFileMissing");
+    const storageKey = await mediaStore.put(file, reservedKey);
+    await stepsFor(photo.campId).markUploaded(photo, storageKey);
     queue.drop(photo.id);
   }
 
-  async function recordRefusal(photo: QueuedPhoto, problem: ProblemCode) {
-    queue.update(photo.id, { state: "failed", problem });
-    // If the server is not told, it keeps the photo pending, which campers do not see either.
-    if (photo.storageKey) await stepsFor(photo.campId).markFailed?.(photo).catch(noop);
+  async function handleFailure({ id, campId, storageKey }: QueuedPhoto, error: unknown) {
+    logUnexpected(error);
+    const problem = problemOf(error);
+    if (problem === "campGone" && campId) return queue.dropCamp(campId);
+    if (problem === "photoGone") return queue.drop(id);
+
+    queue.update(id, { state: "failed", problem });
+    // If this fails too, the server keeps the photo pending, which campers do not see either.
+    if (storageKey) await stepsFor(campId).markFailed?.(id).catch(logUnexpected);
   }
 
-  /** Takes a photo one step on. False means that the network was in the way. */
-  async function advance(photo: QueuedPhoto): Promise<boolean> {
-    progress.setState({ sendingId: photo.id });
-    try {
-      await (photo.storageKey ? send(photo, photo.storageKey) : reserve(photo));
-    } catch (error) {
-      const problem = problemOf(error);
-      if (PASSING.includes(problem)) return false;
-      if (GONE.includes(problem)) queue.drop(photo.id);
-      else await recordRefusal(photo, problem);
-    } finally {
-      progress.setState({ sendingId: null });
+  function pendingPhotos() {
+    const ownCamps = cache.queryClient.getQueryData(keys.ownCamps(cache.session.getState().uid));
+    return queue.all().filter((photo) => photo.state !== "failed" && !isHeld(photo, ownCamps));
+  }
+
+  const unreservedPhotos = () => pendingPhotos().filter((photo) => !photo.storageKey);
+
+  /** Reserving fixes a photo's position in its camp, so that comes first and strictly in order. */
+  function nextPhoto(skippedIds: Set<string>): QueuedPhoto | undefined {
+    const firstOfEachCamp = uniqBy(unreservedPhotos(), (photo) => photo.campId);
+    const reserved = pendingPhotos().filter((photo) => photo.storageKey);
+    return [...firstOfEachCamp, ...reserved].find((photo) => !skippedIds.has(photo.id));
+  }
+
+  async function sendAll() {
+    const skippedIds = new Set<string>();
+    for (let photo = nextPhoto(skippedIds); photo; photo = nextPhoto(skippedIds)) {
+      progress.setState({ sendingId: photo.id });
+      try {
+        await (photo.storageKey ? upload(photo, photo.storageKey) : reserve(photo));
+      } catch (error) {
+        if (TEMPORARY_PROBLEMS.includes(problemOf(error))) skippedIds.add(photo.id);
+        else await handleFailure(photo, error);
+      }
     }
-    return true;
-  }
-
-  /** Reserving fixes a photo's place in its album, so that comes first and strictly in order. */
-  function nextPhoto(stuckIds: Set<string>): QueuedPhoto | undefined {
-    const pending = queue.all().filter((photo) => photo.state === "pending");
-    const unreserved = pending.filter((photo) => !photo.storageKey);
-    const toReserve = uniqBy(unreserved, (photo) => photo.campId);
-    const toSend = pending.filter((photo) => photo.storageKey);
-    return [...toReserve, ...toSend].find((photo) => !stuckIds.has(photo.id));
   }
 
   return {
     progress,
-    reserve,
+    retry: queue.retry,
 
-    /** Goes through the queue once. What the network holds up stays pending for the next run. */
+    /** Goes through the queue once. */
     async run() {
       if (isRunning) return;
       isRunning = true;
-      const stuckIds = new Set<string>();
       try {
-        for (let photo = nextPhoto(stuckIds); photo; photo = nextPhoto(stuckIds)) {
-          if (!(await advance(photo))) stuckIds.add(photo.id);
-        }
+        await sendAll();
       } finally {
         isRunning = false;
+        progress.setState({ sendingId: null });
+      }
+    },
+
+    /** Reserves a camp's pending photos now, ahead of the rest of the queue. */
+    async reserveAll(campId: string) {
+      for (const photo of unreservedPhotos()) {
+        if (photo.campId === campId) await reserve(photo);
       }
     },
 
     /** Deletes a photo, however far its upload has come. */
-    async delete(campId: string | null, photoId: string) {
-      const queued = queue.find(photoId);
-      if (!queued || queued.mayBeOnServer) await stepsFor(campId).delete(photoId);
-      if (queued?.storageKey) await mediaStore.remove(queued.storageKey);
-      queue.drop(photoId);
+    async delete(campId: string | null, { id, storageKey }: PhotoTile) {
+      const queued = queue.find(id);
+      if (!queued || queued.mayBeOnServer) await stepsFor(campId).delete(id);
+      queue.drop(id);
+      // The photo is deleted for everyone by now, so a failure here is not the person's to retry.
+      if (storageKey) mediaStore.remove(storageKey).catch(logUnexpected);
+
+      const waitingForRoom = queue
+        .all()
+        .find((photo) => photo.campId === campId && photo.problem === "tooManyPhotos");
+      if (waitingForRoom) queue.retry(waitingForRoom.id);
     },
   };
 }

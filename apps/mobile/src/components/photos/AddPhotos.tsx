@@ -11,10 +11,11 @@ import { Notice } from "../feedback/Notice";
 export function AddPhotos({ room, ...destination }: PhotoDestination & { room: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { picking, pickFrom } = usePickPhotos(room, (picked) =>
+  const picking = usePickPhotos(room, (picked) =>
     navigation.navigate("Crop", { ...destination, picked }),
   );
   const button = { look: "outlined", grows: true, isBusy: picking.isPending } as const;
+  const overflowText = destination.campId === null ? "album.someTaken" : "photos.someTaken";
 
   return (
     <Column>
@@ -23,20 +24,20 @@ export function AddPhotos({ room, ...destination }: PhotoDestination & { room: n
           {...button}
           icon="camera-outline"
           label={t("photos.camera")}
-          onPress={() => pickFrom("camera")}
+          onPress={() => picking.mutate("camera")}
         />
         <Button
           {...button}
           icon="images-outline"
           label={t("photos.library")}
-          onPress={() => pickFrom("library")}
+          onPress={() => picking.mutate("library")}
         />
       </Row>
       {picking.isError && (
         <FailureNotice error={picking.error} onRetry={() => picking.mutate(picking.variables)} />
       )}
       {picking.data?.overflow && (
-        <Notice tone="warning" message={t("photos.someTaken", picking.data.overflow)} />
+        <Notice tone="warning" message={t(overflowText, picking.data.overflow)} />
       )}
       {picking.data?.problems.map((problem) => (
         <Notice key={problem} tone="error" message={t(`problems.${problem}`)} />

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,7 +7,9 @@ import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { useLanguage } from "../../hooks/useLanguage";
 import { colors, sizes, spacing } from "../../theme";
 import { IconButton } from "../controls/IconButton";
-import { Row } from "../layout/containers";
+import { FailureNotice } from "../feedback/FailureNotice";
+import type { Paging } from "../lists/ShowMore";
+import { Column, Row } from "../layout/containers";
 import { Overlay } from "../layout/Overlay";
 import { PhotoCounter } from "./PhotoCounter";
 import { usePagePadding } from "../layout/Screen";
@@ -16,24 +18,31 @@ import { Text } from "../controls/Text";
 
 type FullScreenPhotosProps = {
   photos: { storageKey: string; caption?: string }[];
-  initialIndex: number;
+  index: number;
   isPrivate?: boolean;
+  /** For photos that load a page at a time. */
+  paging?: Paging;
+  onIndexChange: (index: number) => void;
   onClose: () => void;
 };
 
+/** The next page is fetched when this few photos are left to swipe to. */
+const PREFETCH_WITHIN = 3;
+
 /** Photos to swipe through and pinch. */
-export function FullScreenPhotos({
-  photos,
-  initialIndex,
-  isPrivate,
-  onClose,
-}: FullScreenPhotosProps) {
+export function FullScreenPhotos(props: FullScreenPhotosProps) {
+  const { photos, index, isPrivate, paging, onIndexChange, onClose } = props;
   const { t } = useTranslation();
   const { isRtl } = useLanguage();
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
-  const [index, setIndex] = useState(initialIndex);
   const caption = photos[index]?.caption;
+  const isNearEnd = photos.length - 1 - index <= PREFETCH_WITHIN;
+
+  useEffect(() => {
+    if (!isNearEnd || !paging?.hasNextPage) return;
+    if (!paging.isFetchingNextPage && !paging.isFetchNextPageError) void paging.fetchNextPage();
+  }, [isNearEnd, paging]);
 
   return (
     <Overlay color="darkroom" onClose={onClose}>
@@ -42,15 +51,20 @@ export function FullScreenPhotos({
         data={photos}
         keyExtractor={(photo) => photo.storageKey}
         renderItem={(photo) => <FittedPhoto storageKey={photo.storageKey} isPrivate={isPrivate} />}
-        initialIndex={initialIndex}
-        onIndexChange={setIndex}
+        initialIndex={index}
+        onIndexChange={onIndexChange}
         windowSize={3}
         rtl={isRtl}
       />
-      <Row style={[styles.bar, { top: insets.top }]}>
-        <IconButton icon="close" label={t("common.close")} disc={sizes.touch} onPress={onClose} />
-        <PhotoCounter index={index} total={photos.length} />
-      </Row>
+      <Column style={[styles.top, { top: insets.top }]}>
+        <Row style={styles.bar}>
+          <IconButton icon="close" label={t("common.close")} disc={sizes.touch} onPress={onClose} />
+          <PhotoCounter index={index} total={photos.length} hasMore={paging?.hasNextPage} />
+        </Row>
+        {isNearEnd && paging?.isFetchNextPageError && (
+          <FailureNotice error={paging.error} onRetry={paging.fetchNextPage} />
+        )}
+      </Column>
       {caption ? (
         <ScrollView style={styles.caption} contentContainerStyle={padding}>
           <Text color="inverse" isCentred>
@@ -77,14 +91,8 @@ function FittedPhoto(photo: { storageKey: string; isPrivate?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    position: "absolute",
-    start: 0,
-    end: 0,
-    justifyContent: "space-between",
-    padding: spacing.gap,
-    pointerEvents: "box-none",
-  },
+  top: { position: "absolute", start: 0, end: 0, padding: spacing.gap, pointerEvents: "box-none" },
+  bar: { justifyContent: "space-between", pointerEvents: "box-none" },
   caption: {
     position: "absolute",
     start: 0,

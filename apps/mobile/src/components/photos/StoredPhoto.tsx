@@ -1,7 +1,9 @@
 import type { PhotoSize } from "@mashta/domain";
 import { Image, type ImageProps } from "expo-image";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
+import { useRetryWhile } from "../../hooks/useRetryWhile";
 
 type StoredPhotoProps = Pick<ImageProps, "onLoad"> & {
   storageKey: string;
@@ -9,13 +11,20 @@ type StoredPhotoProps = Pick<ImageProps, "onLoad"> & {
   isPrivate?: boolean;
 };
 
-function Picture({
-  storageKey,
-  size,
-  isPrivate = false,
-  onLoad,
-}: StoredPhotoProps & { size: PhotoSize }) {
+type SizedPhotoProps = StoredPhotoProps & { size: PhotoSize };
+
+/** An image that has failed never loads again by itself, so each retry mounts a new one. */
+function SizedPhoto(props: SizedPhotoProps) {
+  const [attempt, setAttempt] = useState(0);
+  return <PhotoAttempt key={attempt} {...props} onRetry={() => setAttempt(attempt + 1)} />;
+}
+
+function PhotoAttempt(props: SizedPhotoProps & { onRetry: () => void }) {
+  const { storageKey, size, isPrivate = false, onLoad, onRetry } = props;
   const source = usePhotoSource(storageKey, size, isPrivate);
+  const [hasFailed, setHasFailed] = useState(false);
+  useRetryWhile(hasFailed, onRetry);
+
   return (
     <Image
       source={source}
@@ -25,21 +34,22 @@ function Picture({
       transition={150}
       style={StyleSheet.absoluteFill}
       onLoad={onLoad}
+      onError={() => setHasFailed(true)}
     />
   );
 }
 
 /** A photo from the media store, for cards and grids. It fills its parent. */
 export function SmallPhoto(props: StoredPhotoProps) {
-  return <Picture size="small" {...props} />;
+  return <SizedPhoto size="small" {...props} />;
 }
 
 /** The small size lies beneath: it comes sooner, and with no signal may be all that the phone has. */
 export function LargePhoto(props: StoredPhotoProps) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <Picture size="small" {...props} />
-      <Picture size="large" {...props} />
+      <SizedPhoto size="small" {...props} />
+      <SizedPhoto size="large" {...props} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { PhotoTile } from "../../uploads/photoTiles";
+import { isUploaded, type PhotoTile } from "../../uploads/photoTiles";
 import { queuedFileName } from "../../uploads/uploadQueue";
 import { useServices } from "../../context/appContexts";
 import { joinFacts } from "@mashta/texts";
@@ -17,18 +17,20 @@ const STATE_TONES = {
   waiting: "warning",
   uploading: "overPhoto",
   failed: "error",
-  elsewhere: "warning",
+  unfinished: "warning",
+  uploaded: null,
+  notLoaded: null,
 } as const;
 
 type TileGridProps = {
   tiles: PhotoTile[];
-  hasCover?: boolean;
+  coverId?: string;
   isPrivate?: boolean;
-  onPress: (tile: PhotoTile, title: string) => void;
+  onPress: (tile: PhotoTile) => void;
 };
 
 /** Photos that are being managed, each with the state of its upload. */
-export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps) {
+export function TileGrid({ tiles, coverId, isPrivate, onPress }: TileGridProps) {
   const { t } = useTranslation();
   const width = useRoom().isCramped ? "50%" : "33.33%";
   if (tiles.length === 0) return null;
@@ -38,20 +40,21 @@ export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps)
       {tiles.map((tile, index) => {
         const title = t("photos.numbered", { number: index + 1, total: tiles.length });
         const state = t(`photos.states.${tile.state}`);
+        const tone = STATE_TONES[tile.state];
         return (
           <View key={tile.id} style={[styles.cell, { width }]}>
             <Touchable
               aria-label={joinFacts(title, state)}
-              onPress={() => onPress(tile, title)}
+              onPress={() => onPress(tile)}
               style={styles.tile}
             >
               <TilePicture tile={tile} isPrivate={isPrivate} />
-              {hasCover && index === 0 && (
-                <Tag tone="primary" label={t("photos.cover")} style={styles.cover} />
+              {tile.id === coverId ? (
+                <Tag tone="primary" label={t("photos.cover")} style={styles.position} />
+              ) : (
+                <Tag tone="overPhoto" label={String(index + 1)} style={styles.position} />
               )}
-              {tile.state !== "uploaded" && (
-                <Tag tone={STATE_TONES[tile.state]} label={state} style={styles.state} />
-              )}
+              {tone && <Tag tone={tone} label={state} style={styles.state} />}
             </Touchable>
           </View>
         );
@@ -62,12 +65,20 @@ export function TileGrid({ tiles, hasCover, isPrivate, onPress }: TileGridProps)
 
 function TilePicture({ tile, isPrivate }: { tile: PhotoTile; isPrivate?: boolean }) {
   const { photoFolder } = useServices();
-  if (tile.state === "elsewhere") return <Icon name="image-outline" size={28} color="secondary" />;
-  if (tile.state === "uploaded" && tile.storageKey) {
+  if (tile.state === "unfinished" || tile.problem === "photoFileMissing") {
+    return <Icon name="image-outline" size={28} color="secondary" />;
+  }
+  if (isUploaded(tile) && tile.storageKey) {
     return <SmallPhoto storageKey={tile.storageKey} isPrivate={isPrivate} />;
   }
   const uri = photoFolder.uriOf(queuedFileName(tile.id));
-  return <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="memory"
+      style={[StyleSheet.absoluteFill, styles.queuedPhoto]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -81,7 +92,9 @@ const styles = StyleSheet.create({
     borderRadius: corners.input,
     backgroundColor: colors.border,
   },
-  cover: { position: "absolute", top: spacing.xs, start: spacing.xs },
+  // The server puts white behind a transparent photo too.
+  queuedPhoto: { backgroundColor: colors.card },
+  position: { position: "absolute", top: spacing.xs, start: spacing.xs },
   state: {
     position: "absolute",
     bottom: spacing.xs,

@@ -1,13 +1,13 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PhotoTile } from "../../uploads/photoTiles";
-import { usePhoneCache, useUploader } from "../../context/appContexts";
+import { useUploader } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
 import { Menu, MenuRow } from "../controls/Menu";
 import { SheetBody } from "../sheets/SheetBody";
 
-type TileSheetProps = {
+type TileSheetProps = PropsWithChildren<{
   /** Null for the general album. */
   campId: string | null;
   tile: PhotoTile;
@@ -15,14 +15,13 @@ type TileSheetProps = {
   /** Menu rows to offer besides Retry and Delete. */
   rows?: ReactNode;
   footer?: ReactNode;
-};
+}>;
 
 /** What can be done with one photo. */
-export function TileSheet({ campId, tile, title, rows, footer }: TileSheetProps) {
+export function TileSheet({ campId, tile, title, rows, footer, children }: TileSheetProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const uploader = useUploader();
-  const { uploadQueue } = usePhoneCache();
 
   function explainState() {
     if (tile.state === "uploaded") return undefined;
@@ -31,7 +30,7 @@ export function TileSheet({ campId, tile, title, rows, footer }: TileSheetProps)
   }
 
   function retry() {
-    uploadQueue.retry(tile.id);
+    uploader.retry(tile.id);
     sheet.close();
   }
 
@@ -42,15 +41,16 @@ export function TileSheet({ campId, tile, title, rows, footer }: TileSheetProps)
         title={t("photos.deleteQuestion")}
         hint={t("photos.deleteHint")}
         confirmLabel={t("common.delete")}
-        action={() => uploader.delete(campId, tile.id)}
+        action={() => uploader.delete(campId, tile)}
         doneMessage={t("photos.deleted")}
       />,
     );
 
   return (
     <SheetBody title={title} hint={explainState()} footer={footer}>
+      {children}
       <Menu>
-        {tile.state === "failed" && (
+        {tile.state === "failed" && tile.problem !== "photoFileMissing" && (
           <MenuRow icon="refresh" label={t("common.retry")} onPress={retry} />
         )}
         {rows}

@@ -1,6 +1,5 @@
 import { captionField, LIMITS, type AlbumPhoto } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { queuedTile } from "../../uploads/photoTiles";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Panel } from "../../components/layout/containers";
 import { MenuRow } from "../../components/controls/Menu";
@@ -13,25 +12,26 @@ import { TextSheet } from "../../components/sheets/TextSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useAlbum, useChangeCaption } from "../../hooks/useAlbum";
 import { useUid } from "../../hooks/useSession";
-import { useQueuedPhotos, useSendingPhotoId } from "../../hooks/useUploads";
+import { useQueuedTiles } from "../../hooks/useUploads";
 import { ALBUM_TILE_HEIGHT, AlbumTile } from "./AlbumTile";
 
-/** The album has no limit, but one pick is kept as small as a camp's. */
+/** The album has no limit, but takes no more photos at a time than a camp does. */
 const GENERAL_ALBUM = { campId: null, isHeld: false, room: LIMITS.photosPerCamp };
 
 export function AlbumAdminScreen() {
   const { t } = useTranslation();
   const sheet = useSheet();
   const album = useAlbum();
-  const sendingId = useSendingPhotoId();
-  const queued = useQueuedPhotos(null).map((photo) => queuedTile(photo, sendingId));
+  const queued = useQueuedTiles(null);
 
   const header = (
     <Panel>
       <AddPhotos {...GENERAL_ALBUM} />
       <TileGrid
         tiles={queued}
-        onPress={(tile, title) => sheet.open(<TileSheet campId={null} tile={tile} title={title} />)}
+        onPress={(tile) =>
+          sheet.open(<TileSheet campId={null} tile={tile} title={t("album.photo")} />)
+        }
       />
     </Panel>
   );

@@ -1,8 +1,9 @@
-import { useState } from "react";
+import type { AlbumPhoto } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../components/controls/Chip";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { FullScreenPhotos } from "../../components/photos/FullScreenPhotos";
+import { usePhotoViewer } from "../../components/photos/usePhotoViewer";
 import { QueryList } from "../../components/lists/QueryList";
 import { Screen } from "../../components/layout/Screen";
 import { useIsSupervisor } from "../../hooks/useAccount";
@@ -14,7 +15,7 @@ export function AlbumScreen({ navigation }: ScreenProps<"Album">) {
   const { t } = useTranslation();
   const album = useAlbum();
   const isSupervisor = useIsSupervisor();
-  const [openedIndex, setOpenedIndex] = useState<number | null>(null);
+  const { isOpen, open, listProps, viewerProps } = usePhotoViewer<AlbumPhoto>();
 
   return (
     <Screen
@@ -31,6 +32,7 @@ export function AlbumScreen({ navigation }: ScreenProps<"Album">) {
       }
     >
       <QueryList
+        {...listProps}
         query={album}
         items={album.data}
         columns={2}
@@ -43,16 +45,10 @@ export function AlbumScreen({ navigation }: ScreenProps<"Album">) {
             action={{ label: t("saved.browse"), onPress: () => navigation.popToTop() }}
           />
         }
-        renderItem={(photo, index) => (
-          <AlbumTile photo={photo} onPress={() => setOpenedIndex(index)} />
-        )}
+        renderItem={(photo, index) => <AlbumTile photo={photo} onPress={() => open(index)} />}
       />
-      {album.data && openedIndex !== null && (
-        <FullScreenPhotos
-          photos={album.data}
-          initialIndex={openedIndex}
-          onClose={() => setOpenedIndex(null)}
-        />
+      {isOpen && album.data && (
+        <FullScreenPhotos {...viewerProps} photos={album.data} paging={album} />
       )}
     </Screen>
   );

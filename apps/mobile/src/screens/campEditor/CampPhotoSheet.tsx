@@ -1,48 +1,76 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { PhotoTile } from "../../uploads/photoTiles";
-import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { Chip } from "../../components/controls/Chip";
 import { MenuRow } from "../../components/controls/Menu";
+import { Text } from "../../components/controls/Text";
+import { FailureNotice } from "../../components/feedback/FailureNotice";
+import { Column, Wrap } from "../../components/layout/containers";
 import { TileSheet } from "../../components/photos/TileSheet";
+import { SheetBody } from "../../components/sheets/SheetBody";
 import { useCampPhotos } from "../../hooks/useCampPhotos";
 import { useSheetAction } from "../../hooks/useSheetAction";
+import { spacing } from "../../theme";
+import { canBeCover, coverOf } from "../../uploads/photoTiles";
 
-type CampPhotoSheetProps = { campId: string; isNew: boolean; tile: PhotoTile; title: string };
-
-/** A photo's menu, with the moves that its place in the album allows. */
-export function CampPhotoSheet({ campId, isNew, tile, title }: CampPhotoSheetProps) {
+/** A photo's menu, with every position that it can move to. */
+export function CampPhotoSheet({ campId, photoId }: { campId: string; photoId: string }) {
   const { t } = useTranslation();
-  const { tiles, reorder } = useCampPhotos(campId, { isNew });
-  const place = tiles.findIndex(({ id }) => id === tile.id);
-  const others = tiles.map(({ id }) => id).filter((id) => id !== tile.id);
+  const { tiles, move } = useCampPhotos(campId);
+  const moving = useSheetAction({ action: (index: number) => move(photoId, index) });
+  const [targetIndex, setTargetIndex] = useState<number | null>(null);
 
-  const moving = useSheetAction({
-    action: (to: number) => reorder([...others.slice(0, to), tile.id, ...others.slice(to)]),
-  });
+  const currentIndex = tiles.findIndex(({ id }) => id === photoId);
+  const tile = tiles[currentIndex];
+  if (!tile) return <SheetBody title={t("photos.title")} hint={t("problems.photoGone")} />;
 
-  const moves = [
-    { name: "makeCover", icon: "star-outline", to: 0, isOffered: place > 0 },
-    { name: "moveEarlier", icon: "arrow-up", to: place - 1, isOffered: place > 1 },
-    { name: "moveLater", icon: "arrow-down", to: place + 1, isOffered: place < others.length },
-  ] as const;
-  const rows = moves
-    .filter((move) => move.isOffered)
-    .map(({ name, icon, to }) => (
-      <MenuRow
-        key={name}
-        icon={icon}
-        label={t(`photos.${name}`)}
-        isBusy={moving.isPending}
-        onPress={() => moving.run(to)}
-      />
-    ));
+  const title = t("photos.numbered", { number: currentIndex + 1, total: tiles.length });
+  if (tile.state === "notLoaded") {
+    return <SheetBody title={title} hint={t("photos.stateHints.notLoaded")} />;
+  }
+
+  const isMovingTo = (index: number) => moving.isPending && index === targetIndex;
+  function moveTo(index: number) {
+    if (moving.isPending) return;
+    setTargetIndex(index);
+    moving.run(index);
+  }
 
   return (
     <TileSheet
       campId={campId}
       tile={tile}
       title={title}
-      rows={rows}
+      rows={
+        currentIndex > 0 &&
+        canBeCover(tile) &&
+        tile !== coverOf(tiles) && (
+          <MenuRow
+            icon="star-outline"
+            label={t("photos.makeCover")}
+            isBusy={isMovingTo(0)}
+            onPress={() => moveTo(0)}
+          />
+        )
+      }
       footer={moving.error && <FailureNotice error={moving.error} onRetry={moving.retry} />}
-    />
+    >
+      {tiles.length > 1 && (
+        <Column gap={spacing.xs}>
+          <Text variant="label">{t("photos.moveTo")}</Text>
+          <Wrap>
+            {tiles.map(({ id }, index) => (
+              <Chip
+                key={id}
+                label={String(index + 1)}
+                spokenLabel={t("photos.moveToNumber", { number: index + 1 })}
+                look={index === currentIndex ? "filled" : "plain"}
+                isBusy={isMovingTo(index)}
+                onPress={() => moveTo(index)}
+              />
+            ))}
+          </Wrap>
+        </Column>
+      )}
+    </TileSheet>
   );
 }

@@ -1,28 +1,23 @@
 import { LIMITS, type Camp } from "@mashta/domain";
+import { leftToRight } from "@mashta/texts";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Caption, Heading } from "../../components/controls/Text";
 import { FailureNotice } from "../../components/feedback/FailureNotice";
-import { Fill, Panel, Row } from "../../components/layout/containers";
+import { Column, Fill, Panel, Row } from "../../components/layout/containers";
 import { AddPhotos } from "../../components/photos/AddPhotos";
 import { TileGrid } from "../../components/photos/TileGrid";
-import { Skeleton } from "../../components/feedback/Skeleton";
-import { Caption, Heading } from "../../components/controls/Text";
 import { useSheet } from "../../context/SheetContext";
 import { useCampPhotos } from "../../hooks/useCampPhotos";
-import { leftToRight } from "@mashta/texts";
+import { coverOf } from "../../uploads/photoTiles";
 import { CampPhotoSheet } from "./CampPhotoSheet";
 
 type PhotosSectionProps = { campId: string; camp?: Camp; isNew?: boolean; isPrivate?: boolean };
 
-export const PhotosSection = memo(function PhotosSection({
-  campId,
-  camp,
-  isNew = !camp,
-  isPrivate = camp?.status !== "published",
-}: PhotosSectionProps) {
+export const PhotosSection = memo(function PhotosSection({ campId }: PhotosSectionProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { stored, tiles } = useCampPhotos(campId, { isNew });
+  const { camp, query, tiles } = useCampPhotos(campId);
 
   return (
     <Panel>
@@ -32,18 +27,18 @@ export const PhotosSection = memo(function PhotosSection({
         </Fill>
         <Caption>{leftToRight(`${tiles.length} / ${LIMITS.photosPerCamp}`)}</Caption>
       </Row>
-      <Caption>{t("photos.hint")}</Caption>
-      {stored.isLoading && <Skeleton rows={1} columns={3} height={100} />}
-      {!stored.data && <FailureNotice error={stored.error} onRetry={stored.refetch} />}
+      <Column gap={0}>
+        <Caption>{t("photos.hint")}</Caption>
+        {camp && <Caption color="text">{t("photos.applyAtOnce")}</Caption>}
+      </Column>
+      {!query.data && <FailureNotice error={query.error} onRetry={query.refetch} />}
       <TileGrid
-        hasCover
         tiles={tiles}
-        isPrivate={isPrivate}
-        onPress={(tile, title) =>
-          sheet.open(<CampPhotoSheet campId={campId} isNew={isNew} tile={tile} title={title} />)
-        }
+        coverId={coverOf(tiles)?.id}
+        isPrivate={camp?.status !== "published"}
+        onPress={(tile) => sheet.open(<CampPhotoSheet campId={campId} photoId={tile.id} />)}
       />
-      <AddPhotos campId={campId} isHeld={isNew} room={LIMITS.photosPerCamp - tiles.length} />
+      <AddPhotos campId={campId} isHeld={!camp} room={LIMITS.photosPerCamp - tiles.length} />
     </Panel>
   );
 });

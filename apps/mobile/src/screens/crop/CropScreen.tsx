@@ -1,11 +1,11 @@
 import { captionField, WHOLE_PHOTO } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip } from "../../components/controls/Chip";
 import { IconButton } from "../../components/controls/IconButton";
-import { Row } from "../../components/layout/containers";
+import { Row, Wrap } from "../../components/layout/containers";
 import { Screen } from "../../components/layout/Screen";
 import { SubmitButton } from "../../components/forms/SubmitButton";
 import { Caption, Text } from "../../components/controls/Text";
@@ -21,16 +21,27 @@ const hasLongCaption = (photo: FramedPhoto) => !captionField.safeParse(photo.cap
 /** Shows photos just picked, one at a time, to crop and caption before they are added. */
 export function CropScreen({ route }: ScreenProps<"Crop">) {
   const { t } = useTranslation();
-  const { photos, edit, queueAll } = useFramedPhotos(route.params);
-  const queueing = useMutation({ mutationFn: queueAll });
+  const { photos, edit, remove, queueAll } = useFramedPhotos(route.params);
+  // A second tap can come before the button renders as busy, or while the screen slides away.
+  const isSubmitted = useRef(false);
+  const queueing = useMutation({
+    mutationFn: queueAll,
+    onError: () => (isSubmitted.current = false),
+  });
   const [index, setIndex] = useState(0);
 
-  // Leaving halfway would look like cancelling, with some of the photos already on their way.
   const leave = useLeaveGuard({ hasChanges: true, isSaving: queueing.isPending });
 
   function add() {
-    if (photos.some(hasLongCaption)) setIndex(photos.findIndex(hasLongCaption));
-    else queueing.mutate(undefined, { onSuccess: leave });
+    if (photos.some(hasLongCaption)) return setIndex(photos.findIndex(hasLongCaption));
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    queueing.mutate(undefined, { onSuccess: leave });
+  }
+
+  function removePhoto(id: string) {
+    remove(id);
+    setIndex(Math.min(index, photos.length - 2));
   }
 
   const photo = photos[index];
@@ -39,7 +50,17 @@ export function CropScreen({ route }: ScreenProps<"Crop">) {
   const footer = (
     <>
       <Caption isCentred>{t("photos.cropHint")}</Caption>
-      {photos.length > 1 && <Stepper index={index} total={photos.length} onChange={setIndex} />}
+      {photos.length > 1 && (
+        <Wrap style={styles.batch}>
+          <Stepper index={index} total={photos.length} onChange={setIndex} />
+          <Chip
+            icon="trash-outline"
+            label={t("photos.remove")}
+            spokenLabel={t("photos.removeThis")}
+            onPress={() => removePhoto(photo.id)}
+          />
+        </Wrap>
+      )}
       {route.params.campId === null && (
         <TextField
           label={t("album.caption")}
@@ -81,7 +102,7 @@ function Stepper({ index, total, onChange }: StepperProps) {
   const { t } = useTranslation();
   const { isRtl } = useLanguage();
   return (
-    <Row style={styles.stepper}>
+    <Row gap={0}>
       <IconButton
         icon={isRtl ? "chevron-forward" : "chevron-back"}
         label={t("photos.previous")}
@@ -98,5 +119,5 @@ function Stepper({ index, total, onChange }: StepperProps) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { justifyContent: "space-between" },
+  batch: { justifyContent: "space-between" },
 });

@@ -3,8 +3,9 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { usePhoneCache, useServices } from "../../context/appContexts";
 import type { PickedPhoto } from "../../device/pickPhotos";
-import { preparePhoto } from "../../device/preparePhoto";
+import { cropForUpload } from "../../device/preparePhoto";
 import type { Routes } from "../../navigation/routes";
+import type { NewPhoto } from "../../uploads/uploadQueue";
 
 /** A picked photo with what its owner chose for it. */
 export type FramedPhoto = PickedPhoto & { id: string; frame: CropFrame; caption: string };
@@ -28,17 +29,18 @@ export function useFramedPhotos({ picked, campId, isHeld }: Routes["Crop"]) {
     );
   }
 
-  /** Safe to repeat after a failure: a photo keeps its id, and so its one place in the album. */
-  async function queueAll() {
-    for (const { id, caption, frame, ...photo } of photos) {
-      if (uploadQueue.find(id)) continue;
-      const { uri, ...size } = await preparePhoto(photo, frame);
-      await uploadQueue.add(
-        { ...size, id, campId, caption, state: isHeld ? "held" : "pending" },
-        uri,
-      );
-    }
+  function remove(id: string) {
+    setPhotos((all) => all.filter((photo) => photo.id !== id));
   }
 
-  return { photos, edit, queueAll };
+  async function queueAll() {
+    const state = isHeld ? "held" : "pending";
+    const cropped: NewPhoto[] = [];
+    for (const { id, caption, frame, ...photo } of photos) {
+      cropped.push({ ...(await cropForUpload(photo, frame)), id, campId, caption, state });
+    }
+    await uploadQueue.add(cropped);
+  }
+
+  return { photos, edit, remove, queueAll };
 }
