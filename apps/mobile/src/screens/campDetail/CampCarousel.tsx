@@ -13,7 +13,7 @@ import { LargePhoto } from "../../components/photos/StoredPhoto";
 import { useLanguage } from "../../hooks/useLanguage";
 import { spacing } from "../../theme";
 
-type CampCarouselProps = { camp: KnownCamp | undefined; height: number };
+type CampCarouselProps = { camp: KnownCamp; height: number };
 
 /** The card's cover at once, and all of the photos over it when the camp has loaded. */
 export function CampCarousel({ camp, height }: CampCarouselProps) {
@@ -22,7 +22,7 @@ export function CampCarousel({ camp, height }: CampCarouselProps) {
   const [overlay, setOverlay] = useState<"fullScreen" | "grid" | null>(null);
   const closeOverlay = () => setOverlay(null);
 
-  if (!camp?.photoKeys.length) return <CampCover coverKey={null} style={{ height }} />;
+  if (camp.photoKeys.length === 0) return <CampCover coverKey={null} style={{ height }} />;
 
   const { photoKeys } = camp;
   const isPrivate = camp.status !== "published";
@@ -40,7 +40,10 @@ export function CampCarousel({ camp, height }: CampCarouselProps) {
         onIndexChange={setLastSeenIndex}
         onPress={() => setOverlay("fullScreen")}
       />
-      <PhotoCounter index={index} total={photoKeys.length} style={styles.counter} />
+      {/* A card has only the cover, so the total is unknown until the details load. */}
+      {camp.details && (
+        <PhotoCounter index={index} total={photoKeys.length} style={styles.counter} />
+      )}
       {photoKeys.length > 1 && (
         <View style={styles.allPhotos}>
           <Chip icon="grid-outline" label={t("photos.all")} onPress={() => setOverlay("grid")} />
