@@ -10,6 +10,7 @@ import { useFollowConnection } from "./src/hooks/useConnection";
 import { useKeepDirectoryFresh } from "./src/hooks/useDirectory";
 import { useFollowSignIn } from "./src/hooks/useSession";
 import { useStartUp } from "./src/hooks/useStartUp";
+import { useDropSavedForms } from "./src/hooks/useUnsavedForms";
 import { useRunUploads } from "./src/hooks/useUploads";
 import { AppStack } from "./src/navigation/AppStack";
 import type { Services } from "./src/services/services";
@@ -56,6 +57,7 @@ function Screens() {
 function BackgroundWork() {
   useFollowSignIn();
   useRunUploads();
+  useDropSavedForms();
   useKeepDirectoryFresh();
   return null;
 }

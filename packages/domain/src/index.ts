@@ -9,7 +9,6 @@ export * from "./distance";
 export * from "./facilities";
 export * from "./filters";
 export * from "./ids";
-export * from "./imageFile";
 export * from "./knownCamp";
 export * from "./language";
 export * from "./limits";

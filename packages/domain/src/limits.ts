@@ -26,7 +26,6 @@ export const LIMITS = {
   photosPerCamp: 20,
   captionMax: 200,
   photoMegabytes: 10,
-  photoMegapixels: 50,
   originalMegabytes: 100,
   originalMegapixels: 250,
   photoLongEdge: 1_600,

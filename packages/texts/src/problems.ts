@@ -63,7 +63,7 @@ export const en = {
     dailyPhotos: "You can upload {{photosPerDay}} photos a day. Try again tomorrow.",
 
     imageTooLarge: "A photo must be under {{photoMegabytes}} MB.",
-    imageTooManyPixels: "A photo can have {{photoMegapixels}} megapixels at most.",
+    imageTooManyPixels: "A photo can be {{photoLongEdge}} pixels wide or high at most.",
     originalTooLarge:
       "A photo can have {{originalMegapixels}} megapixels and {{originalMegabytes}} MB at most.",
     photoFileMissing: "This photo's file is no longer on the phone. Delete it and add it again.",
@@ -145,7 +145,7 @@ export const ar: InArabic<typeof en> = {
     dailyPhotos: "الحد اليومي {{photosPerDay}} صورة. حاول غدًا.",
 
     imageTooLarge: "يجب أن يقل حجم الصورة عن {{photoMegabytes}} ميجابايت.",
-    imageTooManyPixels: "الحد الأقصى لدقة الصورة {{photoMegapixels}} ميجابكسل.",
+    imageTooManyPixels: "الحد الأقصى لعرض الصورة أو ارتفاعها {{photoLongEdge}} بكسل.",
     originalTooLarge:
       "الحد الأقصى للصورة {{originalMegapixels}} ميجابكسل و{{originalMegabytes}} ميجابايت.",
     photoFileMissing: "ملف هذه الصورة لم يعد في الجوال. احذفها وأضفها من جديد.",

@@ -1,4 +1,4 @@
-import { cardOf, type CallResult, type Camp } from "@mashta/domain";
+import { cardOf, type Camp } from "@mashta/domain";
 import { patchQuery, replaceQuery, without } from "./patchQuery";
 import type { PhoneCache } from "./phoneCache";
 import { keys } from "./queryKeys";
@@ -30,14 +30,6 @@ export function showChangedCamp(cache: PhoneCache, camp: Camp) {
     camp,
   ]);
   updateCard(cache, camp.id, camp);
-}
-
-export function showChangedPhotos(
-  cache: PhoneCache,
-  { camp, photos }: CallResult<"settleCampPhoto">,
-) {
-  replaceQuery(cache.queryClient, keys.campPhotos(camp.id), photos);
-  showChangedCamp(cache, camp);
 }
 
 export function showDeletedCamp(cache: PhoneCache, campId: string) {
