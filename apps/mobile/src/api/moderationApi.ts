@@ -2,70 +2,136 @@ import {
   campSchema,
   reportSchema,
   reviewSchema,
+  suspensionSchema,
+  type CallInput,
+  type Camp,
+  type Report,
   type Target,
   type TargetRef,
 } from "@mashta/domain";
-import { collection, getCount, limit, orderBy, query, where } from "firebase/firestore/lite";
+import { collection, getCount, orderBy, query, where } from "firebase/firestore/lite";
+import chunk from "lodash/chunk";
 import type { FirebaseHandles } from "../services/firebase";
 import { request } from "../services/network";
 import { call } from "./call";
 import { readAll, readPage, type Cursor, type Page } from "./documents";
 
-const REASONS_SHOWN = 5;
+const ACCOUNTS_PER_CALL = 50;
 
-export type ModerationQueue = { targetKind: TargetRef["targetKind"]; state: "reported" | "hidden" };
+export const REPORTED_QUEUES = ["reportedCamps", "reportedReviews", "reportedReplies"] as const;
+export const HIDDEN_QUEUES = ["hiddenCamps", "hiddenReviews"] as const;
+export const ALL_QUEUES = [
+  ...REPORTED_QUEUES,
+  ...HIDDEN_QUEUES,
+  "waitingCamps",
+  "suspensions",
+] as const;
 
-export function fetchModerationQueue(
-  { db }: FirebaseHandles,
-  { targetKind, state }: ModerationQueue,
+/** One of Moderation's lists. */
+export type Queue = (typeof ALL_QUEUES)[number];
+export type TargetQueue = Exclude<Queue, "suspensions">;
+
+/** A queue holds the documents of one collection that have these values. */
+const QUEUES = {
+  reportedCamps: { path: "camps", values: { reported: true, status: "published" } },
+  reportedReviews: { path: "reviews", values: { reported: true, status: "visible" } },
+  reportedReplies: { path: "reviews", values: { replyReported: true } },
+  waitingCamps: { path: "camps", values: { status: "hidden", hiddenBy: "hold" } },
+  hiddenCamps: { path: "camps", values: { status: "hidden", hiddenBy: "supervisor" } },
+  hiddenReviews: { path: "reviews", values: { hiddenBy: "supervisor" } },
+  suspensions: { path: "suspensions", values: {} },
+};
+
+const REPORTED_KINDS: Partial<Record<Queue, TargetRef["targetKind"]>> = {
+  reportedCamps: "camp",
+  reportedReviews: "review",
+  reportedReplies: "reply",
+};
+
+/** A camp or review in one of the queues, with the open reports that put it there. */
+export type QueueItem = { id: string; target: Target; reports: Report[] };
+
+function documentsIn({ db }: FirebaseHandles, queue: Queue) {
+  const { path, values } = QUEUES[queue];
+  const conditions = Object.entries(values).map(([field, value]) => where(field, "==", value));
+  return query(collection(db, path), ...conditions);
+}
+
+export async function countQueue(firebase: FirebaseHandles, queue: Queue) {
+  const snapshot = await request("read", () => getCount(documentsIn(firebase, queue)));
+  return snapshot.data().count;
+}
+
+export async function fetchQueue(
+  firebase: FirebaseHandles,
+  queue: TargetQueue,
   after: Cursor | null,
-): Promise<Page<Target>> {
-  const isHidden = where("status", "==", "hidden");
-  const isReported = where("reported", "==", true);
-  if (targetKind === "review") {
-    const reviews = query(collection(db, "reviews"), state === "hidden" ? isHidden : isReported);
-    return readPage(reviews, reviewSchema, after);
-  }
-  // A reported camp that has become a draft again is its owner's alone.
-  const conditions =
-    state === "hidden" ? [isHidden] : [isReported, where("status", "==", "published")];
-  return readPage(query(collection(db, "camps"), ...conditions), campSchema, after);
+): Promise<Page<QueueItem>> {
+  const schema = QUEUES[queue].path === "camps" ? campSchema : reviewSchema;
+  const page = await readPage<Target>(documentsIn(firebase, queue), schema, after);
+  const reports = await readOpenReports(firebase, queue, page.items);
+  const items = page.items.map((target) => ({
+    id: target.id,
+    target,
+    reports: reports.filter((report) => report.targetId === target.id),
+  }));
+  return { ...page, items };
 }
 
-export async function countReported({ db }: FirebaseHandles) {
-  const isReported = where("reported", "==", true);
-  const reviews = query(collection(db, "reviews"), isReported);
-  const camps = query(collection(db, "camps"), isReported, where("status", "==", "published"));
-  const counts = await request("read", () => Promise.all([getCount(reviews), getCount(camps)]));
-  return counts.reduce((sum, snapshot) => sum + snapshot.data().count, 0);
-}
+/** One request serves a whole page, which is smaller than the 30 values that "in" allows. */
+async function readOpenReports({ db }: FirebaseHandles, queue: Queue, targets: Target[]) {
+  const targetKind = REPORTED_KINDS[queue];
+  const targetIds = targets.map((target) => target.id);
+  if (!targetKind || targetIds.length === 0) return [];
 
-/** How many reports are open against a camp or review, and the newest of them. */
-export async function fetchOpenReports({ db }: FirebaseHandles, targetId: string) {
   const open = query(
     collection(db, "reports"),
-    where("targetId", "==", targetId),
+    where("targetId", "in", targetIds),
+    where("targetKind", "==", targetKind),
     where("open", "==", true),
     orderBy("createdAt", "desc"),
   );
-  const newest = await readAll(query(open, limit(REASONS_SHOWN)), reportSchema);
-  if (newest.length < REASONS_SHOWN) return { newest, count: newest.length };
-  const total = await request("read", () => getCount(open));
-  return { newest, count: total.data().count };
+  return readAll(open, reportSchema);
+}
+
+export function fetchSuspensions(firebase: FirebaseHandles, after: Cursor | null) {
+  return readPage(documentsIn(firebase, "suspensions"), suspensionSchema, after);
+}
+
+export async function describeAccounts(firebase: FirebaseHandles, userIds: string[]) {
+  const calls = chunk(userIds, ACCOUNTS_PER_CALL).map((some) =>
+    call(firebase, "describeAccounts", { userIds: some }),
+  );
+  return (await Promise.all(calls)).flat();
 }
 
 export function reportTarget(firebase: FirebaseHandles, target: TargetRef, reason: string) {
   return call(firebase, "reportTarget", { ...target, reason });
 }
 
-export function hideTarget(firebase: FirebaseHandles, target: TargetRef, reason: string) {
+/** A reply is removed rather than hidden. */
+export type HideableRef = CallInput<"unhideTarget">;
+
+export function hideTarget(firebase: FirebaseHandles, target: HideableRef, reason: string) {
   return call(firebase, "hideTarget", { ...target, reason });
 }
 
-export function unhideTarget(firebase: FirebaseHandles, target: TargetRef) {
+export function unhideTarget(firebase: FirebaseHandles, target: HideableRef) {
   return call(firebase, "unhideTarget", target);
 }
 
 export function dismissReports(firebase: FirebaseHandles, target: TargetRef) {
   return call(firebase, "dismissReports", target);
+}
+
+export function approveCamp(firebase: FirebaseHandles, { id, revision }: Camp) {
+  return call(firebase, "approveCamp", { campId: id, revision });
+}
+
+export function suspendAccount(firebase: FirebaseHandles, userId: string, reason: string) {
+  return call(firebase, "suspendAccount", { userId, reason });
+}
+
+export function liftSuspension(firebase: FirebaseHandles, userId: string) {
+  return call(firebase, "liftSuspension", { userId });
 }

@@ -1,85 +1,131 @@
-import { campIdOf, targetRefOf, type Target } from "@mashta/domain";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  campIdOf,
+  isCampIdOf,
+  isReview,
+  type Camp,
+  type Target,
+  type TargetRef,
+} from "@mashta/domain";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import keyBy from "lodash/keyBy";
+import sumBy from "lodash/sumBy";
 import * as moderationApi from "../api/moderationApi";
+import type { HideableRef, Queue, QueueItem, TargetQueue } from "../api/moderationApi";
 import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { useServices } from "../context/appContexts";
 import { pagedQuery } from "./paging";
 import { useIsSupervisor } from "./useAccount";
-import { rereadCamp } from "./useCamp";
+import { useRefreshDirectory } from "./useDirectory";
 import { useUid } from "./useSession";
 
-export type { ModerationQueue } from "../api/moderationApi";
+export type { HideableRef, Queue, QueueItem, TargetQueue };
+export { ALL_QUEUES, HIDDEN_QUEUES, REPORTED_QUEUES } from "../api/moderationApi";
 
-export function useModerationQueue(queue: moderationApi.ModerationQueue) {
+const UNDECIDED_QUEUES: Queue[] = [...moderationApi.REPORTED_QUEUES, "waitingCamps"];
+
+/** A list is dropped when it leaves the screen, so that nobody decides on an old one. */
+const NEVER_REUSED = { gcTime: 0, meta: MEMORY_ONLY };
+
+/** Returns a function that gives a queue's size, or 0 while that is unknown. */
+export function useQueueSizes(queues: readonly Queue[]) {
   const { firebase } = useServices();
-  const targets = pagedQuery([...keys.moderation, "queue", queue], (after) =>
-    moderationApi.fetchModerationQueue(firebase, queue, after),
-  );
-  return useInfiniteQuery({ ...targets, staleTime: 0, meta: MEMORY_ONLY });
+  const sizes = useQueries({
+    queries: queues.map((queue) => ({
+      queryKey: [...keys.moderation, "size", queue],
+      queryFn: () => moderationApi.countQueue(firebase, queue),
+      meta: MEMORY_ONLY,
+    })),
+  });
+  return (queue: Queue) => sizes[queues.indexOf(queue)]?.data ?? 0;
 }
 
 /** How many decisions are waiting. It is 0, at no cost, for anyone but a supervisor. */
 export function useModerationCount(): number {
-  const { firebase } = useServices();
-  const { data = 0 } = useQuery({
-    queryKey: [...keys.moderation, "queue", "count"],
-    queryFn: () => moderationApi.countReported(firebase),
-    enabled: useIsSupervisor(),
-    meta: MEMORY_ONLY,
-  });
-  return data;
+  const queues = useIsSupervisor() ? UNDECIDED_QUEUES : [];
+  return sumBy(queues, useQueueSizes(queues));
 }
 
-export function useOpenReports(target: Target) {
+export function useQueue(queue: TargetQueue) {
   const { firebase } = useServices();
-  return useQuery({
-    queryKey: [...keys.moderation, "reports", target.id],
-    queryFn: () => moderationApi.fetchOpenReports(firebase, target.id),
-    staleTime: 0,
-    meta: MEMORY_ONLY,
+  const items = pagedQuery([...keys.moderation, queue], (after) =>
+    moderationApi.fetchQueue(firebase, queue, after),
+  );
+  return useInfiniteQuery({ ...items, ...NEVER_REUSED });
+}
+
+export function useSuspensions() {
+  const { firebase } = useServices();
+  const suspensions = pagedQuery([...keys.moderation, "suspensions"], (after) =>
+    moderationApi.fetchSuspensions(firebase, after),
+  );
+  return useInfiniteQuery({ ...suspensions, ...NEVER_REUSED });
+}
+
+/** What a supervisor may know of these accounts, by id. Deleted accounts are left out. */
+export function useAccountSummaries(userIds: string[]) {
+  const { firebase } = useServices();
+  const uniqueIds = [...new Set(userIds)].sort();
+  const { data } = useQuery({
+    queryKey: [...keys.moderation, "accounts", uniqueIds],
+    queryFn: () => moderationApi.describeAccounts(firebase, uniqueIds),
+    placeholderData: keepPreviousData,
+    // A card shows without its name, so there is no error with a Retry button.
+    retry: 3,
+    ...NEVER_REUSED,
   });
+  return keyBy(data, "id");
+}
+
+/** False for a supervisor's own camps and reviews, and for the reviews of their camps. */
+export function useMayDecide(target: Target): boolean {
+  const uid = useUid();
+  const isSupervisor = useIsSupervisor();
+  if (uid === null || !isSupervisor) return false;
+  const isAuthor = isReview(target) && target.authorId === uid;
+  return !isAuthor && !isCampIdOf(uid, campIdOf(target));
+}
+
+/** Returns a function that reads Moderation's lists and the camp list again. */
+export function useRefreshModeration() {
+  const queryClient = useQueryClient();
+  const refreshDirectory = useRefreshDirectory();
+  return () =>
+    Promise.all([queryClient.invalidateQueries({ queryKey: keys.moderation }), refreshDirectory()]);
 }
 
 export function useModerationActions() {
   const { firebase } = useServices();
-  const cache = usePhoneCache();
-  const uid = useUid();
-  const { queryClient } = cache;
+  const queryClient = useQueryClient();
+  const refreshModeration = useRefreshModeration();
 
-  /** The decision stands even if one of these reads fails; that query then retries by itself. */
-  async function showDecision(target: Target) {
-    const campId = campIdOf(target);
-    const changed = [
-      [...keys.moderation, "queue"],
-      keys.reviews(campId),
-      keys.ownReview(uid, campId),
-    ];
-    await Promise.allSettled([
-      rereadCamp(firebase, cache, campId),
-      ...changed.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-    ]);
+  async function decide(decision: Promise<unknown>) {
+    try {
+      await decision;
+    } finally {
+      // A decision with no response may have arrived, and a suspension may be half done.
+      void refreshModeration();
+      void queryClient.invalidateQueries({ queryKey: keys.allCamps });
+      void queryClient.invalidateQueries({ queryKey: keys.allReviews });
+    }
   }
 
   return {
-    refresh: () => queryClient.invalidateQueries({ queryKey: keys.moderation }),
-
-    report: (target: Target, reason: string) =>
-      moderationApi.reportTarget(firebase, targetRefOf(target), reason),
-
-    hide: async (target: Target, reason: string) => {
-      await moderationApi.hideTarget(firebase, targetRefOf(target), reason);
-      await showDecision(target);
-    },
-
-    unhide: async (target: Target) => {
-      await moderationApi.unhideTarget(firebase, targetRefOf(target));
-      await showDecision(target);
-    },
-
-    dismiss: async (target: Target) => {
-      await moderationApi.dismissReports(firebase, targetRefOf(target));
-      await showDecision(target);
-    },
+    report: (target: TargetRef, reason: string) =>
+      moderationApi.reportTarget(firebase, target, reason),
+    hide: (target: HideableRef, reason: string) =>
+      decide(moderationApi.hideTarget(firebase, target, reason)),
+    unhide: (target: HideableRef) => decide(moderationApi.unhideTarget(firebase, target)),
+    dismiss: (target: TargetRef) => decide(moderationApi.dismissReports(firebase, target)),
+    approve: (camp: Camp) => decide(moderationApi.approveCamp(firebase, camp)),
+    suspend: (userId: string, reason: string) =>
+      decide(moderationApi.suspendAccount(firebase, userId, reason)),
+    lift: (userId: string) => decide(moderationApi.liftSuspension(firebase, userId)),
   };
 }

@@ -1,63 +1,60 @@
-import type { Review, ReviewForm } from "@mashta/domain";
-import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import * as reviewsApi from "../api/reviewsApi";
-import { showChangedCamp } from "../cache/campUpdates";
-import { pagesWith, pagesWithout, patchQuery, replaceQuery } from "../cache/patchQuery";
+import type { KnownCamp, Review } from "@mashta/domain";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { fetchNewestReviews, fetchReviews, REVIEWS_ON_CAMP_PAGE } from "../api/reviewsApi";
 import { keys } from "../cache/queryKeys";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { MEMORY_ONLY } from "../cache/queryPersistence";
+import { useServices } from "../context/appContexts";
 import { pagedQuery } from "./paging";
+import { useAccount } from "./useAccount";
+import { useOwnReview } from "./useOwnReview";
 import { useUid } from "./useSession";
 
-export function useReviews(campId: string, { enabled }: { enabled: boolean }) {
+/** The few reviews on a camp's page. */
+export function useNewestReviews(camp: KnownCamp) {
   const { firebase } = useServices();
-  const reviews = pagedQuery(keys.reviews(campId), (after) =>
-    reviewsApi.fetchReviews(firebase, campId, after),
-  );
-  return useInfiniteQuery({ ...reviews, enabled });
-}
-
-/** Its data is null when the signed-in user has not reviewed the camp. */
-export function useOwnReview(campId: string) {
-  const { firebase } = useServices();
-  const uid = useUid();
-  return useQuery({
-    queryKey: keys.ownReview(uid, campId),
-    queryFn: uid ? () => reviewsApi.fetchOwnReview(firebase, campId, uid) : skipToken,
+  const hasReviews = camp.ratingCount > 0;
+  const query = useQuery({
+    queryKey: keys.newestReviews(camp.id),
+    queryFn: () => fetchNewestReviews(firebase, camp.id),
+    enabled: hasReviews,
   });
-}
-
-export function useReviewActions() {
-  const { firebase } = useServices();
-  const cache = usePhoneCache();
-  const { queryClient } = cache;
-
-  function showInList(review: Review) {
-    patchQuery(queryClient, keys.reviews(review.campId), (pages) =>
-      review.status === "visible" ? pagesWith(pages, review) : pagesWithout(pages, review.id),
-    );
-  }
+  const { ownHidden, visible, hasBlocked } = useAsSeenByReader(camp, hasReviews ? query.data : []);
 
   return {
-    save: async (campId: string, revision: number, form: ReviewForm) => {
-      const { camp, review } = await reviewsApi.saveReview(firebase, campId, revision, form);
-      replaceQuery(queryClient, keys.ownReview(review.authorId, campId), review);
-      showInList(review);
-      showChangedCamp(cache, camp);
-    },
+    query,
+    shown: [...ownHidden, ...visible.slice(0, REVIEWS_ON_CAMP_PAGE)],
+    hasBlocked,
+    hasMore: camp.ratingCount > REVIEWS_ON_CAMP_PAGE,
+  };
+}
 
-    delete: async (review: Review) => {
-      const { id, campId, authorId } = review;
-      const camp = await reviewsApi.deleteReview(firebase, review);
-      replaceQuery(queryClient, keys.ownReview(authorId, campId), null);
-      patchQuery(queryClient, keys.reviews(campId), (pages) => pagesWithout(pages, id));
-      if (camp) showChangedCamp(cache, camp);
-      else void queryClient.invalidateQueries({ queryKey: keys.camp(campId) });
-    },
+/** All of a camp's reviews, a page at a time. */
+export function useAllReviews(camp: KnownCamp) {
+  const { firebase } = useServices();
+  const pages = pagedQuery(keys.reviews(camp.id), (after) =>
+    fetchReviews(firebase, camp.id, after),
+  );
+  const query = useInfiniteQuery({ ...pages, gcTime: 0, meta: MEMORY_ONLY });
+  const { ownHidden, visible, hasBlocked } = useAsSeenByReader(camp, query.data);
 
-    saveReply: async (review: Review, reply: string) =>
-      showInList(await reviewsApi.saveReply(firebase, review, reply)),
+  return { query, shown: query.data && [...ownHidden, ...visible], hasBlocked };
+}
 
-    deleteReply: async (review: Review) =>
-      showInList(await reviewsApi.deleteReply(firebase, review)),
+function useAsSeenByReader(camp: KnownCamp, listed: Review[] = []) {
+  const uid = useUid();
+  const own = useOwnReview(camp.id).data;
+  const blockedUsers = useAccount().data?.blockedUsers ?? {};
+  // A block would hide criticism from the owner alone.
+  const isBlocked = (review: Review) =>
+    uid !== camp.ownerId && Object.hasOwn(blockedUsers, review.authorId);
+
+  // The reader's review comes from its own query, so a save shows even if the list fails to reload.
+  const others = own === undefined ? listed : listed.filter((review) => review.authorId !== uid);
+  const reviews = others.concat(own ?? []).sort((a, b) => b.createdAt - a.createdAt);
+
+  return {
+    ownHidden: reviews.filter((review) => review.status === "hidden"),
+    visible: reviews.filter((review) => review.status === "visible" && !isBlocked(review)),
+    hasBlocked: reviews.some(isBlocked),
   };
 }

@@ -5,7 +5,16 @@ import { Screen, usePagePadding } from "../components/layout/Screen";
 import { Heading, Text } from "../components/controls/Text";
 import { spacing } from "../theme";
 
-const SECTIONS = ["use", "posting", "stored", "seen", "phone", "deleting", "credits"] as const;
+const SECTIONS = [
+  "use",
+  "posting",
+  "moderation",
+  "stored",
+  "seen",
+  "phone",
+  "deleting",
+  "credits",
+] as const;
 
 export function TermsScreen() {
   const { t } = useTranslation();

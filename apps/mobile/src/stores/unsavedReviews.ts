@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { openPersistedStore } from "./persistedStore";
 
-const unsavedReviewSchema = z.object({ campId: z.string(), stars: z.int(), comment: z.string() });
+const unsavedReviewSchema = z.object({
+  campId: z.string(),
+  /** The revision of the review that the author had seen. Null if they had seen none. */
+  revision: z.int().nullable(),
+  /** Only the fields that the author touched. */
+  changes: z.object({ stars: z.int(), comment: z.string() }).partial(),
+});
+type UnsavedReview = z.infer<typeof unsavedReviewSchema>;
 
 export type UnsavedReviews = Awaited<ReturnType<typeof openUnsavedReviews>>;
 
@@ -13,5 +20,14 @@ export async function openUnsavedReviews() {
     schema: z.object({ reviews: z.array(unsavedReviewSchema) }),
     empty: { reviews: [] },
   });
-  return { all: () => store.getState().reviews, clear: () => store.setState({ reviews: [] }) };
+  const all = () => store.getState().reviews;
+  const allBut = (campId: string) => all().filter((review) => review.campId !== campId);
+
+  return {
+    store,
+    all,
+    put: (review: UnsavedReview) => store.setState({ reviews: [...allBut(review.campId), review] }),
+    remove: (campId: string) => store.setState({ reviews: allBut(campId) }),
+    clear: () => store.setState({ reviews: [] }),
+  };
 }

@@ -1,5 +1,5 @@
-import { isReview, type Target } from "@mashta/domain";
-import { isolated } from "@mashta/texts";
+import type { Target } from "@mashta/domain";
+import { isolated, withPhonesInOrder } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../feedback/Notice";
 
@@ -8,8 +8,8 @@ export function HiddenNotice({ target }: { target: Target }) {
   const { t } = useTranslation();
   if (target.status !== "hidden") return null;
 
-  const hiddenBy = (isReview(target) ? null : target.hiddenBy) ?? "supervisor";
-  const reason = isolated(target.hiddenReason ?? "");
+  const hiddenBy = target.hiddenBy ?? "supervisor";
+  const reason = isolated(withPhonesInOrder(target.hiddenReason ?? ""));
   return (
     <Notice
       tone={hiddenBy === "hold" ? "warning" : "error"}

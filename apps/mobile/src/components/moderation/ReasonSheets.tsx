@@ -1,37 +1,38 @@
-import { isReview, reasonField, targetRefOf, type Target } from "@mashta/domain";
+import { LIMITS, reasonField, type TargetRef } from "@mashta/domain";
+import { isolated } from "@mashta/texts";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useModerationActions } from "../../hooks/useModeration";
+import { useModerationActions, type HideableRef } from "../../hooks/useModeration";
 import { useUid } from "../../hooks/useSession";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
 import { TextSheet } from "../sheets/TextSheet";
 
 const COMMON_REASONS = {
-  camp: ["untrue", "closed", "offensive"],
-  review: ["offensive", "spam", "untrue"],
+  camp: ["fraud", "duplicate", "untrue", "closed", "offensive"],
+  review: ["offensive", "spam", "untrue", "fraud", "duplicate"],
+  reply: ["offensive", "spam", "untrue", "fraud"],
+  account: ["fraud", "offensive", "spam"],
 } as const;
 
-function useReasonField(target: Target) {
+function useReasonField(subject: keyof typeof COMMON_REASONS) {
   const { t } = useTranslation();
-  const reasons = COMMON_REASONS[targetRefOf(target).targetKind];
   return {
     label: t("report.reason"),
     rule: reasonField,
+    limit: LIMITS.reasonMax,
     multiline: true,
-    suggestions: reasons.map((reason) => t(`report.reasons.${reason}`)),
+    suggestions: COMMON_REASONS[subject].map((reason) => t(`report.reasons.${reason}`)),
   };
 }
 
-export function ReportSheet({ target }: { target: Target }) {
+export function ReportSheet(target: TargetRef) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const moderation = useModerationActions();
-  const field = useReasonField(target);
-  const uid = useUid();
-  const isOwnReview = isReview(target) && target.authorId === uid;
-  const title = t(isOwnReview ? "report.reply" : `report.${targetRefOf(target).targetKind}`);
+  const { report } = useModerationActions();
+  const field = useReasonField(target.targetKind);
+  const title = t(`report.${target.targetKind}`);
 
-  if (uid === null) {
+  if (useUid() === null) {
     return (
       <ConfirmSheet
         title={title}
@@ -47,25 +48,43 @@ export function ReportSheet({ target }: { target: Target }) {
       title={title}
       hint={t("report.hint")}
       confirmLabel={t("report.send")}
-      action={(reason) => moderation.report(target, reason)}
+      action={(reason) => report(target, reason)}
       doneMessage={t("report.sent")}
     />
   );
 }
 
-export function HideSheet({ target }: { target: Target }) {
+export function HideSheet(target: HideableRef) {
   const { t } = useTranslation();
-  const moderation = useModerationActions();
-  const field = useReasonField(target);
-  const title = t(`moderation.hideTitle.${targetRefOf(target).targetKind}`);
+  const { hide } = useModerationActions();
+  const field = useReasonField(target.targetKind);
+  const title = t(`moderation.hideTitle.${target.targetKind}`);
   return (
     <TextSheet
       {...field}
+      isDestructive
       title={title}
-      hint={t("moderation.hideHint")}
+      hint={t(`moderation.hideHint.${target.targetKind}`)}
       confirmLabel={title}
-      action={(reason) => moderation.hide(target, reason)}
+      action={(reason) => hide(target, reason)}
       doneMessage={t("moderation.hiddenDone")}
+    />
+  );
+}
+
+export function SuspendSheet({ userId, name }: { userId: string; name: string | undefined }) {
+  const { t } = useTranslation();
+  const { suspend } = useModerationActions();
+  const field = useReasonField("account");
+  return (
+    <TextSheet
+      {...field}
+      isDestructive
+      title={name ? t("suspension.of", { name: isolated(name) }) : t("suspension.confirm")}
+      hint={t("suspension.hint")}
+      confirmLabel={t("suspension.confirm")}
+      action={(reason) => suspend(userId, reason)}
+      doneMessage={t("suspension.done")}
     />
   );
 }

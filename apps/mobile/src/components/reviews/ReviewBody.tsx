@@ -1,14 +1,14 @@
-import type { Review } from "@mashta/domain";
+import { isEdited, isEditedSinceReply, type Review } from "@mashta/domain";
+import { timeAgo, withPhonesInOrder } from "@mashta/texts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { timeAgo } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
 import { Avatar } from "../controls/Avatar";
-import { HiddenNotice } from "../moderation/HiddenNotice";
-import { Column, Fill, Row, Wrap } from "../layout/containers";
-import { Stars } from "./Rating";
 import { Caption, Text } from "../controls/Text";
+import { Column, Fill, Row, Wrap } from "../layout/containers";
+import { HiddenNotice } from "../moderation/HiddenNotice";
+import { Stars } from "./Rating";
 
 export function ReviewBody({ review, action }: { review: Review; action?: ReactNode }) {
   const { t } = useTranslation();
@@ -25,13 +25,17 @@ export function ReviewBody({ review, action }: { review: Review; action?: ReactN
         </Fill>
         {action}
       </Row>
-      {review.comment ? <Text>{review.comment}</Text> : null}
+      {review.comment ? <Text>{withPhonesInOrder(review.comment)}</Text> : null}
+      {isEdited(review) && (
+        <Caption>{t("reviews.edited", { ago: timeAgo(t, review.updatedAt) })}</Caption>
+      )}
       {review.reply ? (
         <View style={styles.reply}>
           <Text variant="chip" color="primary">
             {t("reply.title")}
           </Text>
-          <Text>{review.reply}</Text>
+          <Text>{withPhonesInOrder(review.reply)}</Text>
+          {isEditedSinceReply(review) && <Caption>{t("reply.beforeEdit")}</Caption>}
         </View>
       ) : null}
       <HiddenNotice target={review} />

@@ -17,7 +17,10 @@ type TextSheetProps = SheetAction<string> & {
   /** Ready-made texts that one tap fills in. */
   suggestions?: string[];
   multiline?: boolean;
+  /** The most characters allowed, for a counter. */
+  limit?: number;
   confirmLabel: string;
+  isDestructive?: boolean;
 };
 
 /** A sheet that asks for one piece of text, and hands it to `action` once it passes `rule`. */
@@ -33,7 +36,14 @@ export function TextSheet(props: TextSheetProps) {
     <SheetBody
       title={props.title}
       hint={props.hint}
-      footer={<SubmitButton label={props.confirmLabel} attempt={attempt} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label={props.confirmLabel}
+          isDestructive={props.isDestructive}
+          attempt={attempt}
+          onPress={submit}
+        />
+      }
     >
       {props.suggestions && (
         <Wrap>
@@ -41,12 +51,18 @@ export function TextSheet(props: TextSheetProps) {
             <Chip
               key={text}
               label={text}
-              onPress={() => setValue("text", text, { shouldValidate: true })}
+              onPress={() => setValue("text", text, { shouldValidate: true, shouldDirty: true })}
             />
           ))}
         </Wrap>
       )}
-      <FormField control={control} name="text" label={props.label} multiline={props.multiline} />
+      <FormField
+        control={control}
+        name="text"
+        label={props.label}
+        multiline={props.multiline}
+        limit={props.limit}
+      />
     </SheetBody>
   );
 }

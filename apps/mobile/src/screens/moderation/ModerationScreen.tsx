@@ -1,99 +1,45 @@
-import { useState } from "react";
+import { hasLookalikes, newestCamps } from "@mashta/domain";
+import sumBy from "lodash/sumBy";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { EmptyState } from "../../components/feedback/EmptyState";
-import { Row } from "../../components/layout/containers";
-import { QueryList } from "../../components/lists/QueryList";
-import { RadioChips } from "../../components/controls/RadioChips";
 import { Screen } from "../../components/layout/Screen";
-import { Text } from "../../components/controls/Text";
-import { Touchable } from "../../components/controls/Touchable";
+import { useCards } from "../../hooks/useDirectory";
 import {
-  useModerationActions,
-  useModerationQueue,
-  type ModerationQueue,
+  ALL_QUEUES,
+  HIDDEN_QUEUES,
+  REPORTED_QUEUES,
+  useQueueSizes,
 } from "../../hooks/useModeration";
-import { colors, sizes } from "../../theme";
-import { ModerationCard } from "./ModerationCard";
+import { ModerationTabs, type Tab } from "./ModerationTabs";
+import { NewCampList } from "./NewCampList";
+import { QueueList } from "./QueueList";
+import { SuspensionList } from "./SuspensionList";
 
-const STATES = ["reported", "hidden"] as const;
-const KINDS = ["review", "camp"] as const;
+const NEW_CAMPS_SHOWN = 50;
 
 export function ModerationScreen() {
   const { t } = useTranslation();
-  const [queue, setQueue] = useState<ModerationQueue>({ state: "reported", targetKind: "review" });
-  const targets = useModerationQueue(queue);
-  const { refresh } = useModerationActions();
+  const [tab, setTab] = useState<Tab>("reported");
+  const sizeOf = useQueueSizes(ALL_QUEUES);
+  const cards = useCards();
+  const newCamps = useMemo(() => newestCamps(cards, NEW_CAMPS_SHOWN), [cards]);
+
+  const counts = {
+    reported: sumBy(REPORTED_QUEUES, sizeOf),
+    waiting: sizeOf("waitingCamps"),
+    new: newCamps.filter(hasLookalikes).length,
+    hidden: sumBy(HIDDEN_QUEUES, sizeOf),
+    suspended: sizeOf("suspensions"),
+  };
 
   return (
     <Screen title={t("moderation.title")}>
-      <Row role="tablist" gap={0} style={styles.tabs}>
-        {STATES.map((state) => (
-          <Tab
-            key={state}
-            label={t(`moderation.${state}`)}
-            isChosen={state === queue.state}
-            onPress={() => setQueue({ ...queue, state })}
-          />
-        ))}
-      </Row>
-      <QueryList
-        query={targets}
-        items={targets.data}
-        refresh={refresh}
-        itemHeight={180}
-        header={
-          <RadioChips
-            values={KINDS}
-            chosen={queue.targetKind}
-            labelOf={(kind) => t(`moderation.${kind}`)}
-            onChoose={(targetKind) => setQueue({ ...queue, targetKind })}
-          />
-        }
-        empty={
-          <EmptyState
-            icon="shield-checkmark-outline"
-            title={t(`moderation.empty.${queue.state}`)}
-            hint={t("moderation.emptyHint")}
-          />
-        }
-        renderItem={(target) => <ModerationCard target={target} />}
-      />
+      <ModerationTabs chosen={tab} counts={counts} onChoose={setTab} />
+      {tab === "reported" && <QueueList tab={tab} queues={REPORTED_QUEUES} sizeOf={sizeOf} />}
+      {tab === "waiting" && <QueueList tab={tab} queues={["waitingCamps"]} sizeOf={sizeOf} />}
+      {tab === "new" && <NewCampList newCamps={newCamps} />}
+      {tab === "hidden" && <QueueList tab={tab} queues={HIDDEN_QUEUES} sizeOf={sizeOf} />}
+      {tab === "suspended" && <SuspensionList />}
     </Screen>
   );
 }
-
-function Tab({
-  label,
-  isChosen,
-  onPress,
-}: {
-  label: string;
-  isChosen: boolean;
-  onPress: () => void;
-}) {
-  return (
-    <Touchable
-      role="tab"
-      aria-selected={isChosen}
-      onPress={onPress}
-      style={[styles.tab, isChosen && styles.chosenTab]}
-    >
-      <Text variant="label" color={isChosen ? "primary" : "secondary"} isCentred>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  tabs: { backgroundColor: colors.card },
-  tab: {
-    flex: 1,
-    minHeight: sizes.touch + 4,
-    justifyContent: "center",
-    borderBottomWidth: 2,
-    borderColor: colors.border,
-  },
-  chosenTab: { borderColor: colors.primary },
-});

@@ -10,6 +10,13 @@ import { colors, corners, spacing } from "../../theme";
 /** Every count gets the room of the largest, so that the bars end in line. */
 const WIDEST_DIGIT = 12;
 
+/** With fewer reviews, bars say nothing that the reviews themselves do not. */
+const FEWEST_REVIEWS_FOR_BARS = 5;
+
+export function hasRatingBars({ ratingCount }: RatingTotals): boolean {
+  return ratingCount >= FEWEST_REVIEWS_FOR_BARS;
+}
+
 /** The average, and how many gave each number of stars. */
 export function RatingBars({ totals }: { totals: RatingTotals }) {
   const { t } = useTranslation();

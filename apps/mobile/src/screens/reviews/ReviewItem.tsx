@@ -1,17 +1,24 @@
-import type { Camp, Review } from "@mashta/domain";
+import type { KnownCamp, Review } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Chip } from "../../components/controls/Chip";
 import { IconButton } from "../../components/controls/IconButton";
+import { Column, Wrap } from "../../components/layout/containers";
+import { ReplySheet } from "../../components/reviews/ReplySheets";
 import { ReviewBody } from "../../components/reviews/ReviewBody";
 import { useSheet } from "../../context/SheetContext";
-import { colors, spacing } from "../../theme";
+import { useLatestReview } from "../../hooks/useReplies";
+import { useUid } from "../../hooks/useSession";
+import { spacing } from "../../theme";
 import { ReviewOptionsSheet } from "./ReviewOptionsSheet";
 
-export function ReviewItem({ review, camp }: { review: Review; camp: Camp }) {
+export function ReviewItem({ review: listed, camp }: { review: Review; camp: KnownCamp }) {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const review = useLatestReview(listed);
+  const isOwner = useUid() === camp.ownerId;
+
   return (
-    <View style={styles.item}>
+    <Column gap={spacing.xs}>
       <ReviewBody
         review={review}
         action={
@@ -23,14 +30,16 @@ export function ReviewItem({ review, camp }: { review: Review; camp: Camp }) {
           />
         }
       />
-    </View>
+      {isOwner && (
+        <Wrap>
+          <Chip
+            look={review.reply ? "plain" : "tinted"}
+            icon="chatbubble-outline"
+            label={t(review.reply ? "reply.edit" : "reply.write")}
+            onPress={() => sheet.open(<ReplySheet review={review} />)}
+          />
+        </Wrap>
+      )}
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  item: {
-    paddingVertical: spacing.gap,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-});

@@ -1,28 +1,29 @@
-import { replyField, type Account, type Camp, type Review } from "@mashta/domain";
+import { replyRefOf, targetRefOf, type Account, type KnownCamp, type Review } from "@mashta/domain";
+import { isolated } from "@mashta/texts";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { Menu, MenuRow } from "../../components/controls/Menu";
 import { HideSheet, ReportSheet } from "../../components/moderation/ReasonSheets";
+import { DeleteReplySheet } from "../../components/reviews/ReplySheets";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { SheetBody } from "../../components/sheets/SheetBody";
-import { TextSheet } from "../../components/sheets/TextSheet";
 import { useSheet } from "../../context/SheetContext";
-import { useAccount, useAccountActions, useIsSupervisor } from "../../hooks/useAccount";
-import { useReviewActions } from "../../hooks/useReviews";
+import { useAccount, useAccountActions } from "../../hooks/useAccount";
+import { useMayDecide } from "../../hooks/useModeration";
 import { useUid } from "../../hooks/useSession";
-import { isolated } from "@mashta/texts";
 
 /** What the reader may do with a review, as its author, the camp's owner, a supervisor or anyone. */
-export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Camp }) {
+export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: KnownCamp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
   const uid = useUid();
   const account = useAccount().data;
-  const isSupervisor = useIsSupervisor();
+  const mayDecide = useMayDecide(review);
   const isAuthor = uid === review.authorId;
   const isOwner = uid === camp.ownerId;
   const hasReply = review.reply !== null;
+  const isVisible = review.status === "visible";
 
   return (
     <SheetBody title={review.authorName}>
@@ -34,14 +35,15 @@ export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Cam
             onPress={() => navigation.navigate("Review", { campId: camp.id, campName: camp.name })}
           />
         )}
-        {isOwner && (
+        {mayDecide && (
           <MenuRow
-            icon="chatbubble-outline"
-            label={t(hasReply ? "reply.edit" : "reply.write")}
-            onPress={() => sheet.open(<ReplySheet review={review} />)}
+            isDestructive
+            icon="eye-off-outline"
+            label={t("moderation.hideTitle.review")}
+            onPress={() => sheet.open(<HideSheet targetKind="review" targetId={review.id} />)}
           />
         )}
-        {hasReply && (isOwner || isSupervisor) && (
+        {hasReply && (isOwner || mayDecide) && (
           <MenuRow
             isDestructive
             icon="trash-outline"
@@ -49,22 +51,21 @@ export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Cam
             onPress={() => sheet.open(<DeleteReplySheet review={review} />)}
           />
         )}
-        {!isAuthor && isSupervisor && (
-          <MenuRow
-            isDestructive
-            icon="eye-off-outline"
-            label={t("moderation.hideTitle.review")}
-            onPress={() => sheet.open(<HideSheet target={review} />)}
-          />
-        )}
-        {(!isAuthor || hasReply) && !isSupervisor && (
+        {!isAuthor && !mayDecide && (
           <MenuRow
             icon="flag-outline"
-            label={t(isAuthor ? "report.reply" : "report.review")}
-            onPress={() => sheet.open(<ReportSheet target={review} />)}
+            label={t("report.review")}
+            onPress={() => sheet.open(<ReportSheet {...targetRefOf(review)} />)}
           />
         )}
-        {!isAuthor && account && (
+        {hasReply && isVisible && !isOwner && !mayDecide && (
+          <MenuRow
+            icon="flag-outline"
+            label={t("report.reply")}
+            onPress={() => sheet.open(<ReportSheet {...replyRefOf(review)} />)}
+          />
+        )}
+        {account && !account.suspended && !isAuthor && !isOwner && (
           <MenuRow
             icon="ban-outline"
             label={t("blocked.block")}
@@ -73,38 +74,6 @@ export function ReviewOptionsSheet({ review, camp }: { review: Review; camp: Cam
         )}
       </Menu>
     </SheetBody>
-  );
-}
-
-function ReplySheet({ review }: { review: Review }) {
-  const { t } = useTranslation();
-  const { saveReply } = useReviewActions();
-  return (
-    <TextSheet
-      multiline
-      title={t("reply.title")}
-      label={t("reply.field")}
-      rule={replyField}
-      initialText={review.reply ?? ""}
-      confirmLabel={t("common.save")}
-      action={(reply) => saveReply(review, reply)}
-      doneMessage={t("reply.saved")}
-    />
-  );
-}
-
-function DeleteReplySheet({ review }: { review: Review }) {
-  const { t } = useTranslation();
-  const { deleteReply } = useReviewActions();
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t("reply.deleteQuestion")}
-      hint={t("reply.deleteHint")}
-      confirmLabel={t("common.delete")}
-      action={() => deleteReply(review)}
-      doneMessage={t("reply.deleted")}
-    />
   );
 }
 

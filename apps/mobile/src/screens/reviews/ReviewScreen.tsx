@@ -1,52 +1,27 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { Problem, reviewFormSchema, type Review, type ReviewForm } from "@mashta/domain";
-import { useMutation } from "@tanstack/react-query";
-import { useController, useForm } from "react-hook-form";
+import { LIMITS, type Review } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/controls/Button";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { FormField } from "../../components/forms/FormField";
+import { Heading } from "../../components/controls/Text";
+import { Notice } from "../../components/feedback/Notice";
 import { FormScroll } from "../../components/forms/FormScroll";
-import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { SubmitButton } from "../../components/forms/SubmitButton";
+import { TextField } from "../../components/forms/TextField";
 import { Panel } from "../../components/layout/containers";
 import { Screen } from "../../components/layout/Screen";
-import { SubmitButton } from "../../components/forms/SubmitButton";
+import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { ReviewBody } from "../../components/reviews/ReviewBody";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
-import { useToast } from "../../context/ToastContext";
-import { useOwnReview, useReviewActions } from "../../hooks/useReviews";
 import type { ScreenProps } from "../../navigation/routes";
-import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import { StarChoice } from "./StarChoice";
+import { useReviewForm } from "./useReviewForm";
 
 export function ReviewScreen({ route }: ScreenProps<"Review">) {
   const { campId, campName } = route.params;
   const { t } = useTranslation();
-  const toast = useToast();
   const sheet = useSheet();
-  const actions = useReviewActions();
-  const { data: existing, refetch } = useOwnReview(campId);
-
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(reviewFormSchema),
-    // On a slow signal the existing review may arrive late. It then fills what is still untouched.
-    values: { stars: existing?.stars ?? 0, comment: existing?.comment ?? "" },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const stars = useController({ control, name: "stars" });
-  const leave = useLeaveGuard({ hasChanges: Object.keys(formState.dirtyFields).length > 0 });
-
-  const saving = useMutation({
-    async mutationFn(form: ReviewForm) {
-      // Saving replaces an earlier review, so the author must have had the chance to see it.
-      const unseen = existing === undefined && (await refetch({ throwOnError: true })).data;
-      if (unseen) throw new Problem("reviewExists");
-      await actions.save(campId, existing?.revision ?? 0, form);
-    },
-    onSuccess() {
-      toast(t("reviews.saved"));
-      leave();
-    },
-  });
+  const { draft, problems, saving, submit, leave } = useReviewForm(campId);
+  const { saved, form } = draft;
 
   const confirmDeleting = (review: Review) =>
     sheet.open(
@@ -55,49 +30,61 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
         title={t("reviews.deleteQuestion")}
         hint={t("reviews.deleteHint")}
         confirmLabel={t("common.delete")}
-        action={() => actions.delete(review)}
+        action={() => draft.remove(review)}
         doneMessage={t("reviews.deleted")}
         onDone={leave}
       />,
     );
 
+  const footer = (
+    <>
+      {saving.hasArrivedLate && <Notice tone="primary" message={t("reviews.saved")} />}
+      <SubmitButton label={t("reviews.post")} attempt={saving} onPress={submit} />
+    </>
+  );
+
   return (
-    <Screen
-      title={t(existing ? "reviews.edit" : "reviews.write")}
-      footer={
-        <SubmitButton
-          label={t("common.save")}
-          attempt={saving}
-          onPress={handleSubmit((form) => saving.mutate(form))}
-        />
-      }
-    >
+    <Screen title={t(saved ? "reviews.edit" : "reviews.write")} footer={footer}>
       <FormScroll isLocked={saving.isPending}>
-        {existing && <HiddenNotice target={existing} />}
+        {saved &&
+          (saving.hasConflict ? <EarlierReview review={saved} /> : <HiddenNotice target={saved} />)}
         <StarChoice
           campName={campName}
-          value={stars.field.value}
-          isMissing={stars.fieldState.invalid}
-          onChange={stars.field.onChange}
+          value={form.stars}
+          problem={problems.stars}
+          onChange={(stars) => draft.change({ stars })}
         />
         <Panel>
-          <FormField
+          <TextField
             multiline
-            control={control}
-            name="comment"
             label={t("reviews.comment")}
             placeholder={t("reviews.commentHint")}
+            limit={LIMITS.commentMax}
+            value={form.comment}
+            problem={problems.comment}
+            onChangeText={(comment) => draft.change({ comment })}
           />
         </Panel>
-        {existing && (
+        {saved && (
           <Button
             look="plainDanger"
             icon="trash-outline"
             label={t("reviews.delete")}
-            onPress={() => confirmDeleting(existing)}
+            onPress={() => confirmDeleting(saved)}
           />
         )}
       </FormScroll>
     </Screen>
+  );
+}
+
+/** A saved review that the author had not seen when they began to write. */
+function EarlierReview({ review }: { review: Review }) {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <Heading color="warning">{t("reviews.earlier")}</Heading>
+      <ReviewBody review={review} />
+    </Panel>
   );
 }

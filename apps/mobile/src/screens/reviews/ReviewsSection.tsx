@@ -1,68 +1,68 @@
-import { isCampIdOf, type KnownCamp, type Review } from "@mashta/domain";
+import type { KnownCamp } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Chip } from "../../components/controls/Chip";
-import { Wrap } from "../../components/layout/containers";
+import { Button } from "../../components/controls/Button";
+import { Caption, Heading, Text } from "../../components/controls/Text";
+import { Notice } from "../../components/feedback/Notice";
 import { NotLoaded } from "../../components/feedback/NotLoaded";
-import { ShowMore } from "../../components/lists/ShowMore";
-import { Heading, Text } from "../../components/controls/Text";
+import { Divider, Wrap } from "../../components/layout/containers";
+import { useReviewDraft } from "../../hooks/useReviewDraft";
+import { useNewestReviews } from "../../hooks/useReviews";
 import { useUid } from "../../hooks/useSession";
-import { RatingBars } from "./RatingBars";
+import { hasRatingBars, RatingBars } from "./RatingBars";
 import { ReviewItem } from "./ReviewItem";
-import { useShownReviews } from "./useShownReviews";
+import { WriteReviewChip } from "./WriteReviewChip";
 
 export function ReviewsSection({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
-  const { details } = camp;
-  const reviews = useShownReviews(camp.id, camp.ratingCount);
+  const navigation = useNavigation();
+  const uid = useUid();
+  const { query, shown, hasBlocked, hasMore } = useNewestReviews(camp);
+  // Without the details, the page already says that it is loading or offline.
+  const isMissing = camp.details && !query.data && shown.length < camp.ratingCount;
+
   return (
     <>
       <Wrap style={styles.heading}>
         <Heading>{t("reviews.title")}</Heading>
-        {camp.status === "published" && <WriteButton camp={camp} />}
+        <WriteReviewChip camp={camp} />
       </Wrap>
-      {details && details.ratingCount > 0 && <RatingBars totals={details} />}
+      {uid !== null && <UnfinishedReviewNotice camp={camp} />}
       {camp.ratingCount === 0 && <Text color="secondary">{t("reviews.none")}</Text>}
-      {details &&
-        reviews.shown.map((review) => (
-          <ReviewItem key={review.id} review={review} camp={details} />
-        ))}
-      {details && <ReviewsEnd query={reviews.query} total={camp.ratingCount} />}
+      {camp.details && hasRatingBars(camp.details) && <RatingBars totals={camp.details} />}
+      {shown.map((review) => (
+        <Fragment key={review.id}>
+          <Divider />
+          <ReviewItem review={review} camp={camp} />
+        </Fragment>
+      ))}
+      {isMissing && <NotLoaded query={query} skeleton={{ rows: 2, height: 88 }} />}
+      {hasBlocked && <Caption>{t("reviews.someBlocked")}</Caption>}
+      {hasMore && (
+        <Button
+          look="outlined"
+          label={t("reviews.all")}
+          onPress={() => navigation.navigate("AllReviews", { campId: camp.id })}
+        />
+      )}
     </>
   );
 }
 
-function WriteButton({ camp }: { camp: KnownCamp }) {
+function UnfinishedReviewNotice({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const uid = useUid();
-  if (uid && isCampIdOf(uid, camp.id)) return null;
+  if (!useReviewDraft(camp.id).hasChanges) return null;
 
-  return uid ? (
-    <Chip
-      look="tinted"
-      icon="create-outline"
-      label={t("reviews.write")}
-      onPress={() => navigation.navigate("Review", { campId: camp.id, campName: camp.name })}
+  const resume = () => navigation.navigate("Review", { campId: camp.id, campName: camp.name });
+  return (
+    <Notice
+      tone="warning"
+      message={t("reviews.unfinished")}
+      action={{ label: t("reviews.resume"), onPress: resume }}
     />
-  ) : (
-    <Chip
-      look="tinted"
-      icon="person-outline"
-      label={t("reviews.signInFirst")}
-      onPress={() => navigation.navigate("SignIn", { returnsBack: true })}
-    />
-  );
-}
-
-function ReviewsEnd({ query, total }: { query: UseInfiniteQueryResult<Review[]>; total: number }) {
-  if (total <= (query.data?.length ?? 0)) return null;
-  return query.data ? (
-    <ShowMore paging={query} />
-  ) : (
-    <NotLoaded query={query} skeleton={{ rows: 2, height: 88 }} />
   );
 }
 

@@ -1,3 +1,4 @@
+import type { ProblemCode } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/controls/Icon";
@@ -11,11 +12,11 @@ import { spacing } from "../../theme";
 type StarChoiceProps = {
   campName: string;
   value: number;
-  isMissing: boolean;
+  problem: ProblemCode | undefined;
   onChange: (stars: number) => void;
 };
 
-export function StarChoice({ campName, value, isMissing, onChange }: StarChoiceProps) {
+export function StarChoice({ campName, value, problem, onChange }: StarChoiceProps) {
   const { t } = useTranslation();
   const chosen = STAR_VALUES.find((stars) => stars === value);
   return (
@@ -42,7 +43,7 @@ export function StarChoice({ campName, value, isMissing, onChange }: StarChoiceP
       <Text color="secondary">
         {chosen ? t(`reviews.verdicts.stars${chosen}`) : t("reviews.question")}
       </Text>
-      {isMissing && <InlineError problem="starsRequired" />}
+      {problem && <InlineError problem={problem} />}
     </Panel>
   );
 }

@@ -1,0 +1,122 @@
+import {
+  cleanLine,
+  isReview,
+  type AccountSummary,
+  type Report,
+  type Review,
+  type Target,
+} from "@mashta/domain";
+import { isolated, joinFacts, timeAgo, withPhonesInOrder } from "@mashta/texts";
+import { useNavigation } from "@react-navigation/native";
+import uniqBy from "lodash/uniqBy";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "../../components/controls/Menu";
+import { Caption, Text } from "../../components/controls/Text";
+import { Panel } from "../../components/layout/containers";
+import { AccountRow } from "../../components/moderation/AccountRow";
+import {
+  ApproveOrUnhide,
+  HideOrDismiss,
+  RemoveReplyOrDismiss,
+} from "../../components/moderation/Decisions";
+import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { ReviewBody } from "../../components/reviews/ReviewBody";
+import { useCard } from "../../hooks/useDirectory";
+import { useMayDecide, type QueueItem } from "../../hooks/useModeration";
+import { spacing } from "../../theme";
+import { CampFacts } from "./CampFacts";
+import { WarningBox } from "./WarningBox";
+
+type QueueCardProps = QueueItem & {
+  isAboutReply: boolean;
+  /** Who wrote the camp, review or reply. Unknown for a reply on a camp that is not listed. */
+  writerId: string | undefined;
+  accounts: Record<string, AccountSummary>;
+};
+
+/** A camp, review or reply, with what a supervisor needs to decide about it. */
+export function QueueCard({ target, reports, isAboutReply, writerId, accounts }: QueueCardProps) {
+  const { t } = useTranslation();
+  const mayDecide = useMayDecide(target);
+
+  return (
+    <Panel gap={spacing.sm}>
+      {isAboutReply && (
+        <Text variant="strong" color="warning">
+          {t("moderation.replyReported")}
+        </Text>
+      )}
+      {isReview(target) ? (
+        <ReviewFacts review={target} />
+      ) : (
+        <>
+          <CampFacts camp={target} />
+          {target.hiddenBy !== "hold" && <HiddenNotice target={target} />}
+        </>
+      )}
+      {writerId !== undefined && (
+        <AccountRow
+          as={isReview(target) && !isAboutReply ? "author" : "owner"}
+          userId={writerId}
+          account={accounts[writerId]}
+          maySuspend={mayDecide}
+        />
+      )}
+      {reports.length > 0 && <Reasons reports={reports} />}
+      {mayDecide ? (
+        <Decisions target={target} isAboutReply={isAboutReply} />
+      ) : (
+        <Caption>{t("problems.ownContentDecision")}</Caption>
+      )}
+    </Panel>
+  );
+}
+
+function ReviewFacts({ review }: { review: Review }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const card = useCard(review.campId);
+  return (
+    <>
+      <ReviewBody review={review} />
+      <MenuRow
+        icon="bonfire-outline"
+        label={card?.name ?? t("moderation.openCamp")}
+        onPress={() => navigation.navigate("CampDetail", { campId: review.campId })}
+      />
+    </>
+  );
+}
+
+/** Every reason on a line of its own, newest first. One that several people gave is counted. */
+function Reasons({ reports }: { reports: Report[] }) {
+  const { t } = useTranslation();
+
+  function lineFor({ reason, createdAt }: Report) {
+    const count = reports.filter((report) => report.reason === reason).length;
+    return joinFacts(
+      isolated(withPhonesInOrder(cleanLine(reason))),
+      count > 1 && t("moderation.reports", { count }),
+      timeAgo(t, createdAt),
+    );
+  }
+
+  return (
+    <WarningBox>
+      <Text variant="label" color="warning">
+        {t("moderation.reports", { count: reports.length })}
+      </Text>
+      {uniqBy(reports, "reason").map((report) => (
+        <Caption key={report.id} color="warning">
+          {`• ${lineFor(report)}`}
+        </Caption>
+      ))}
+    </WarningBox>
+  );
+}
+
+function Decisions({ target, isAboutReply }: { target: Target; isAboutReply: boolean }) {
+  if (isAboutReply && isReview(target)) return <RemoveReplyOrDismiss review={target} />;
+  if (target.status === "hidden") return <ApproveOrUnhide target={target} />;
+  return <HideOrDismiss target={target} />;
+}

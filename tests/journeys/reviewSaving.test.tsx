@@ -1,0 +1,345 @@
+import { screen } from "@testing-library/react-native";
+import { deleteReview } from "../../apps/mobile/src/api/reviewsApi";
+import { fillIn, tap } from "../helpers/actions";
+import { setSignal } from "../helpers/device/network";
+import {
+  countRequests,
+  dropRequests,
+  holdRequest,
+  holdResponse,
+  skipSeconds,
+} from "../helpers/interruptions";
+import { openAs, openCamp, see, seeNo, valueOf } from "../helpers/steps";
+import { camper, manager, publishedCamp, replyTo, reviewBy, storedIn } from "../helpers/world";
+
+const COMMENT = "Comment (optional)";
+const OUTCOME_UNKNOWN = /cannot tell whether this went through/;
+/** In every query of the reviews collection. */
+const READS_OF_REVIEWS = '"collectionId":"reviews"';
+
+let owner, author, camp;
+
+beforeEach(async () => {
+  [owner, author] = await Promise.all([manager(), camper()]);
+  camp = await publishedCamp(owner);
+});
+
+async function openCampAs(person) {
+  const app = await openAs(person);
+  await openCamp();
+  return app;
+}
+
+async function writeReview(comment: string) {
+  await tap("Write review");
+  await tap("4 stars", "radio");
+  await fillIn(COMMENT, comment);
+}
+
+/** Taps a button whose call stalls until the app has given up on it. Returns the held request. */
+async function stallOn(button: string, callName: string) {
+  const request = holdRequest(callName);
+  await tap(button);
+  await request.untilHeld();
+  await skipSeconds(31);
+  await see(OUTCOME_UNKNOWN);
+  return request;
+}
+
+async function saveAndLoseResponse(callName: string) {
+  const request = holdResponse(callName);
+  await tap("Save");
+  await request.untilArrived();
+  await skipSeconds(31);
+}
+
+describe("leaving the screen", () => {
+  test("Back waits while the review is being saved", async () => {
+    await openCampAs(author);
+    await writeReview("Slow out here");
+    const request = holdRequest("saveReview");
+    await tap("Save");
+    await request.untilHeld();
+
+    await tap("Back");
+
+    await see(/^Still saving/);
+    await seeNo("Discard");
+    await request.release();
+    await see("Slow out here");
+  });
+
+  test("after a save with no response, Back says that it may still go through", async () => {
+    await openCampAs(author);
+    await writeReview("Slow out here");
+    await stallOn("Save", "saveReview");
+    await setSignal("offline");
+    await tap("Retry");
+    await see(/^Could not connect/);
+
+    await tap("Back");
+
+    await see("Your last save got no response, so it may still go through.");
+  });
+
+  test("a review that is kept for later can be continued from the camp's page", async () => {
+    await openCampAs(author);
+    await writeReview("Half a thought");
+
+    await tap("Back");
+    await tap("Keep for later");
+
+    await see("You have an unfinished review of this camp.");
+    await tap("Continue");
+    expect(await valueOf(COMMENT)).toBe("Half a thought");
+  });
+
+  test("a discarded review is gone", async () => {
+    await openCampAs(author);
+    await writeReview("Half a thought");
+
+    await tap("Back");
+    await tap("Discard");
+
+    await tap("Write review");
+    expect(await valueOf(COMMENT)).toBe("");
+  });
+});
+
+describe("with no signal", () => {
+  async function saveOffline() {
+    await setSignal("offline");
+    await tap("Save");
+    await see(/^Could not connect/);
+  }
+
+  test("a refused review is sent on Retry, and not by itself", async () => {
+    await openCampAs(author);
+    await writeReview("No signal out here");
+    await saveOffline();
+    const saves = countRequests("saveReview");
+
+    await setSignal("online");
+    await skipSeconds(5);
+    await tap("Retry");
+
+    await see("No signal out here");
+    expect(saves.count).toBe(1);
+  });
+
+  test("a refused review is still there after a restart", async () => {
+    const app = await openCampAs(author);
+    await writeReview("No signal out here");
+    await saveOffline();
+
+    await app.restart();
+
+    await tap(/^Sidra Camp/);
+    await tap("Write review");
+    expect(await valueOf(COMMENT)).toBe("No signal out here");
+    expect(screen.getByRole("radio", { name: "4 stars" })).toBeChecked();
+  });
+
+  test("a review from another phone is shown before it is replaced", async () => {
+    await reviewBy(author, camp, { comment: "A long story" });
+    await openAs(author);
+    await see("Sidra Camp");
+    await setSignal("offline");
+    await tap(/^Sidra Camp/);
+    await writeReview("A short note");
+    await saveOffline();
+
+    await setSignal("online");
+    await see("Your earlier review");
+    await tap("Retry");
+
+    await see(/^You have reviewed this camp before/);
+    await see("A long story");
+    await tap("Save");
+    await see("A short note");
+  });
+
+  test("a saved review shows even if the reviews then fail to reload", async () => {
+    await reviewBy(author, camp, { comment: "First thoughts" });
+    await openCampAs(author);
+    await see("First thoughts");
+    await writeReview("Second thoughts");
+    dropRequests(READS_OF_REVIEWS);
+
+    await tap("Save");
+
+    await see("Second thoughts");
+    await seeNo("First thoughts");
+  });
+});
+
+describe("a review's requests out of order", () => {
+  test("a stalled save does not undo the correction that followed it", async () => {
+    await openCampAs(author);
+    await writeReview("Dirty");
+    const stalled = await stallOn("Save", "saveReview");
+    await fillIn(COMMENT, "Clean");
+    await tap("Retry");
+    await see("Clean");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toMatchObject([{ comment: "Clean" }]);
+  });
+
+  test("a stalled save does not bring a deleted review back", async () => {
+    await reviewBy(author, camp);
+    await openCampAs(author);
+    await see("Quiet");
+    await writeReview("Noisy");
+    const stalled = await stallOn("Save", "saveReview");
+    await tap("Delete review");
+    await tap("Delete");
+    await see("No reviews yet");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toEqual([]);
+  });
+
+  test("a stalled deletion does not remove the edit that followed it", async () => {
+    await reviewBy(author, camp);
+    await openCampAs(author);
+    await tap("Write review");
+    await tap("Delete review");
+    const stalled = await stallOn("Delete", "deleteReview");
+    await tap("Cancel");
+    await fillIn(COMMENT, "Worth keeping");
+    await tap("Save");
+    await see("Worth keeping");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toMatchObject([{ comment: "Worth keeping" }]);
+  });
+
+  test("Retry succeeds when the first save arrived and only its response was lost", async () => {
+    await openCampAs(author);
+    await writeReview("  Clean\u200F and  quiet ");
+    const reads = dropRequests(READS_OF_REVIEWS);
+    await saveAndLoseResponse("saveReview");
+    await see(OUTCOME_UNKNOWN);
+    reads.stop();
+
+    await tap("Retry");
+
+    await see("Clean and quiet");
+    await see("4.0 (1)");
+  });
+
+  test("an unknown outcome turns into saved once the phone reads the review", async () => {
+    await openCampAs(author);
+    await writeReview("Clean");
+
+    await saveAndLoseResponse("saveReview");
+
+    await see("Your review is saved");
+    await seeNo(OUTCOME_UNKNOWN);
+  });
+
+  test("a review that another phone has edited is not deleted unseen", async () => {
+    await reviewBy(author, camp);
+    await openCampAs(author);
+    await tap("Write review");
+    await tap("Delete review");
+    await reviewBy(author, camp, { stars: 5, comment: "Newer" });
+
+    await tap("Delete");
+
+    await see(/^This has changed/);
+    await tap("Cancel");
+    expect(await valueOf(COMMENT)).toBe("Newer");
+  });
+
+  test("a review follows a deleted one, whose tombstone is read only on saving", async () => {
+    await deleteReview(author, await reviewBy(author, camp));
+    const tombstoneReads = countRequests("deletedReviews");
+    await openCampAs(author);
+    await writeReview("A second visit");
+    expect(tombstoneReads.count).toBe(0);
+
+    await tap("Save");
+
+    await see("A second visit");
+  });
+});
+
+describe("a reply's requests out of order", () => {
+  let review;
+
+  beforeEach(async () => {
+    review = await reviewBy(author, camp);
+  });
+
+  async function writeReply(text: string) {
+    await tap(/^(Reply|Edit reply)$/);
+    await fillIn("Your reply", text);
+  }
+
+  test("a stalled reply does not undo the correction that followed it", async () => {
+    await openCampAs(owner);
+    await writeReply("Go away");
+    const stalled = await stallOn("Save", "saveReply");
+    await fillIn("Your reply", "Come again");
+    await tap("Retry");
+    await see("Come again");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toMatchObject([{ reply: "Come again" }]);
+  });
+
+  test("a stalled deletion does not remove the reply that followed it", async () => {
+    await replyTo(owner, review, "Go away");
+    await openCampAs(owner);
+    await tap("Options for the review by A camper");
+    await tap("Delete reply");
+    const stalled = await stallOn("Delete", "deleteReply");
+    await tap("Cancel");
+    await writeReply("Come again");
+    await tap("Save");
+    await see("Come again");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toMatchObject([{ reply: "Come again" }]);
+  });
+
+  test("Retry succeeds when the reply arrived and only its response was lost", async () => {
+    await openCampAs(owner);
+    await writeReply("Come again ");
+    await saveAndLoseResponse("saveReply");
+
+    await tap("Retry");
+
+    await see("Your reply is saved");
+    expect(await storedIn("reviews")).toMatchObject([{ reply: "Come again", replyRevision: 1 }]);
+  });
+
+  test("a reply from another phone is shown before it is replaced", async () => {
+    await openCampAs(owner);
+    await writeReply("From this phone");
+    await replyTo(owner, review, "From the other phone");
+
+    await tap("Save");
+
+    await see("Your reply now reads: From the other phone");
+    await tap("Save");
+    await see("From this phone");
+  });
+
+  test("a saved reply shows even if the reviews then fail to reload", async () => {
+    await openCampAs(owner);
+    await writeReply("Come again");
+    dropRequests(READS_OF_REVIEWS);
+
+    await tap("Save");
+
+    await see("Come again");
+  });
+});
