@@ -7,7 +7,7 @@ import { keys } from "./queryKeys";
 async function signedInWithUnsavedForm() {
   const cache = await openPhoneCache({ photoFolder: createMemoryPhotoFolder() });
   startSession(cache, "owner");
-  cache.unsavedForms.keep({ campId: "owner-1", changes: { name: "Half typed" } });
+  cache.unsavedForms.put({ campId: "owner-1", isNew: true, changes: { name: "Half typed" } });
   return cache;
 }
 

@@ -3,18 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { campQuery, queriesAbout } from "../cache/campDetails";
 import { updateCard } from "../cache/campUpdates";
-import type { PhoneCache } from "../cache/phoneCache";
 import { usePhoneCache, useServices } from "../context/appContexts";
-import type { FirebaseHandles } from "../services/firebase";
 import { useCard } from "./useDirectory";
-
-export async function rereadCamp(firebase: FirebaseHandles, cache: PhoneCache, campId: string) {
-  updateCard(
-    cache,
-    campId,
-    await cache.queryClient.query({ ...campQuery(firebase, campId), staleTime: 0 }),
-  );
-}
 
 /** Combines a camp's card and details. `camp` is undefined while unknown, and null when gone. */
 export function useCamp(campId: string) {

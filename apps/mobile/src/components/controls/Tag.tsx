@@ -4,8 +4,6 @@ import { Text } from "./Text";
 
 type TagProps = { label: string; tone: Tone | "overPhoto"; style?: StyleProp<ViewStyle> };
 
-export const STATUS_TONES = { draft: "warning", published: "primary", hidden: "error" } as const;
-
 export function Tag({ label, tone, style }: TagProps) {
   const isOverPhoto = tone === "overPhoto";
   return (
