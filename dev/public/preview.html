@@ -27,7 +27,7 @@
         min-width: 0;
         flex-shrink: 0;
       }
-      /* In a browser, expo-image's fade can leave a photo unseen if it is redrawn as it loads. */
+      /* In a browser, expo-image's fade can leave a photo unseen if it rerenders as it loads. */
       [data-expoimage] img {
         opacity: 1 !important;
       }
