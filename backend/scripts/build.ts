@@ -1,3 +1,7 @@
-import { buildBackend } from "../build";
+import { buildBackend, writeLockFile } from "../build";
+import { runCommand } from "./command";
 
-void buildBackend({ outDir: "dist" });
+runCommand(async ([outDir = "dist"]) => {
+  await buildBackend({ outDir });
+  await writeLockFile(outDir);
+});
