@@ -1,7 +1,8 @@
 import { campSchema, normalizeName, storedFacility, type Camp } from "@mashta/domain";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import type { Transaction } from "firebase-admin/firestore";
 import { clearances, users } from "../collections";
-import { clearanceOf } from "../moderation/holds";
+import { readOne } from "../database";
+import { clearanceOf, updateHiddenCampIds } from "../moderation/holds";
 import { rewriteEach } from "./rewriteEach";
 
 /** Adds revisions and what holds depend on, and renews the normalized names and facility keys. */
@@ -15,16 +16,15 @@ function upgrade(camp: Camp): Camp {
     hiddenBy: camp.status === "hidden" ? (camp.hiddenBy ?? "supervisor") : null,
     nameNormalized: normalizeName(camp.name),
     facilities: [...new Set(camp.facilities.map(storedFacility))],
+    // Details that a phone stored before there were counts read as 0, and must lose to the card.
+    changeCount: Math.max(camp.changeCount, 1),
   };
 }
 
-function alsoWrite(tx: Transaction, camp: Camp): void {
+async function alsoWrite(tx: Transaction, camp: Camp): Promise<void> {
+  const owner = await readOne(tx, users.doc(camp.ownerId));
+  if (owner) updateHiddenCampIds(tx, owner, camp);
   if (camp.status === "published") {
     tx.set(clearances.doc(camp.id), clearanceOf(camp), { merge: true });
   }
-  const hiddenCampIds =
-    camp.hiddenBy === "supervisor"
-      ? FieldValue.arrayUnion(camp.id)
-      : FieldValue.arrayRemove(camp.id);
-  tx.update(users.doc(camp.ownerId), { hiddenCampIds });
 }

@@ -9,7 +9,7 @@ type Rewrite<Stored> = {
   schema: z.ZodType<Stored>;
   upgrade: (document: Stored) => Stored;
   /** Further writes, made together with each rewritten document. */
-  alsoWrite?: (tx: Transaction, upgraded: Stored) => void;
+  alsoWrite?: (tx: Transaction, upgraded: Stored) => Promise<void>;
 };
 
 /**
@@ -30,8 +30,8 @@ export async function rewriteEach<Stored extends DocumentData & { id: string }>(
       const current = await readOne(tx, document);
       if (!current) return;
       const upgraded = upgrade(schema.parse(current));
+      await alsoWrite?.(tx, upgraded);
       tx.set(document, upgraded);
-      alsoWrite?.(tx, upgraded);
     });
     rewritten++;
   }

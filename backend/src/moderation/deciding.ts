@@ -1,5 +1,5 @@
-import { Problem, type Account, type CallData, type TargetRef } from "@mashta/domain";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { Problem, type Account, type CallData, type Camp, type TargetRef } from "@mashta/domain";
+import type { Transaction } from "firebase-admin/firestore";
 import { readSupervisor } from "../accounts/caller";
 import { changeCamp } from "../camps/campStore";
 import { reports, users } from "../collections";
@@ -7,13 +7,13 @@ import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
 import { changeReview } from "../reviews/reviewStore";
 import { requireRevision } from "../revisions";
 import { recordDecision } from "./decisionLog";
-import { recordApproval, waitsForItsPhone } from "./holds";
+import { recordApproval, updateHiddenCampIds, waitsForItsPhone } from "./holds";
 import { openReportsOn } from "./reporting";
 import { hiddenIfSuspended } from "./suspending";
 import { isReported, ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
 
 export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget">) {
-  return closeReportsAndDecide(uid, ref, (tx, supervisor, target) => {
+  return closeReportsAndDecide(uid, ref, async (tx, supervisor, target) => {
     const { camp, review } = target;
     const { hiddenBy, hiddenReason } = review ?? camp;
     if (hiddenBy === "supervisor" && hiddenReason === reason) return null;
@@ -22,8 +22,9 @@ export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget
     if (review) {
       changeReview(tx, { camp, review }, hidden);
     } else {
-      changeCamp(tx, camp, hidden);
-      tx.update(users.doc(camp.ownerId), { hiddenCampIds: FieldValue.arrayUnion(camp.id) });
+      const owner = await readOne(tx, users.doc(camp.ownerId));
+      const hiddenCamp = changeCamp(tx, camp, hidden);
+      if (owner) updateHiddenCampIds(tx, owner, hiddenCamp);
     }
     recordDecision(tx, supervisor, target, "hide", reason);
     return null;
@@ -37,18 +38,21 @@ export function unhideTarget(uid: string, ref: TargetRef) {
     const { camp, review } = target;
     if ((review ?? camp).hiddenBy !== "supervisor") return null;
 
-    const unhidden = hiddenIfSuspended(await readOne(tx, users.doc(ownerIdOf(target))));
-    if (review) {
-      changeReview(tx, { camp, review }, unhidden);
-    } else {
-      const waits = await waitsForItsPhone(tx, camp);
-      changeCamp(tx, camp, waits ? { hiddenBy: "hold", hiddenReason: null } : unhidden);
-      if (!waits) recordApproval(tx, camp);
-      tx.update(users.doc(camp.ownerId), { hiddenCampIds: FieldValue.arrayRemove(camp.id) });
-    }
+    const owner = await readOne(tx, users.doc(ownerIdOf(target)));
+    if (review) changeReview(tx, { camp, review }, hiddenIfSuspended(owner));
+    else await unhideCamp(tx, camp, owner);
     recordDecision(tx, supervisor, target, "unhide");
     return null;
   });
+}
+
+async function unhideCamp(tx: Transaction, camp: Camp, owner: Account | undefined) {
+  const waits = await waitsForItsPhone(tx, camp);
+  if (!waits) recordApproval(tx, camp);
+
+  const waiting = { hiddenBy: "hold", hiddenReason: null } as const;
+  const unhidden = changeCamp(tx, camp, waits ? waiting : hiddenIfSuspended(owner));
+  if (owner) updateHiddenCampIds(tx, owner, unhidden);
 }
 
 export function approveCamp(uid: string, { campId, revision }: CallData<"approveCamp">) {

@@ -1,7 +1,7 @@
 import { statusOf, type Account, type Camp } from "@mashta/domain";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import type { CampChanges } from "../camps/campStore";
-import { clearances, heldPhones } from "../collections";
+import { clearances, heldPhones, users } from "../collections";
 import { readOne } from "../database";
 
 /**
@@ -36,6 +36,13 @@ export async function waitsForItsPhone(tx: Transaction, { id, phone }: Camp): Pr
 
 export function recordApproval(tx: Transaction, camp: Camp): void {
   tx.set(clearances.doc(camp.id), { ...clearanceOf(camp), approved: true }, { merge: true });
+}
+
+/** Keeps `hiddenCampIds` in step with a camp that a supervisor has hidden or unhidden. */
+export function updateHiddenCampIds(tx: Transaction, owner: Account, camp: Camp): void {
+  const others = owner.hiddenCampIds.filter((id) => id !== camp.id);
+  const hiddenCampIds = camp.hiddenBy === "supervisor" ? [...others, camp.id] : others;
+  tx.update(users.doc(owner.id), { hiddenCampIds });
 }
 
 /** To be merged into a camp's clearance. */

@@ -1,0 +1,115 @@
+import { campSchema, directoryPageSchema } from "@mashta/domain";
+import omit from "lodash/omit";
+import { migrate } from "../../backend/src/migrations/migrate";
+import { checkTotals } from "../../backend/src/totals/checkTotals";
+import { expectConsistentDatabase } from "./helpers/consistency";
+import { COMPLETE, editCamp, publishedCamp, reviewBy, setPaused } from "./helpers/content";
+import { overwrite, stored, storedCard, wholeDatabase } from "./helpers/database";
+import { DATABASE_V1, loadDatabase } from "./helpers/fixtures";
+import { download } from "./helpers/mediaClient";
+import { directCalls, guest } from "./helpers/people";
+
+const [owner, scammer, moderator] = ["owner", "scammer", "supervisor"].map((uid) => ({
+  uid,
+  direct: directCalls(uid),
+}));
+const camp = DATABASE_V1["camps/owner-published"];
+
+/** What the migrations rewrite on purpose. Each has a test of its own. */
+const REWRITTEN = [
+  ["directory/0"],
+  ["reviewBans/owner-published_scammer"],
+  ["camps/owner-published", "facilities"],
+  ["users/troll", "displayName"],
+  ["reviews/owner-published_troll", "authorName"],
+];
+
+describe("a version 1.0 database, once migrated,", () => {
+  beforeEach(async () => {
+    await loadDatabase(DATABASE_V1);
+    await migrate();
+  });
+
+  test("still has every document and field", async () => {
+    expect(await wholeDatabase()).toMatchObject(omit(DATABASE_V1, REWRITTEN));
+  });
+
+  test("is consistent", async () => {
+    expect(await checkTotals()).toEqual([]);
+    await expectConsistentDatabase();
+  });
+
+  test("changes only its page versions when migrated again", async () => {
+    const once = await wholeDatabase();
+
+    await migrate();
+
+    const { version } = await stored("directory/0");
+    expect(version).not.toBe(once["directory/0"].version);
+    expect(await wholeDatabase()).toEqual({
+      ...once,
+      "directory/0": { ...once["directory/0"], version },
+      "directoryIndex/pages": { versions: { 0: version } },
+    });
+  });
+
+  test("has cards that the phone can read, with phone numbers", async () => {
+    const { cards } = directoryPageSchema.parse(await stored("directory/0"));
+
+    expect(Object.values(cards)).toMatchObject([{ id: camp.id, phone: camp.phone, ratingSum: 5 }]);
+  });
+
+  test("has cards that count as newer than the details that a phone stored before", async () => {
+    expect((await storedCard(camp)).changeCount).toBeGreaterThan(
+      campSchema.parse(camp).changeCount,
+    );
+  });
+
+  test("stores a custom facility that has become a built-in one by its key", async () => {
+    expect((await stored(`camps/${camp.id}`)).facilities).toEqual(["kitchen", "families", "مسبح"]);
+  });
+
+  test("has no invisible marks in names", async () => {
+    expect((await stored("users/troll")).displayName).toBe("Sample troll");
+    expect((await stored(`reviews/${camp.id}_troll`)).authorName).toBe("Sample troll");
+  });
+
+  test("still serves its photos", async () => {
+    const [key] = camp.photoKeys;
+
+    const { bytes } = await download(guest(), key);
+
+    expect(bytes).toEqual(DATABASE_V1[`media/${key}/sizes/large`].bytes);
+  });
+
+  test("keeps a hidden camp hidden when it is edited", async () => {
+    const edited = await editCamp(scammer, { id: "scammer-hidden" }, COMPLETE);
+
+    expect(edited).toMatchObject({ status: "hidden", hiddenBy: "supervisor", revision: 2 });
+  });
+
+  test("holds the next camp of a hidden camp's owner", async () => {
+    expect(await publishedCamp(scammer)).toMatchObject({ hiddenBy: "hold" });
+  });
+
+  test("keeps a hidden review that was deleted hidden when it is written again", async () => {
+    expect(await reviewBy(scammer, camp)).toMatchObject({ status: "hidden", hiddenReason: "Spam" });
+  });
+
+  test("never holds a camp for the number that it was published with", async () => {
+    await publishedCamp(scammer, { phone: camp.phone });
+    await moderator.direct.suspendAccount({ userId: scammer.uid, reason: "Fraud" });
+    await setPaused(owner, camp, true);
+
+    expect(await setPaused(owner, camp, false)).toMatchObject({ status: "published" });
+  });
+
+  test("catches up with a camp that the old functions hid before the second run", async () => {
+    await overwrite(`camps/${camp.id}`, { status: "hidden", hiddenReason: "Fake" });
+
+    await migrate();
+
+    expect(await stored(`camps/${camp.id}`)).toMatchObject({ hiddenBy: "supervisor" });
+    await expectConsistentDatabase();
+  });
+});
