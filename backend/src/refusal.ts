@@ -10,6 +10,7 @@ const ERROR_CODES: Partial<Record<ProblemCode, FunctionsErrorCode>> = {
   ownContentDecision: "permission-denied",
   ownCamp: "permission-denied",
   ownContent: "permission-denied",
+  accountGone: "not-found",
   campGone: "not-found",
   reviewGone: "not-found",
   photoGone: "not-found",

@@ -1,4 +1,4 @@
-import { register } from "@mashta/mobile/src/api/authApi";
+import { register } from "@mashta/mobile/src/api/registration";
 import type { FirebaseHandles } from "@mashta/mobile/src/services/firebase";
 import { createHttpMediaStore } from "@mashta/mobile/src/services/httpMediaStore";
 import type { MediaStore } from "@mashta/mobile/src/services/mediaStore";

@@ -89,9 +89,12 @@ async function expectRefusal(
   spoiled: { by?: Guest; with?: object },
   problem: string,
 ) {
-  const [caller, payload] = goodCall(name);
+  const [goodCaller, payload] = goodCall(name);
+  const caller = spoiled.by ?? goodCaller;
+  // A guest's calls go over HTTP, which shows that every function is served.
+  const calls = "direct" in caller ? caller.direct : caller;
 
-  const outcome = await outcomeOf((spoiled.by ?? caller)[name]({ ...payload, ...spoiled.with }));
+  const outcome = await outcomeOf(calls[name]({ ...payload, ...spoiled.with }));
 
   expect(outcome).toBe(problem);
 }

@@ -13,7 +13,7 @@ import {
   setPaused,
   uploadedPhoto,
 } from "./helpers/content";
-import { storedCamp } from "./helpers/database";
+import { storedCamp, storedIn } from "./helpers/database";
 import { atOnce, manager, outcomeOf, supervisor } from "./helpers/people";
 
 const reason = "Abusive";
@@ -27,10 +27,10 @@ const newUser = async () => withNewCampId(await manager());
 
 /** Each action with its weight. Deletions are rare, so that there is something to delete. */
 const ACTIONS = {
-  publish: [5, ({ owner, camp, phone }) => editCamp(owner, camp, { phone })],
+  publish: [8, ({ owner, camp, phone }) => editCamp(owner, camp, { phone })],
   unpublish: [1, ({ owner, camp }) => editCamp(owner, camp, { phone: "" })],
-  pause: [1, ({ owner, camp }) => setPaused(owner, camp, true)],
-  resume: [3, ({ owner, camp }) => setPaused(owner, camp, false)],
+  pause: [2, ({ owner, camp }) => setPaused(owner, camp, true)],
+  resume: [8, ({ owner, camp }) => setPaused(owner, camp, false)],
   deleteCamp: [
     1,
     async ({ owner, camp }) => {
@@ -38,31 +38,37 @@ const ACTIONS = {
       withNewCampId(owner);
     },
   ],
-  addPhoto: [2, ({ owner, camp, photoId }) => uploadedPhoto(owner, camp, photoId)],
+  addPhoto: [3, ({ owner, camp, photoId }) => uploadedPhoto(owner, camp, photoId)],
   deletePhoto: [
-    1,
+    3,
     ({ owner, camp, photoId }) => owner.direct.deleteCampPhoto({ campId: camp.id, photoId }),
   ],
-  review: [6, ({ author, camp, stars }) => reviewBy(author, camp, stars)],
+  review: [10, ({ author, camp, stars }) => reviewBy(author, camp, stars)],
   deleteReview: [3, ({ author, camp }) => deleteReviewBy(author, camp)],
-  reply: [3, ({ owner, review }) => replyTo(owner, review)],
-  deleteReply: [2, ({ owner, review }) => deleteReplyTo(owner, review)],
-  report: [4, ({ reporter, target }) => reporter.direct.reportTarget({ ...target, reason })],
-  hide: [4, ({ moderator, target }) => moderator.direct.hideTarget({ ...target, reason })],
-  unhide: [4, ({ moderator, target }) => moderator.direct.unhideTarget(target)],
-  dismiss: [2, ({ moderator, target }) => moderator.direct.dismissReports(target)],
+  reply: [7, ({ owner, review }) => replyTo(owner, review)],
+  deleteReply: [3, ({ owner, review }) => deleteReplyTo(owner, review)],
+  report: [8, ({ reporter, target }) => reporter.direct.reportTarget({ ...target, reason })],
+  hide: [6, ({ moderator, target }) => moderator.direct.hideTarget({ ...target, reason })],
+  unhide: [10, ({ moderator, target }) => moderator.direct.unhideTarget(target)],
+  dismiss: [3, ({ moderator, target }) => moderator.direct.dismissReports(target)],
   approve: [
-    2,
+    4,
     async ({ moderator, camp }) => {
       const revision = (await storedCamp(camp))?.revision ?? 0;
       await moderator.direct.approveCamp({ campId: camp.id, revision });
     },
   ],
   suspend: [
-    2,
+    4,
     ({ moderator, author }) => moderator.direct.suspendAccount({ userId: author.uid, reason }),
   ],
-  lift: [5, ({ moderator, author }) => moderator.direct.liftSuspension({ userId: author.uid })],
+  lift: [
+    10,
+    async ({ moderator }) => {
+      for (const { id } of await storedIn("suspensions"))
+        await moderator.direct.liftSuspension({ userId: id });
+    },
+  ],
   replaceAccount: [
     1,
     async ({ author, users }) => {

@@ -23,8 +23,8 @@ import {
 } from "firebase/firestore/lite";
 import once from "lodash/once";
 import { randomUUID } from "node:crypto";
-import { register } from "../../apps/mobile/src/api/authApi";
 import { call } from "../../apps/mobile/src/api/call";
+import { register } from "../../apps/mobile/src/api/registration";
 import { PROJECT_ID } from "../../dev/emulators/address";
 import { connectClient, emulatorAddress, PASSWORD } from "./emulators";
 
@@ -111,7 +111,7 @@ export async function replyTo(owner: Person, { id }: Review, reply: string) {
   return call(owner, "saveReply", { reviewId: id, revision: replyRevision, reply });
 }
 
-/** A photo that is on show. Its bytes would be in the media store. */
+/** A photo in the camp's album. Its bytes would be in the media store. */
 export async function photoOf(owner: Person, camp: Camp) {
   const photo = await unfinishedPhotoOf(owner, camp);
   await call(owner, "settleCampPhoto", {

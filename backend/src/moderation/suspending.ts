@@ -40,7 +40,7 @@ export function hiddenIfSuspended(account: Pick<Account, "suspended"> | undefine
 async function startSuspending(tx: Transaction, uid: string, userId: string, reason: string) {
   const supervisor = await readImpartialSupervisor(tx, uid, userId);
   const account = await readOne(tx, users.doc(userId));
-  if (!account) throw new Problem("notAllowed");
+  if (!account) throw new Problem("accountGone");
   if (account.role === "supervisor") throw new Problem("supervisorNotSuspendable");
   if (account.suspended) return;
   const ownCamps = await readAll(tx, camps.where("ownerId", "==", userId));

@@ -37,9 +37,10 @@ export async function sweepReviewsBy(authorId: string): Promise<void> {
 
 /** Returns the camp with its new rating. The reports stay, in case the review is written again. */
 function replaceWithTombstone(tx: Transaction, camp: Camp | undefined, review: Review) {
-  const { id, campId, authorId, hiddenReason } = review;
+  const { id, campId, authorId } = review;
   // The sweep of a camp that is being deleted may already be past its tombstones.
   if (!camp?.deleting) {
+    const hiddenReason = review.hiddenBy === "supervisor" ? review.hiddenReason : null;
     const revisions = { revision: review.revision + 1, replyRevision: review.replyRevision + 1 };
     tx.set(deletedReviews.doc(id), { campId, authorId, hiddenReason, ...revisions });
   }

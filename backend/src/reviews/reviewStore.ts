@@ -19,7 +19,7 @@ export function storeReview(
   return changeCamp(tx, camp, adjustedRating(camp, stars));
 }
 
-/** For changes by anyone but the author. The status follows from `hiddenBy`. */
+/** For a reply, a report or a decision. The status follows from `hiddenBy`. */
 export function changeReview(
   tx: Transaction,
   { camp, review }: { camp: Camp; review: Review },
