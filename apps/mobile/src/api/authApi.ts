@@ -13,8 +13,6 @@ import type { FirebaseHandles } from "../services/firebase";
 import { freshToken, request, signedInUser } from "../services/network";
 import { attemptSignIn } from "./signInAttempt";
 
-export { register } from "./registration";
-
 /** Who is signed in right now. It is null until Auth has restored the stored sign-in. */
 export function currentUser({ auth }: FirebaseHandles): Pick<User, "uid" | "email"> | null {
   return auth.currentUser;

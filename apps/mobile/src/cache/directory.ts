@@ -4,7 +4,19 @@ import { createStore } from "zustand";
 import type { DirectoryPage } from "../api/directoryApi";
 import { cacheRows } from "./rows";
 
-const pageSchema = z.object({ version: z.string(), cards: z.array(cardSchema) });
+const CARD_FIELDS = cardSchema.keyof().options.join();
+
+/** Its cards were checked as they arrived, and checking them again would slow every start. */
+const currentPageSchema = z.object({
+  fields: z.literal(CARD_FIELDS),
+  version: z.string(),
+  cards: z.custom<Card[]>(Array.isArray),
+});
+
+/** Stored by a release whose cards had other fields. It serves until it is fetched again. */
+const earlierPageSchema = z
+  .object({ cards: z.array(cardSchema) })
+  .transform(({ cards }) => ({ fields: CARD_FIELDS, version: "outdated", cards }));
 
 const indexSchema = z.object({
   pageIds: z.array(z.string()),
@@ -41,7 +53,7 @@ export type Directory = Awaited<ReturnType<typeof openDirectory>>;
 /** The phone's copy of the directory: a card for every published camp, in one row per page. */
 export async function openDirectory() {
   const indexRows = cacheRows("mashta.directory.", indexSchema);
-  const pageRows = cacheRows("mashta.directoryPage.", pageSchema);
+  const pageRows = cacheRows("mashta.directoryPage.", currentPageSchema.or(earlierPageSchema));
 
   const restored: DirectoryState = { index: await indexRows.read("index"), pages: {} };
   for (const pageId of await pageRows.names()) {
@@ -52,7 +64,7 @@ export async function openDirectory() {
 
   function setPage(pageId: string, page: DirectoryPage) {
     store.setState(({ pages }) => ({ pages: { ...pages, [pageId]: page } }));
-    return pageRows.write(pageId, page);
+    return pageRows.write(pageId, { ...page, fields: CARD_FIELDS });
   }
 
   function changeCards(campNumber: number, change: (cards: Card[]) => Card[]) {
