@@ -1,7 +1,8 @@
 import { act } from "@testing-library/react-native";
 import { BackHandler, DeviceEventEmitter } from "react-native";
 import { fillIn, tap } from "../helpers/actions";
-import { openAs, openAsGuest, see, startNewCamp, valueOf } from "../helpers/steps";
+import { holdRequest } from "../helpers/interruptions";
+import { openAs, openAsGuest, saveCampForm, see, startNewCamp, valueOf } from "../helpers/steps";
 import { manager } from "../helpers/world";
 
 const pressBack = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
@@ -28,6 +29,18 @@ test("Back over an unsaved form leaves it after Discard", async () => {
   await tap("Discard");
 
   await see("You have no camps yet");
+});
+
+test("Back does not leave a form while it is being saved", async () => {
+  await typeNewCamp();
+  const save = holdRequest("saveCamp");
+  await saveCampForm();
+  await save.untilHeld();
+
+  await pressBack();
+
+  await see("Still saving. This takes a moment.");
+  expect(await valueOf("Camp name")).toBe("Sidra Camp");
 });
 
 test("Back on the camp list leaves the app, and does not return to Welcome", async () => {
