@@ -2,11 +2,11 @@ import { cityName } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../hooks/useLanguage";
 import { spacing } from "../../theme";
-import { Icon } from "../controls/Icon";
-import { Column, Fill } from "../layout/containers";
-import { Text } from "../controls/Text";
-import { fieldBox } from "../forms/TextField";
-import { Touchable } from "../controls/Touchable";
+import { Icon } from "../../components/controls/Icon";
+import { Column, Fill } from "../../components/layout/containers";
+import { Text } from "../../components/controls/Text";
+import { fieldBox } from "../../components/forms/TextField";
+import { Touchable } from "../../components/controls/Touchable";
 
 type CityFieldProps = { city: string | null; placeholder: string; onPress: () => void };
 
