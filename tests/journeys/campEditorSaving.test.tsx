@@ -3,9 +3,9 @@ import version1 from "../../apps/mobile/src/cache/storedFormats.v1.json";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
 import { setSignal } from "../helpers/device/network";
-import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import { holdRequest, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { addPhotos } from "../helpers/photoSteps";
 import {
   openAs,
   openEditor,
@@ -170,6 +170,17 @@ describe("a saved camp", () => {
     expect(await valueOf("Price (SAR)")).toBe("400");
   });
 
+  test("changes kept for a camp that was deleted meanwhile can become a new camp", async () => {
+    await fillIn("Description", "Calm");
+    await skipSeconds(60);
+    await app.restart(() => deleteCamp(owner, camp));
+    await openEditor();
+
+    await tap("Use these details for a new camp");
+
+    expect(await valueOf("Description")).toBe("Calm");
+  });
+
   describe("that was deleted from another phone", () => {
     beforeEach(async () => {
       await fillIn("Description", "Calm");
@@ -221,9 +232,7 @@ describe("a new camp", () => {
   });
 
   async function addAPhoto() {
-    phone.picks = [await plainPhoto()];
-    await tap("Library");
-    await tap("Add photo");
+    await addPhotos(await plainPhoto());
     await screen.findByLabelText(/^Photo 1 of 1/);
   }
 
@@ -272,7 +281,6 @@ describe("a new camp", () => {
     await tap("Keep for later");
 
     await stalled.release();
-    await skipSeconds(60);
     await setSignal("online");
 
     await waitFor(async () =>

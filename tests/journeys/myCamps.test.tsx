@@ -5,6 +5,7 @@ import { fillIn, signIn, tap } from "../helpers/actions";
 import { leaveAndReturn } from "../helpers/device/appState";
 import { phone } from "../helpers/device/phone";
 import { holdRequest, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { addPhotos } from "../helpers/photoSteps";
 import { openAs, openEditor, see, seeNo, valueOf } from "../helpers/steps";
 import {
   camper,
@@ -56,9 +57,7 @@ describe("a card", () => {
     await openAs(owner);
     await openEditor();
     const upload = holdRequest("reserveCampPhoto");
-    phone.picks = [await plainPhoto(), await plainPhoto()];
-    await tap("Library");
-    await tap("Add 2 photos");
+    await addPhotos(await plainPhoto(), await plainPhoto());
     await see("Edit camp");
 
     await tap("Back");

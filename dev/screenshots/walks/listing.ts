@@ -8,8 +8,6 @@ export async function walkThroughListing(phone: Phone) {
   await signIn(phone, LOGINS.manager);
   await phone.tap(t("myCamps.title"));
   await phone.shoot("my-camps");
-  await phone.scrollTo(MANAGERS_CAMPS.popular);
-  await phone.shoot("my-camps-published");
   await phone.tap(t("myCamps.optionsFor", { name: MANAGERS_CAMPS.popular }));
   await phone.shoot("camp-options");
   await shootSheet(phone, t("myCamps.pause"), "pause");

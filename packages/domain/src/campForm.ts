@@ -88,7 +88,9 @@ function comparable(form: CampForm, field: CampField): string {
 /** The fields that two forms would store differently. "٣٥٠" and "350" are the same price. */
 export function differingFields(one: CampForm, other: CampForm): CampField[] {
   const fields = campFormSchema.keyof().options;
-  return fields.filter((field) => comparable(one, field) !== comparable(other, field));
+  return fields.filter(
+    (field) => one[field] !== other[field] && comparable(one, field) !== comparable(other, field),
+  );
 }
 
 /** What a form still lacks to be published. A field that is filled in wrongly counts as missing. */

@@ -23,7 +23,6 @@ export const en = {
     unsent: "Not sent yet. It is only on this phone.",
     tapToFinish: "Tap to continue",
     unsavedChanges: "Has unsaved changes",
-    options: "Options",
     optionsFor: "Options for {{name}}",
     view: "View",
     reviews: "Reviews",
@@ -72,7 +71,7 @@ export const en = {
   editor: {
     newTitle: "New camp",
     title: "Edit camp",
-    start: "Five details publish your camp. A name is enough for a draft.",
+    start: "Add these five to publish. A name is enough for a draft.",
     toPublish: "Add {{missing}} to publish",
     complete: "Everything needed to publish is here",
     mayWait: "The details are complete. A supervisor may review them before the camp is listed.",
@@ -151,7 +150,7 @@ export const en = {
     noAddress: "No address found. The pin is kept, and you can type the address.",
     followingLink: "Opening the link…",
     confirm: "Confirm location",
-    unconfirmed: "The pin that you placed is not confirmed, so the camp will not get it.",
+    unconfirmed: "The pin that you placed is not confirmed yet.",
   },
 };
 
@@ -178,7 +177,6 @@ export const ar: InArabic<typeof en> = {
     unsent: "لم يُرسل بعد، وهو في جوالك فقط.",
     tapToFinish: "اضغط لتكمله",
     unsavedChanges: "فيه تعديلات لم تُحفظ",
-    options: "خيارات",
     optionsFor: "خيارات {{name}}",
     view: "عرض المخيم",
     reviews: "التقييمات",
@@ -224,7 +222,7 @@ export const ar: InArabic<typeof en> = {
   editor: {
     newTitle: "مخيم جديد",
     title: "تعديل المخيم",
-    start: "خمس خطوات وينشر مخيمك، ويكفي الاسم لحفظ مسودة.",
+    start: "أكمل هذه البيانات لتنشر مخيمك. للمسودة يكفي الاسم.",
     toPublish: "أضف {{missing}} ليظهر مخيمك للناس",
     complete: "اكتملت البيانات اللازمة للنشر",
     mayWait: "اكتملت البيانات، وقد يراجعها مشرف قبل ظهور المخيم.",
@@ -300,6 +298,6 @@ export const ar: InArabic<typeof en> = {
     noAddress: "لم نجد عنوانًا. الموقع محدَّد، ويمكنك كتابة العنوان بنفسك.",
     followingLink: "نفتح الرابط…",
     confirm: "تأكيد الموقع",
-    unconfirmed: "لم تؤكّد الموقع الذي حدّدته، فلن يُضاف إلى المخيم.",
+    unconfirmed: "لم تؤكّد بعد الموقع الذي حدّدته.",
   },
 };

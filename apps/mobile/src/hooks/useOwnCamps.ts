@@ -18,14 +18,14 @@ import { useUid } from "./useSession";
 
 const newestFirst = (camps: Camp[]) => [...camps].sort((a, b) => b.campNumber - a.campNumber);
 
-export function useOwnCamps({ enabled } = { enabled: true }) {
+export function useOwnCamps(options: { enabled?: boolean; staleTime?: number } = {}) {
   const { firebase } = useServices();
   const uid = useUid();
   return useQuery({
     queryKey: keys.ownCamps(uid),
     queryFn: uid ? () => ownCampsApi.fetchOwnCamps(firebase, uid) : skipToken,
     select: newestFirst,
-    enabled,
+    ...options,
   });
 }
 

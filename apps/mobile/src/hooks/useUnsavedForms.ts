@@ -28,7 +28,10 @@ function isSavedIn(camp: Camp, unsaved: UnsavedForm): boolean {
 /** Drops each form whose save got no response, once its camp shows that the save landed. */
 export function useDropSavedForms() {
   const { unsavedForms } = usePhoneCache();
-  const camps = useOwnCamps({ enabled: useUnsavedCampIds().length > 0 }).data;
+  const wasAnySent = useStore(unsavedForms.store, ({ forms }) =>
+    forms.some((unsaved) => unsaved.sentRevision !== undefined),
+  );
+  const camps = useOwnCamps({ enabled: wasAnySent, staleTime: 0 }).data;
 
   useEffect(() => {
     for (const camp of camps ?? []) {

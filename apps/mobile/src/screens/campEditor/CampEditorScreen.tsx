@@ -87,7 +87,7 @@ export function CampEditorScreen({ route }: ScreenProps<"CampEditor">) {
         <StatusNotices edited={edited} work={work} publishing={publishing} />
         <BasicsSection control={form.control} />
         <LocationSection form={form} picked={route.params.picked} />
-        <PhotosSection campId={campId} camp={camp} />
+        <PhotosSection campId={campId} />
         <DetailsSection control={form.control} />
         {!isNew && (
           <SavedCampActions campId={campId} hasChanges={work.exists} onDeleted={leaveDeleted} />

@@ -11,7 +11,8 @@ const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"
 
 export type Saving = ReturnType<typeof useSaveCamp>;
 
-export function useSaveCamp({ campId, revision }: EditedCamp, work: UnsavedWork, form: EditorForm) {
+export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorForm) {
+  const { campId, camp, revision } = edited;
   const actions = useCampActions();
 
   const mutation = useMutation({
@@ -30,7 +31,7 @@ export function useSaveCamp({ campId, revision }: EditedCamp, work: UnsavedWork,
     onSuccess: work.markSaved,
   });
 
-  /** Or a tag would show twice, as a chip and as text, once a save with no response has landed. */
+  /** A tag that stayed in its text field would show twice after a save with no response lands. */
   function addTypedTags({ facilities, features }: ParsedCampForm) {
     form.setValue("facilities", facilities);
     form.setValue("features", features);
@@ -39,13 +40,13 @@ export function useSaveCamp({ campId, revision }: EditedCamp, work: UnsavedWork,
   }
 
   // Once the camp has another revision, the failure of a save from the old one says nothing.
-  const isOvertaken = mutation.isError && mutation.variables !== revision;
+  const isOvertaken = mutation.isError && camp !== undefined && mutation.variables !== revision;
 
   return {
     isPending: mutation.isPending,
     isOvertaken,
     error: isOvertaken ? null : mutation.error,
-    start(parsed: ParsedCampForm, onSuccess: (camp: Camp) => void) {
+    start(parsed: ParsedCampForm, onSuccess: (saved: Camp) => void) {
       addTypedTags(parsed);
       mutation.mutate(revision, { onSuccess });
     },

@@ -1,4 +1,4 @@
-import { differingFields } from "@mashta/domain";
+import { differingFields, type CampField } from "@mashta/domain";
 import isEqual from "lodash/isEqual";
 import { useEffect, useEffectEvent } from "react";
 import { usePhoneCache } from "../../context/appContexts";
@@ -17,7 +17,7 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
   const untouched: UnsavedForm = { campId, isNew, changes: {}, original: base };
   const stored = useUnsavedForm(campId);
   const unsaved = stored ?? untouched;
-  /** Several fields can change between two renders. */
+  // Writes start from the store, since several fields can change between two renders.
   const latest = () => unsavedForms.find(campId) ?? untouched;
 
   const fields = unsavedFields(unsaved, base);
@@ -25,6 +25,7 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
   const hasHeldPhotos = isNew && heldPhotos.count > 0;
   const exists = !isDeleted && (fields.length > 0 || mayStillLand || hasHeldPhotos);
 
+  // A form is stored for as long as there is something to lose, even if that is only photos.
   const persist = useEffectEvent(() => unsavedForms.put(latest()));
   useEffect(() => {
     if (exists && !stored) persist();
@@ -39,8 +40,7 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
   }
 
   const savedMeanwhile = differingFields({ ...base, ...unsaved.original }, base);
-  const isOwnChange = (field: (typeof fields)[number]) =>
-    field in unsaved.changes && !fields.includes(field);
+  const isOwnChange = (field: CampField) => field in unsaved.changes && !fields.includes(field);
 
   return {
     exists,

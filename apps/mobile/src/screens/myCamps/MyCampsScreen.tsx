@@ -2,6 +2,7 @@ import type { Camp } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../components/controls/Chip";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { NotLoaded } from "../../components/feedback/NotLoaded";
 import { Screen } from "../../components/layout/Screen";
 import { QueryList } from "../../components/lists/QueryList";
 import { useRefreshNewReviews } from "../../hooks/useNewReviews";
@@ -10,6 +11,8 @@ import { useUnsavedCampIds } from "../../hooks/useUnsavedForms";
 import type { ScreenProps } from "../../navigation/routes";
 import { OwnedCampCard } from "./OwnedCampCard";
 import { UnsentCampCard } from "./UnsentCampCard";
+
+const CARD_HEIGHT = 176;
 
 /** An item with no camp stands for a form that only this phone has. */
 type Item = { id: string; camp?: Camp };
@@ -23,7 +26,16 @@ export function MyCampsScreen({ navigation }: ScreenProps<"MyCamps">) {
   const saved = ownCamps.data?.map((camp) => ({ id: camp.id, camp })) ?? [];
   const unsentIds = useUnsavedCampIds().filter((id) => !saved.some((item) => item.id === id));
   const items: Item[] = [...unsentIds.map((id) => ({ id })), ...saved];
-  const hasSomethingToShow = ownCamps.data !== undefined || items.length > 0;
+  const noCamps = (
+    <EmptyState
+      icon="storefront-outline"
+      title={t("myCamps.empty")}
+      hint={t("myCamps.emptyHint")}
+      action={{ label: t("myCamps.addFirst"), onPress: () => openEditor() }}
+    />
+  );
+  // As the footer, this also shows under unsent camps.
+  const notLoaded = <NotLoaded query={ownCamps} skeleton={{ rows: 3, height: CARD_HEIGHT }} />;
 
   return (
     <Screen
@@ -35,16 +47,10 @@ export function MyCampsScreen({ navigation }: ScreenProps<"MyCamps">) {
       <QueryList
         query={ownCamps}
         refresh={() => Promise.all([ownCamps.refetch(), refreshNewReviews()])}
-        items={hasSomethingToShow ? items : undefined}
-        itemHeight={168}
-        empty={
-          <EmptyState
-            icon="storefront-outline"
-            title={t("myCamps.empty")}
-            hint={t("myCamps.emptyHint")}
-            action={{ label: t("myCamps.addFirst"), onPress: () => openEditor() }}
-          />
-        }
+        items={items}
+        itemHeight={CARD_HEIGHT}
+        empty={ownCamps.data ? noCamps : null}
+        footer={ownCamps.data ? undefined : notLoaded}
         renderItem={({ id, camp }) =>
           camp ? (
             <OwnedCampCard camp={camp} onPress={() => openEditor(id)} />

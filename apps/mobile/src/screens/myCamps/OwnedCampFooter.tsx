@@ -5,6 +5,8 @@ import { StyleSheet } from "react-native";
 import { shownStatus } from "../../components/camps/CampStatusTag";
 import { ActionChip } from "../../components/controls/ActionChip";
 import { Chip } from "../../components/controls/Chip";
+import { IconButton } from "../../components/controls/IconButton";
+import { Caption } from "../../components/controls/Text";
 import { Divider, Row, Wrap } from "../../components/layout/containers";
 import { HiddenNotice } from "../../components/moderation/HiddenNotice";
 import { Rating } from "../../components/reviews/Rating";
@@ -65,7 +67,7 @@ function ReviewsAndOptions({ camp }: { camp: Camp }) {
   return (
     <Row style={styles.lastRow}>
       <Wrap style={styles.reviews}>
-        <Rating totals={camp} />
+        {camp.ratingCount > 0 ? <Rating totals={camp} /> : <Caption>{t("reviews.none")}</Caption>}
         {count > 0 && (
           <Chip
             label={t("myCamps.newReviewsLabel")}
@@ -75,10 +77,10 @@ function ReviewsAndOptions({ camp }: { camp: Camp }) {
           />
         )}
       </Wrap>
-      <Chip
-        icon="ellipsis-horizontal"
-        label={t("myCamps.options")}
-        spokenLabel={t("myCamps.optionsFor", { name: camp.name })}
+      <IconButton
+        icon="ellipsis-horizontal-circle-outline"
+        color="primary"
+        label={t("myCamps.optionsFor", { name: camp.name })}
         onPress={() => sheet.open(<CampOptionsSheet camp={camp} />)}
       />
     </Row>
@@ -86,7 +88,7 @@ function ReviewsAndOptions({ camp }: { camp: Camp }) {
 }
 
 const styles = StyleSheet.create({
-  // Chips bring margins of their own.
+  // The touch targets in this row bring space of their own.
   lastRow: { marginVertical: -spacing.xs },
   reviews: { flex: 1, paddingStart: spacing.xs },
 });
