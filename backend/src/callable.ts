@@ -20,7 +20,7 @@ type Handler<Name extends CallName> = (
   token: DecodedIdToken,
 ) => Promise<CallResult<Name>>;
 
-// Seen through this type, a call's name tells TypeScript what its schema gives.
+// Seen through this type, a call's name tells TypeScript what its schema returns.
 const CONTRACT: { [Name in CallName]: { takes: z.ZodType<CallData<Name>> } } = CALLS;
 
 /** A function for signed-in users that takes what `CALLS[name]` says, and refuses with a code. */

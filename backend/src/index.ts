@@ -51,13 +51,14 @@ export const suspendAccount = callable("suspendAccount", suspending.suspendAccou
 export const liftSuspension = callable("liftSuspension", suspending.liftSuspension, SWEEPING);
 export const describeAccounts = callable("describeAccounts", accountSummaries.describeAccounts);
 
-// Any origin may ask, since a request proves itself with a bearer token and never with a cookie.
+// Any origin is allowed, since requests authenticate with a bearer token and never with a cookie.
 export const media = onRequest(
   {
     cors: true,
     region: FUNCTIONS_REGION,
-    memory: "2GiB",
-    concurrency: 20,
+    // Ten of the largest uploads at once peak at about 700 MiB.
+    memory: "1GiB",
+    concurrency: 10,
     maxInstances: 10,
     timeoutSeconds: 120,
   },
