@@ -107,7 +107,7 @@ service cloud.firestore {
     }
 
     match /directory/{page} {
-      allow read: if true;
+      allow get: if true;
     }
 
     match /directoryIndex/pages {

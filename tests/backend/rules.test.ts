@@ -75,7 +75,7 @@ describe.each([
     SUPERVISORS,
   ],
   ["an album photo", () => firstIn("albumPhotos"), EVERYBODY, EVERYBODY],
-  ["a page of the directory", () => firstIn("directory"), EVERYBODY, EVERYBODY],
+  ["a page of the directory", () => firstIn("directory"), EVERYBODY, []],
   ["the directory's index", () => "directoryIndex/pages", EVERYBODY, []],
   ["a suspension", () => firstIn("suspensions"), SUPERVISORS, SUPERVISORS],
   ["a report", () => firstIn("reports"), SUPERVISORS, SUPERVISORS],
@@ -258,6 +258,7 @@ describe("an album photo's caption", () => {
 
   test.each([
     ["be too long", { caption: "a".repeat(LIMITS.captionMax + 1) }],
+    ["hold a direction override", { caption: "Dunes\u202E" }],
     ["be a number", { caption: 12 }],
     ["bring another picture along", { caption: "Dunes", storageKey: "another" }],
   ])("cannot %s", async (_, fields) => {
