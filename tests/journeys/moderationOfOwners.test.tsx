@@ -75,6 +75,7 @@ describe("the New tab", () => {
 
     await see("Same name as another owner's camp");
     await see("Within 100 m of another owner's camp");
+    await see("Older: Sidra Camp · No. 1");
     await seeNo("Same phone as another owner's camp");
   });
 

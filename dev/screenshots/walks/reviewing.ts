@@ -17,6 +17,8 @@ export async function walkReviewing(phone: Phone) {
 }
 
 async function readReviews(phone: Phone) {
+  await phone.see(t("reply.title"));
+  await phone.see(new RegExp(t("camp.updated", { ago: ".*" })));
   await phone.scrollTo(t("reviews.all"));
   await phone.shoot("newest-reviews");
   await shootScreen(phone, t("reviews.all"), "all-reviews");

@@ -11,23 +11,28 @@ export type Likeness = (typeof LIKENESSES)[number];
 /** `lookalikes` are other owners' camps with the same phone, name or pin, the oldest first. */
 export type NewCamp = Card & { lookalikes: Record<Likeness, Card[]> };
 
+const phoneOf = (card: Card) => card.phone;
+const nameOf = (card: Card) => card.nameNormalized;
+const bandOf = (card: Card) => Math.floor(card.lat * BANDS_PER_DEGREE);
+const bandsAround = (card: Card) => [bandOf(card) - 1, bandOf(card), bandOf(card) + 1];
+
 export function hasLookalikes({ lookalikes }: NewCamp): boolean {
   return LIKENESSES.some((likeness) => lookalikes[likeness].length > 0);
 }
 
 /** The `count` newest camps, each compared with the whole list. */
 export function newestCamps(cards: Card[], count: number): NewCamp[] {
-  const withPhone = lookUpBy(cards, (card) => card.phone);
-  const withName = lookUpBy(cards, (card) => card.nameNormalized);
-  const inBand = lookUpBy(cards, bandOf);
+  const camps = newest(cards, count);
+  const withPhone = lookUpBy(cards, phoneOf, camps.map(phoneOf));
+  const withName = lookUpBy(cards, nameOf, camps.map(nameOf));
+  const inBand = lookUpBy(cards, bandOf, camps.flatMap(bandsAround));
 
   function near(camp: Card) {
-    const band = bandOf(camp);
-    const candidates = [band - 1, band, band + 1].flatMap(inBand);
+    const candidates = bandsAround(camp).flatMap(inBand);
     return candidates.filter((card) => distanceKm(camp, card) <= SAME_PIN_KM);
   }
 
-  return newest(cards, count).map((camp) => {
+  return camps.map((camp) => {
     const ofOtherOwners = (matches: Card[]) =>
       matches
         .filter((card) => card.ownerId !== camp.ownerId)
@@ -51,17 +56,9 @@ function newest(cards: Card[], count: number): Card[] {
     .sort((a, b) => b.campNumber - a.campNumber);
 }
 
-function bandOf(card: Card): number {
-  return Math.floor(card.lat * BANDS_PER_DEGREE);
-}
-
-/** Groups the cards once, and returns a function that gives those with a key. */
-function lookUpBy<Key>(cards: Card[], keyOf: (card: Card) => Key) {
-  const groups = new Map<Key, Card[]>();
-  for (const card of cards) {
-    const group = groups.get(keyOf(card));
-    if (group) group.push(card);
-    else groups.set(keyOf(card), [card]);
-  }
+/** Goes through the cards once. Returns a function that gives those with one of the wanted keys. */
+function lookUpBy<Key>(cards: Card[], keyOf: (card: Card) => Key, wantedKeys: Key[]) {
+  const groups = new Map<Key, Card[]>(wantedKeys.map((key) => [key, []]));
+  for (const card of cards) groups.get(keyOf(card))?.push(card);
   return (key: Key) => groups.get(key) ?? [];
 }

@@ -8,7 +8,7 @@ import { CampTitle } from "../../components/camps/CampTitle";
 import { Icon } from "../../components/controls/Icon";
 import { Caption } from "../../components/controls/Text";
 import { Touchable } from "../../components/controls/Touchable";
-import { Fill } from "../../components/layout/containers";
+import { Column, Fill } from "../../components/layout/containers";
 import { useLanguage } from "../../hooks/useLanguage";
 import { corners, spacing } from "../../theme";
 import { Fact } from "./Fact";
@@ -25,7 +25,7 @@ export function CampFacts({ camp }: { camp: Camp | Card }) {
   );
 
   return (
-    <>
+    <Column>
       <Touchable
         onPress={() => navigation.navigate("CampDetail", { campId: camp.id })}
         style={styles.top}
@@ -47,7 +47,7 @@ export function CampFacts({ camp }: { camp: Camp | Card }) {
         <Fact icon="call-outline" text={leftToRight(formatLocalPhone(camp.phone))} />
       ) : null}
       <Fact icon="calendar-outline" text={dates} />
-    </>
+    </Column>
   );
 }
 

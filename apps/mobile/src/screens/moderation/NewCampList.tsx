@@ -2,7 +2,6 @@ import {
   hasLookalikes,
   LIKENESSES,
   type AccountSummary,
-  type Card,
   type Likeness,
   type NewCamp,
 } from "@mashta/domain";
@@ -21,7 +20,7 @@ import { HideButton } from "../../components/moderation/Decisions";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useAccountSummaries, useRefreshModeration } from "../../hooks/useModeration";
 import { useUid } from "../../hooks/useSession";
-import { sizes, spacing } from "../../theme";
+import { sizes } from "../../theme";
 import { CampFacts } from "./CampFacts";
 import { WarningBox } from "./WarningBox";
 
@@ -58,13 +57,13 @@ function NewCampCard({ camp, owner }: { camp: NewCamp; owner: AccountSummary | u
   const isOwn = useUid() === camp.ownerId;
   const isFlagged = hasLookalikes(camp);
   return (
-    <Panel gap={spacing.sm}>
+    <Panel>
       <CampFacts camp={camp} />
       <AccountRow as="owner" userId={camp.ownerId} account={owner} maySuspend={!isOwn} />
       {isFlagged && (
         <WarningBox>
           {LIKENESSES.map((likeness) => (
-            <Lookalikes key={likeness} likeness={likeness} cards={camp.lookalikes[likeness]} />
+            <Lookalikes key={likeness} likeness={likeness} camp={camp} />
           ))}
         </WarningBox>
       )}
@@ -78,11 +77,12 @@ function NewCampCard({ camp, owner }: { camp: NewCamp; owner: AccountSummary | u
 }
 
 /** Names and opens the oldest of the camps, which is the likeliest to be the real one. */
-function Lookalikes({ likeness, cards }: { likeness: Likeness; cards: Card[] }) {
+function Lookalikes({ camp, likeness }: { camp: NewCamp; likeness: Likeness }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [oldest] = cards;
+  const [oldest, ...others] = camp.lookalikes[likeness];
   if (!oldest) return null;
+  const age = oldest.campNumber < camp.campNumber ? "older" : "newer";
 
   return (
     <Touchable
@@ -94,9 +94,9 @@ function Lookalikes({ likeness, cards }: { likeness: Likeness; cards: Card[] }) 
       </Text>
       <Caption color="warning" style={styles.link}>
         {joinFacts(
-          isolated(oldest.name),
+          t(`newCamps.${age}`, { name: isolated(oldest.name) }),
           t("camp.number", { number: oldest.campNumber }),
-          cards.length > 1 && t("newCamps.others", { count: cards.length - 1 }),
+          others.length > 0 && t("newCamps.others", { count: others.length }),
         )}
       </Caption>
     </Touchable>
@@ -104,6 +104,6 @@ function Lookalikes({ likeness, cards }: { likeness: Likeness; cards: Card[] }) 
 }
 
 const styles = StyleSheet.create({
-  lookalikes: { minHeight: sizes.touch, paddingVertical: 2 },
+  lookalikes: { minHeight: sizes.touch },
   link: { textDecorationLine: "underline" },
 });

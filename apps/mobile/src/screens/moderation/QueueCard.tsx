@@ -1,14 +1,5 @@
-import {
-  cleanLine,
-  isReview,
-  type AccountSummary,
-  type Report,
-  type Review,
-  type Target,
-} from "@mashta/domain";
-import { isolated, joinFacts, timeAgo, withPhonesInOrder } from "@mashta/texts";
+import { isReview, type AccountSummary, type Review, type Target } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
-import uniqBy from "lodash/uniqBy";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "../../components/controls/Menu";
 import { Caption, Text } from "../../components/controls/Text";
@@ -23,9 +14,8 @@ import { HiddenNotice } from "../../components/moderation/HiddenNotice";
 import { ReviewBody } from "../../components/reviews/ReviewBody";
 import { useCard } from "../../hooks/useDirectory";
 import { useMayDecide, type QueueItem } from "../../hooks/useModeration";
-import { spacing } from "../../theme";
 import { CampFacts } from "./CampFacts";
-import { WarningBox } from "./WarningBox";
+import { Reasons } from "./Reasons";
 
 type QueueCardProps = QueueItem & {
   isAboutReply: boolean;
@@ -40,7 +30,7 @@ export function QueueCard({ target, reports, isAboutReply, writerId, accounts }:
   const mayDecide = useMayDecide(target);
 
   return (
-    <Panel gap={spacing.sm}>
+    <Panel>
       {isAboutReply && (
         <Text variant="strong" color="warning">
           {t("moderation.replyReported")}
@@ -85,33 +75,6 @@ function ReviewFacts({ review }: { review: Review }) {
         onPress={() => navigation.navigate("CampDetail", { campId: review.campId })}
       />
     </>
-  );
-}
-
-/** Every reason on a line of its own, newest first. One that several people gave is counted. */
-function Reasons({ reports }: { reports: Report[] }) {
-  const { t } = useTranslation();
-
-  function lineFor({ reason, createdAt }: Report) {
-    const count = reports.filter((report) => report.reason === reason).length;
-    return joinFacts(
-      isolated(withPhonesInOrder(cleanLine(reason))),
-      count > 1 && t("moderation.reports", { count }),
-      timeAgo(t, createdAt),
-    );
-  }
-
-  return (
-    <WarningBox>
-      <Text variant="label" color="warning">
-        {t("moderation.reports", { count: reports.length })}
-      </Text>
-      {uniqBy(reports, "reason").map((report) => (
-        <Caption key={report.id} color="warning">
-          {`• ${lineFor(report)}`}
-        </Caption>
-      ))}
-    </WarningBox>
   );
 }
 

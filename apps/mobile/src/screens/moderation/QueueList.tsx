@@ -41,7 +41,7 @@ export function QueueList({ tab, queues, sizeOf }: QueueListProps) {
 
   function labelOf(each: TargetQueue) {
     const name = t(`moderation.queues.${each}`);
-    return sizeOf(each) > 0 ? `${name} (${formatNumber(sizeOf(each))})` : name;
+    return sizeOf(each) > 0 ? `${name} ${formatNumber(sizeOf(each))}` : name;
   }
 
   return (

@@ -16,7 +16,6 @@ import {
   useRefreshModeration,
   useSuspensions,
 } from "../../hooks/useModeration";
-import { spacing } from "../../theme";
 import { Fact } from "./Fact";
 
 export function SuspensionList() {
@@ -46,7 +45,7 @@ function SuspensionCard({ suspension }: { suspension: Suspension }) {
   const phones = joinFacts(...suspension.phones.map(formatLocalPhone).map(leftToRight));
 
   return (
-    <Panel gap={spacing.sm}>
+    <Panel>
       <Row>
         <Avatar name={name} />
         <Fill>

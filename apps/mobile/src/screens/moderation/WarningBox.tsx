@@ -9,6 +9,7 @@ export function WarningBox({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   box: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.sm,
     borderRadius: corners.input,

@@ -4,7 +4,7 @@ import { CampGone } from "../../components/camps/CampGone";
 import { Caption, Heading } from "../../components/controls/Text";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { NotLoaded } from "../../components/feedback/NotLoaded";
-import { Column, Fill, Panel, Row } from "../../components/layout/containers";
+import { Column, Panel } from "../../components/layout/containers";
 import { Screen, usePagePadding } from "../../components/layout/Screen";
 import { QueryList } from "../../components/lists/QueryList";
 import { Rating } from "../../components/reviews/Rating";
@@ -12,6 +12,7 @@ import { useCamp, useRefreshCamp } from "../../hooks/useCamp";
 import { useMarkReviewsSeen } from "../../hooks/useNewReviews";
 import { useAllReviews } from "../../hooks/useReviews";
 import type { ScreenProps } from "../../navigation/routes";
+import { spacing } from "../../theme";
 import { hasRatingBars, RatingBars } from "./RatingBars";
 import { ReviewItem } from "./ReviewItem";
 import { WriteReviewChip } from "./WriteReviewChip";
@@ -63,14 +64,13 @@ function ReviewList({ camp }: { camp: KnownCamp }) {
 function RatingSummary({ camp, hasBlocked }: { camp: KnownCamp; hasBlocked: boolean }) {
   const { t } = useTranslation();
   return (
-    <Panel>
-      <Row>
-        <Fill>
-          <Heading>{camp.name}</Heading>
-        </Fill>
+    <Panel gap={spacing.xs}>
+      <Heading>{camp.name}</Heading>
+      {camp.details && hasRatingBars(camp.details) ? (
+        <RatingBars totals={camp.details} />
+      ) : (
         <Rating totals={camp} />
-      </Row>
-      {camp.details && hasRatingBars(camp.details) && <RatingBars totals={camp.details} />}
+      )}
       {hasBlocked && <Caption>{t("reviews.someBlocked")}</Caption>}
     </Panel>
   );
