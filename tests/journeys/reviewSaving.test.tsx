@@ -242,6 +242,22 @@ describe("a review's requests out of order", () => {
     await seeNo(OUTCOME_UNKNOWN);
   });
 
+  test("an edit goes on top of another phone's edit, and the next Save keeps both", async () => {
+    await reviewBy(author, camp);
+    await openCampAs(author);
+    await tap("Write review");
+    await see("Edit review");
+    await tap("2 stars", "radio");
+    await reviewBy(author, camp, { comment: "Newer" });
+    await tap("Save");
+    await see(/^This has changed/);
+
+    await tap("Save");
+
+    await see("2.0 (1)");
+    await see("Newer");
+  });
+
   test("a review that another phone has edited is not deleted unseen", async () => {
     await reviewBy(author, camp);
     await openCampAs(author);

@@ -19,13 +19,14 @@ export function useReviewForm(campId: string) {
   const draft = useReviewDraft(campId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   /** A save that got no response. It can still arrive while the review stays at its revision. */
-  const [unanswered, setUnanswered] = useState<{ revision: number | undefined }>();
-  const mayStillArrive = unanswered !== undefined && unanswered.revision === draft.saved?.revision;
+  const [stalledSave, setStalledSave] = useState<{ revision: number | undefined }>();
+  const mayStillArrive =
+    stalledSave !== undefined && stalledSave.revision === draft.saved?.revision;
 
   const mutation = useMutation({
     mutationFn: draft.save,
     onError(error) {
-      if (problemOf(error) === "timedOut") setUnanswered({ revision: draft.saved?.revision });
+      if (problemOf(error) === "timedOut") setStalledSave({ revision: draft.saved?.revision });
     },
   });
   const failure = mutation.error && problemOf(mutation.error);
