@@ -3,7 +3,7 @@ import type { Card } from "./card";
 import { LIMITS } from "./limits";
 import { normalizeName } from "./normalizeName";
 import { allNamesOf, PLACES } from "./places";
-import { keywordsOf, spellingTests, withoutArticle } from "./searchWords";
+import { keywordsOf, spellingTest, withoutArticle } from "./searchWords";
 import { cleanLine, withoutMarks } from "./text";
 
 type CardTest = (card: Card) => boolean;
@@ -35,15 +35,16 @@ export function searchTextOf(camp: Pick<Camp, "name" | "city" | "addressText">):
 
 /** Tests for a keyword in a camp's name, city or address. */
 function keywordTest(keyword: string): CardTest {
-  const tests = spellingTests(keyword);
+  const isIn = spellingTest(keyword);
   const cities = new Set<string>();
   for (const [city, text] of CITY_TEXTS) {
-    if (tests.some((isIn) => isIn(text))) cities.add(city);
+    if (isIn(text)) cities.add(city);
   }
   return (card) =>
     card.nameNormalized.includes(keyword) ||
     cities.has(card.city) ||
-    tests.some((isIn) => isIn(card.nameNormalized) || isIn(card.searchText));
+    isIn(card.nameNormalized) ||
+    isIn(card.searchText);
 }
 
 function everyKeywordTest(keywords: string[]): CardTest {

@@ -32,21 +32,28 @@ function withOtherEnding(stem: string): string {
   return other === ALI ? stem : other;
 }
 
+type TextTest = (normalizedText: string) => boolean;
+
 /** Normalized text has no punctuation, so `start` is safe inside a pattern. */
-function wordTest(start: string, end = ""): (text: string) => boolean {
+function wordTest(start: string, end = ""): TextTest {
   const pattern = new RegExp(`(?:^|[ \\d])(?:[وب]?ال|لل|al)?${start}${end}`);
-  // `includes` rules out most camps, several times as fast as the pattern.
+  // `includes` rules out most camps, and is faster than the pattern.
   return (text) => text.includes(start) && pattern.test(text);
 }
 
-/** Tests of normalized text, one for each way in which `keyword` may be written there. */
-export function spellingTests(keyword: string): ((text: string) => boolean)[] {
-  if (/^\d/.test(keyword)) return [(text) => ` ${text} `.includes(` ${keyword} `)];
+function either(first: TextTest, second: TextTest): TextTest {
+  return (text) => first(text) || second(text);
+}
 
+/** Tests for a whole number, or for a word that starts with any spelling of `keyword`. */
+export function spellingTest(keyword: string): TextTest {
+  if (/^\d/.test(keyword)) {
+    return (text) => text.includes(keyword) && text.split(" ").includes(keyword);
+  }
   const stem = withoutArticle(keyword);
   const tests = [wordTest(stem)];
   if (stem === keyword && ATTACHED_IN.test(stem)) tests.push(wordTest(stem.slice(1)));
   const other = withOtherEnding(stem);
   if (other !== stem && keyword !== ALI) tests.push(wordTest(other, "(?: |$)"));
-  return tests;
+  return tests.reduce(either);
 }
