@@ -1,4 +1,4 @@
-import { LIMITS, type Language } from "@mashta/domain";
+import { LIMITS, searchCamps, type Language } from "@mashta/domain";
 import { sampleCard } from "@mashta/domain/testing/samples";
 import i18next, { getFixedT } from "i18next";
 import { loadTexts } from "./loadTexts";
@@ -30,6 +30,20 @@ test("a message leaves out a capacity that the owner did not give", () => {
   const message = campMessage(senderIn("en"), sampleCard({ capacity: null }));
 
   expect(message.split("\n")[1]).toBe("Riyadh");
+});
+
+test.each([
+  ["ar", "مخيم الوادي"],
+  ["ar", "مخيم الوادي 2"],
+  ["en", "مخيم الوادي 2"],
+  ["en", "Sand & Stars #2?"],
+] as const)("the first line of a message in %s finds %s in search", (language, name) => {
+  const camp = sampleCard({ id: "shared", name, campNumber: 12 });
+  const namesake = sampleCard({ id: "namesake", name, campNumber: 2 });
+
+  const [firstLine] = campMessage(senderIn(language), camp).split("\n");
+
+  expect(searchCamps([namesake, camp], firstLine)).toEqual([camp]);
 });
 
 test("the longest possible shortlist fits one WhatsApp message", () => {
