@@ -8,7 +8,7 @@ import { phone } from "../helpers/device/phone";
 import { linkingModule } from "../helpers/device/system";
 import { skipSeconds } from "../helpers/interruptions";
 import { openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
-import { manager, publishedCamp } from "../helpers/world";
+import { manager, publishedCamp, setCampPaused } from "../helpers/world";
 
 const NO_APP = "No app on this phone can open this.";
 
@@ -214,15 +214,17 @@ describe("a toast", () => {
   });
 });
 
-test("a mashta:// link opens its camp, with the list behind it", async () => {
-  const camp = await publishedCamp(await manager());
-  phone.startLink = `mashta://camp/${camp.id}`;
+test("a paused camp is only said to be not listed now", async () => {
+  const owner = await manager();
+  const camp = await publishedCamp(owner);
+  await openAsGuest();
+  await see("Sidra Camp");
+  await setCampPaused(owner, camp, true);
 
-  await openApp();
+  await tap(/^Sidra Camp/);
 
-  await see("050 000 0001");
-  await tap("Back");
-  await see("1 camp");
+  await see("This camp is not listed now");
+  await seeNo(/paused|available|removed|supervisor/i);
 });
 
 test("a link whose id is a path opens no other document", async () => {

@@ -1,17 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { tap } from "../helpers/actions";
+import { leaveAndReturn } from "../helpers/device/appState";
 import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
-import { openAsGuest, openCamp, see } from "../helpers/steps";
-import { manager, publishedCamp } from "../helpers/world";
+import { openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
+import { manager, publishedCamp, setCampPaused } from "../helpers/world";
 
 const FAMILY_CAMP = { weekendPriceSar: "700", capacity: "40", addressText: "Thumamah" };
 
 describe("sharing a camp", () => {
   beforeEach(async () => {
-    const owner = await manager();
-    await publishedCamp(owner, FAMILY_CAMP);
-    await publishedCamp(owner, { name: "Dune Camp" });
+    await publishedCamp(await manager(), FAMILY_CAMP);
     await openAsGuest();
     await openCamp();
     await tap("Share");
@@ -27,12 +26,28 @@ describe("sharing a camp", () => {
       expect.stringMatching(/^http.+\/pages\/en\/camp\/1$/),
     ]);
   });
+
+  test("sends a link that opens the camp's web page", async () => {
+    const link = phone.sharedTexts[0].split("\n").at(-1);
+
+    const response = await fetch(link);
+
+    expect(await response.text()).toContain("<title>Sidra Camp (No. 1) · Mashta</title>");
+  });
 });
 
 describe("the shortlist", () => {
+  let owner, sidraCamp;
+
+  async function unlistSidraCamp() {
+    await setCampPaused(owner, sidraCamp, true);
+    await leaveAndReturn();
+    await see("Not listed now");
+  }
+
   beforeEach(async () => {
-    const owner = await manager();
-    await publishedCamp(owner, FAMILY_CAMP);
+    owner = await manager();
+    sidraCamp = await publishedCamp(owner, FAMILY_CAMP);
     await publishedCamp(owner, { name: "Dune Camp", phone: "0500000002" });
     await openAsGuest();
     await tap("Save Sidra Camp");
@@ -66,5 +81,21 @@ describe("the shortlist", () => {
       expect.stringMatching(/^Dune Camp \(No\. 2\).+0500000002.+camp\/2$/s),
       expect.stringMatching(/^Sidra Camp \(No\. 1\).+SAR 700.+camp\/1$/s),
     ]);
+  });
+
+  test("is shared without a camp that is not listed now", async () => {
+    await unlistSidraCamp();
+
+    await tap("Share list");
+
+    expect(phone.sharedTexts[0].match(/\w+ Camp/g)).toEqual(["Dune Camp"]);
+  });
+
+  test("lets a camp that is not listed now be removed", async () => {
+    await unlistSidraCamp();
+
+    await tap("Remove Sidra Camp from saved");
+
+    await seeNo("Sidra Camp");
   });
 });

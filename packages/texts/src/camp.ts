@@ -51,7 +51,6 @@ export const en = {
     notLoaded: "Not loaded yet",
     shareList: "Share list",
     listHeading: "My shortlist on Mashta",
-    gone: "{{name}} is no longer listed, and has left your saved camps.",
   },
   web: {
     otherLanguage: "العربية",
@@ -106,7 +105,7 @@ export const ar: InArabic<typeof en> = {
     facilities: "المرافق",
     features: "المميزات",
     description: "الوصف",
-    detailsMissing: "لم يتم تحميل الوصف والتقييمات وباقي الصور بعد.",
+    detailsMissing: "لم يتم تحميل الوصف والتقييمات وباقي صور المخيم بعد.",
     gone: "هذا المخيم غير معروض حاليًا",
     goneHint: "قد يُعرض لاحقًا، وفي مشتى مخيمات غيره.",
     draftNotice: "هذا المخيم مسودة، ولا يراه غيرك.",
@@ -123,7 +122,6 @@ export const ar: InArabic<typeof en> = {
     notLoaded: "لم يتم تحميله بعد",
     shareList: "مشاركة القائمة",
     listHeading: "مخيماتي المفضلة في مشتى",
-    gone: "{{name}} لم يعد معروضًا، فأُزيل من المحفوظة.",
   },
   web: {
     otherLanguage: "English",

@@ -44,6 +44,13 @@ test.each([
   expect(timeAgo(getFixedT("en"), Date.parse(then), Date.parse("2027-03-10T09:00"))).toBe(text);
 });
 
+test.each([
+  ["saved.title", "المفضلة"],
+  ["camp.capacityTitle", "عدد الأشخاص"],
+])("%s is the everyday Saudi word %s", (key, word) => {
+  expect(getFixedT("ar")(key)).toBe(word);
+});
+
 function placeholdersByKey(texts: object, prefix = "") {
   return Object.entries(texts).flatMap(([key, text]) => {
     if (typeof text !== "string") return placeholdersByKey(text, `${prefix}${key}.`);

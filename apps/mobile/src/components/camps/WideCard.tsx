@@ -10,7 +10,7 @@ type WideCardProps = PropsWithChildren<{
   coverKey: string | null | undefined;
   isPrivate?: boolean;
   onPress: () => void;
-  /** Buttons of their own, under the part that is tapped as a whole. */
+  /** Goes under the card's pressable part, so it can hold buttons. */
   footer?: ReactNode;
 }>;
 

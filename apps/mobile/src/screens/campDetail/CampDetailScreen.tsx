@@ -44,8 +44,8 @@ export function CampDetailScreen({ route }: ScreenProps<"CampDetail">) {
           <CampSummary camp={camp} />
           <PlaceCard camp={camp} />
           <CampAbout camp={camp} />
-          {!camp.details && <DetailsNotLoaded query={query} />}
           <ReviewsSection camp={camp} />
+          {!camp.details && <DetailsNotLoaded query={query} />}
         </Column>
       </ScrollView>
       <DetailTopBar camp={camp} isOverPhoto={isOverPhoto} />

@@ -9,7 +9,6 @@ import { IconButton } from "../../components/controls/IconButton";
 import { Text } from "../../components/controls/Text";
 import { Row } from "../../components/layout/containers";
 import { LightStatusBar } from "../../components/layout/LightStatusBar";
-import { useCard } from "../../hooks/useDirectory";
 import { useShareCamp } from "../../hooks/useShare";
 import { colors, sizes, spacing } from "../../theme";
 import { CampOversight } from "./CampOversight";
@@ -19,7 +18,6 @@ type DetailTopBarProps = { camp: KnownCamp; isOverPhoto: boolean };
 /** Floats over the photo. Once that has scrolled away, it turns white and shows the name. */
 export function DetailTopBar({ camp, isOverPhoto }: DetailTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
-  const card = useCard(camp.id);
   const isPublished = camp.status === "published";
   return (
     <Row gap={spacing.xs} style={[styles.bar, { paddingTop }, !isOverPhoto && styles.solid]}>
@@ -30,7 +28,7 @@ export function DetailTopBar({ camp, isOverPhoto }: DetailTopBarProps) {
       </Text>
       {camp.details && <CampOversight camp={camp.details} />}
       {isPublished && <ShareButton camp={camp} />}
-      {card && <HeartButton card={card} disc={sizes.touch} />}
+      {isPublished && <HeartButton card={camp} disc={sizes.touch} />}
     </Row>
   );
 }

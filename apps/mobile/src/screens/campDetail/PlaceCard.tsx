@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   map: { height: 104, backgroundColor: colors.sand },
-  mapTag: { position: "absolute", end: spacing.sm, bottom: spacing.sm },
+  // The map provider's logo and legal link are at the bottom, and must stay visible.
+  mapTag: { position: "absolute", top: spacing.sm, end: spacing.sm },
   row: { paddingHorizontal: spacing.gap, paddingVertical: 6 },
 });

@@ -14,7 +14,7 @@ import { Fill, Panel, Row, Wrap } from "../../components/layout/containers";
 import { Rating } from "../../components/reviews/Rating";
 import { useDial } from "../../hooks/useOpenLink";
 import type { ShortlistEntry } from "../../hooks/useSavedCamps";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 
 export function ShortlistRow({ entry }: { entry: ShortlistEntry }) {
   return entry.card ? <ListedRow card={entry.card} /> : <NameOnlyRow entry={entry} />;
@@ -88,6 +88,7 @@ function NameOnlyRow({ entry }: { entry: ShortlistEntry }) {
           {t(entry.isUnlisted ? "saved.unlisted" : "saved.notLoaded")}
         </Caption>
       </Fill>
+      <HeartButton card={entry} disc={sizes.touch} />
     </Panel>
   );
 }

@@ -1,1 +1,0 @@
-export { SavedCampsScreen } from "./saved/SavedCampsScreen";
