@@ -69,7 +69,7 @@ describe("a published camp's page", () => {
     ["its capacity", "Up to 40 guests"],
     ["its rating", "4.0 (1 review)"],
     ["its facilities", "Facilities Kitchen Telescope"],
-    ["advice beside the phone number", "055 123 4567 Check the camp before you send any money."],
+    ["advice beside the phone number", "055 123 4567 Check the camp before sending money."],
     ["a phone number in the description in order", "للحجز \u2066055 123 4567\u2069"],
   ])("shows %s", async (_what, words) => {
     expect((await visit("en/camp/1")).visibleText).toContain(words);

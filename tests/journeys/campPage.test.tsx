@@ -49,7 +49,7 @@ describe("a camp's page", () => {
     await openCampWith();
 
     const phoneRow = within(screen.getByRole("link", { name: "Call 050 000 0001" }));
-    expect(phoneRow.getByText("Check the camp before you send any money.")).toBeOnTheScreen();
+    expect(phoneRow.getByText("Check the camp before sending money.")).toBeOnTheScreen();
   });
 
   test("keeps a phone number in an Arabic description in order", async () => {

@@ -40,7 +40,7 @@ footer { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 24
 header a, footer a { display: flex; align-items: center; min-height: 44px; }
 header a { font-weight: 600; }
 footer a { color: var(--secondary); text-decoration: underline; }
-.brand { display: flex; align-items: center; gap: 6px; font-size: 1.25rem; font-weight: 700; }
+.brand { display: flex; align-items: center; gap: 6px; min-height: 44px; font-size: 1.25rem; font-weight: 700; }
 
 .row { display: flex; align-items: center; gap: 8px; }
 .spread { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; column-gap: 8px; }

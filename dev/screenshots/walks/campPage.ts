@@ -26,6 +26,7 @@ export async function walkCampPage(phone: Phone) {
 async function openCampWithNoSignal(phone: Phone, name: string) {
   await phone.fillIn(t("list.search"), name);
   await phone.see(t("list.count", { count: 1 }));
+  // A shot waits for open requests, so the cover is loaded before the signal goes.
   await phone.shoot("found");
   await phone.page.context().setOffline(true);
   await phone.see(t("offline.banner"));

@@ -1,4 +1,4 @@
-import type { Target, Requirement, Spot } from "@mashta/domain";
+import type { Requirement, Spot } from "@mashta/domain";
 import type { TFunction } from "i18next";
 
 // Both languages show Latin digits.
@@ -16,10 +16,6 @@ export function leftToRight(text: string): string {
 /** Keeps somebody's words in their own direction, inside a sentence in either language. */
 export function isolated(text: string): string {
   return `\u2068${text}\u2069`;
-}
-
-export function formatHiddenReason(t: TFunction, { hiddenReason }: Target): string {
-  return t("moderation.hiddenBecause", { reason: isolated(hiddenReason ?? "") });
 }
 
 export function formatNumber(value: number): string {

@@ -1,11 +1,5 @@
-import type { PriceDay, PriceUnit } from "@mashta/domain";
-import {
-  formatPrice,
-  priceLabelOn,
-  priceLabels,
-  type PricedCamp,
-  type PriceLabel,
-} from "@mashta/texts";
+import type { PriceDay } from "@mashta/domain";
+import { priceLabelOn, priceLabels, type PricedCamp, type PriceLabel } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Caption, Text } from "../controls/Text";
@@ -39,17 +33,6 @@ function PriceLine({ price }: { price: PriceLabel }) {
       </Text>
       {price.days !== null && <Caption>{price.days}</Caption>}
     </Wrap>
-  );
-}
-
-type PriceProps = { riyals: number; unit: PriceUnit; isLarge?: boolean };
-
-export function Price({ riyals, unit, isLarge }: PriceProps) {
-  const { t } = useTranslation();
-  return (
-    <Text variant={isLarge ? "figure" : "strong"} color="primary">
-      {formatPrice(t, riyals)} <Caption>{t(`camp.${unit}`)}</Caption>
-    </Text>
   );
 }
 

@@ -22,7 +22,7 @@ export function Overlay({ color, onClose, children }: OverlayProps) {
       <DirectedRoot>
         <AboveKeyboard color={color}>
           {/* A sheet hides the page's toast. At the top, this one leaves the sheet in place. */}
-          <Toast style={{ paddingTop: insets.top }} />
+          <Toast style={{ marginTop: insets.top }} />
           <Fill>{children}</Fill>
         </AboveKeyboard>
       </DirectedRoot>

@@ -11,6 +11,7 @@ import { Chip } from "../../components/controls/Chip";
 import { Icon, IconTile } from "../../components/controls/Icon";
 import { Caption, Text } from "../../components/controls/Text";
 import { Fill, Panel, Row, Wrap } from "../../components/layout/containers";
+import { useRoom } from "../../components/layout/useRoom";
 import { Rating } from "../../components/reviews/Rating";
 import { useDial } from "../../hooks/useOpenLink";
 import type { ShortlistEntry } from "../../hooks/useSavedCamps";
@@ -60,6 +61,7 @@ function Capacity({ card }: { card: Card }) {
 function PricesAndCall({ card }: { card: Card }) {
   const { t } = useTranslation();
   const dial = useDial();
+  const { isNarrow } = useRoom();
   return (
     <Row>
       <Fill>
@@ -67,7 +69,7 @@ function PricesAndCall({ card }: { card: Card }) {
       </Fill>
       <Chip
         look="tinted"
-        icon="call"
+        icon={isNarrow ? undefined : "call"}
         label={t("camp.call")}
         spokenLabel={t("camp.callCamp", { name: card.name })}
         onPress={() => dial(card.phone)}
