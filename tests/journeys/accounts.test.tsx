@@ -208,6 +208,41 @@ test("somebody who leaves a slow sign-in and continues as a guest stays a guest"
   await see("Guest");
 });
 
+test("somebody who leaves a slow registration and continues as a guest stays a guest", async () => {
+  const app = await openApp();
+  await tap("Register");
+  const lastStep = holdResponse("createAccount");
+  await submitRegistration("new@example.test");
+  await lastStep.untilArrived();
+  await tap("Back");
+  await tap("Continue as guest");
+
+  await lastStep.release();
+
+  await app.restart();
+  await tap("Profile");
+  await see("Guest");
+});
+
+test("a guest's hearts reach their account when the e-mail is corrected before Retry", async () => {
+  await publishedCamp(await manager());
+  await openAsGuest();
+  await tap("Save Sidra Camp");
+  await tap("Profile");
+  await tap("Register");
+  const cut = dropRequests("createAccount");
+  await submitRegistration("mistyped@example.test");
+  await see("Retry");
+  cut.stop();
+
+  await fillIn("E-mail", "new@example.test");
+  await tap("Retry");
+
+  await see("1 camp");
+  await tap("Saved");
+  await see("Sidra Camp");
+});
+
 test("a review by somebody whose registration was cut asks them to finish it", async () => {
   await publishedCamp(await manager());
   await openAsGuest();

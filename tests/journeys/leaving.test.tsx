@@ -1,6 +1,8 @@
+import { waitFor } from "@testing-library/react-native";
 import { call } from "../../apps/mobile/src/api/call";
 import { fillIn, signIn, tap } from "../helpers/actions";
 import { leaveAndReturn } from "../helpers/device/appState";
+import { setSignal } from "../helpers/device/network";
 import { storage } from "../helpers/device/storage";
 import { PASSWORD } from "../helpers/emulators";
 import { dropRequests, holdResponse, skipSeconds } from "../helpers/interruptions";
@@ -106,6 +108,19 @@ describe("deleting an account", () => {
 
     await see(/You were signed out/);
   });
+});
+
+test("a sign-out on a hanging signal holds, even if the app is killed straight after", async () => {
+  const app = await openAs(await camper());
+  await app.restart(() => setSignal("hanging"));
+  await signOut();
+
+  await app.restart(() => setSignal("online"));
+
+  await waitFor(() => expect([...storage.keys()].join()).not.toContain("authUser"));
+  await tap("Continue as guest");
+  await tap("Profile");
+  await see("Guest");
 });
 
 describe("two people on one phone", () => {

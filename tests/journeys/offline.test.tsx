@@ -228,6 +228,18 @@ describe("writes", () => {
     expect(await storedIn("users")).toMatchObject([{ displayName: "Second try" }]);
   });
 
+  test("closing a sheet with typed text asks first, and Keep editing keeps the text", async () => {
+    await openAs(owner);
+    await tap("Profile");
+    await tap("Change name");
+    await fillIn("Name", "A new name");
+
+    await tap("Close");
+    await tap("Keep editing");
+
+    expect(await valueOf("Name")).toBe("A new name");
+  });
+
   test("a sheet stays open until its write has an outcome, and keeps its text", async () => {
     await openAs(owner);
     await tap("Profile");

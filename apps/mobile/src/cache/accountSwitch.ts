@@ -22,9 +22,8 @@ function dropUnsentWork({ uploadQueue, unsavedForms, unsavedReviews, session }: 
 export function startSession(cache: PhoneCache, uid: string) {
   const before = cache.session.getState();
   if (uid === before.uid) return;
-  if (uid !== before.workOwner) dropUnsentWork(cache);
+  if (before.workOwner !== null && before.workOwner !== uid) dropUnsentWork(cache);
   removePrivateQueries(cache.queryClient);
-  cache.savedCamps.moveFromGuestTo(uid);
   cache.session.setState({ uid, workOwner: uid, endedBy: null });
 }
 

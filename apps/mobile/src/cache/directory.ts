@@ -4,6 +4,9 @@ import { createStore } from "zustand";
 import type { DirectoryPage } from "../api/directoryApi";
 import { cacheRows } from "./rows";
 
+/** No page on the server has this version, so the next refresh fetches one that has it. */
+const OUTDATED = "outdated";
+
 const CARD_FIELDS = cardSchema.keyof().options.join();
 
 /** Its cards were checked as they arrived, and checking them again would slow every start. */
@@ -16,7 +19,7 @@ const currentPageSchema = z.object({
 /** Stored by a release whose cards had other fields. It serves until it is fetched again. */
 const earlierPageSchema = z
   .object({ cards: z.array(cardSchema) })
-  .transform(({ cards }) => ({ fields: CARD_FIELDS, version: "outdated", cards }));
+  .transform(({ cards }) => ({ fields: CARD_FIELDS, version: OUTDATED, cards }));
 
 const indexSchema = z.object({
   pageIds: z.array(z.string()),
@@ -27,9 +30,6 @@ type Index = z.infer<typeof indexSchema>;
 
 /** The index is undefined until the server has been reached once. */
 export type DirectoryState = { index: Index | undefined; pages: Record<string, DirectoryPage> };
-
-/** Has no version, so the next refresh fetches the real page. */
-const UNFETCHED_PAGE: DirectoryPage = { version: "", cards: [] };
 
 /** Whether the phone has every page. Only then does a missing card mean an unlisted camp. */
 export function isComplete({ index, pages }: DirectoryState): boolean {
@@ -69,8 +69,10 @@ export async function openDirectory() {
 
   function changeCards(campNumber: number, change: (cards: Card[]) => Card[]) {
     const pageId = String(directoryPageOf(campNumber));
-    const page = store.getState().pages[pageId] ?? UNFETCHED_PAGE;
-    void setPage(pageId, { ...page, cards: change(page.cards) });
+    const page = store.getState().pages[pageId];
+    // A page that was never fetched has no version, and still counts as missing.
+    const version = page?.version ? OUTDATED : "";
+    void setPage(pageId, { version, cards: change(page?.cards ?? []) });
   }
 
   return {

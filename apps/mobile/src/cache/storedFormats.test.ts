@@ -45,3 +45,13 @@ describe("saved camps of version 1", () => {
     expect(queryClient.getQueryData(keys.camp("owner-1"))).toMatchObject(camp);
   });
 });
+
+test("work that cannot be read is set aside before the next write replaces it", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  await AsyncStorage.setItem("mashta.savedCamps", "{ cut short");
+  const cache = await openPhoneCache({ photoFolder: createMemoryPhotoFolder() });
+
+  cache.savedCamps.add(null, { id: "owner-1", name: "Sidra Camp" });
+
+  expect(await AsyncStorage.getItem("mashta.savedCamps.unreadable")).toBe("{ cut short");
+});

@@ -1,12 +1,12 @@
 import { LIMITS, Problem, type Account, type NewAccount } from "@mashta/domain";
-import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 import * as accountsApi from "../api/accountsApi";
 import { verifySignIn } from "../api/authApi";
 import { finishAccount } from "../api/registration";
 import { patchQuery, replaceQuery } from "../cache/patchQuery";
 import { keys, PRIVATE } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
-import { useServices } from "../context/appContexts";
+import { usePhoneCache, useServices } from "../context/appContexts";
 import { useUid } from "./useSession";
 
 /** Its data is undefined for a guest, and null for a sign-in whose account was never finished. */
@@ -42,7 +42,7 @@ export function useIsSupervisor(): boolean {
 
 export function useAccountActions() {
   const { firebase } = useServices();
-  const queryClient = useQueryClient();
+  const { queryClient, savedCamps } = usePhoneCache();
   const show = (account: Account) => replaceQuery(queryClient, keys.account(account.id), account);
   const patch = (uid: string, change: (account: Account) => Partial<Account>) =>
     patchQuery(
@@ -55,6 +55,7 @@ export function useAccountActions() {
     finish: async (wanted: NewAccount) => {
       const account = await finishAccount(firebase, wanted);
       show(account);
+      savedCamps.moveFromGuestTo(account.id);
       return account;
     },
 

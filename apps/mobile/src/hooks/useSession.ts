@@ -1,4 +1,10 @@
-import { problemOf, type Credentials, type Language, type Registration } from "@mashta/domain";
+import {
+  Problem,
+  problemOf,
+  type Credentials,
+  type Language,
+  type Registration,
+} from "@mashta/domain";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import * as accountsApi from "../api/accountsApi";
@@ -21,18 +27,28 @@ export function useSessionEndedBy() {
   return useStore(usePhoneCache().session, (session) => session.endedBy);
 }
 
-function startSessionIfSignedIn(firebase: FirebaseHandles, cache: PhoneCache) {
+/** For a sign-in that Auth has and the session lacks: starts the session, or signs out again. */
+async function settleSignIn(
+  firebase: FirebaseHandles,
+  cache: PhoneCache,
+  { isWanted }: { isWanted: boolean },
+) {
   const user = authApi.currentUser(firebase);
-  if (user) startSession(cache, user.uid);
+  if (!user || user.uid === cache.session.getState().uid) return;
+  if (isWanted) startSession(cache, user.uid);
+  else await authApi.signOut(firebase);
 }
 
-/** Follows Auth when it restores a sign-in, and when it ends one by itself. */
+/** Ends a stored sign-in that has no session, and the session when Auth ends its sign-in. */
 export function useFollowSignIn() {
   const { firebase } = useServices();
   const cache = usePhoneCache();
 
   useEffect(() => {
-    void authApi.waitForStoredSignIn(firebase).then(() => startSessionIfSignedIn(firebase, cache));
+    // On a bad signal Auth takes up to a minute to sign out, and the app may be killed first.
+    void authApi
+      .waitForStoredSignIn(firebase)
+      .then(() => settleSignIn(firebase, cache, { isWanted: false }));
 
     return authApi.watchSignOut(firebase, () => {
       const { uid } = cache.session.getState();
@@ -60,14 +76,18 @@ export function useSessionActions() {
 
   return {
     signIn: async (credentials: Credentials, signal: AbortSignal) => {
-      startSession(cache, await authApi.signIn(firebase, credentials, signal));
+      const uid = await authApi.signIn(firebase, credentials, signal);
+      startSession(cache, uid);
+      cache.savedCamps.moveFromGuestTo(uid);
     },
 
     register: async (registration: Registration, signal: AbortSignal) => {
       // A registration that was cut halfway signs in too, and its account is finished later.
       const account = await register(firebase, registration, signal).finally(() =>
-        startSessionIfSignedIn(firebase, cache),
+        settleSignIn(firebase, cache, { isWanted: !signal.aborted }),
       );
+      if (cache.session.getState().uid !== account.id) throw new Problem("signInRequired");
+      cache.savedCamps.moveFromGuestTo(account.id);
       replaceQuery(cache.queryClient, keys.account(account.id), account);
       return account;
     },

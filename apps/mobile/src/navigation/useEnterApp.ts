@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { usePhoneCache } from "../context/appContexts";
 import { only } from "./routes";
 
@@ -6,10 +7,14 @@ import { only } from "./routes";
 export function useEnterApp({ returnsBack } = { returnsBack: false }) {
   const navigation = useNavigation();
   const { preferences, session } = usePhoneCache();
+  const [ownerBefore] = useState(session.getState().workOwner);
+
   return () => {
+    // The screens underneath may hold the work of an account whose sign-in expired.
+    const isSomebodyElse = ownerBefore !== null && ownerBefore !== session.getState().uid;
     preferences.setState({ isPastWelcome: true });
     session.setState({ endedBy: null });
-    if (!returnsBack) navigation.reset(only("CampList"));
+    if (!returnsBack || isSomebodyElse) navigation.reset(only("CampList"));
     else if (navigation.isFocused()) navigation.goBack();
   };
 }

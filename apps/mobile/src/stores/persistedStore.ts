@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { logUnexpected } from "../services/log";
 
 type Format<State> = {
   key: string;
@@ -22,8 +23,15 @@ export async function openPersistedStore<State>(format: Format<State>): Promise<
       migrate: format.migrate,
       merge: (stored) => format.schema.parse(stored ?? format.empty),
       skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => error && logUnexpected(error),
     }),
   );
   await store.persist.rehydrate();
+  if (!store.persist.hasHydrated()) await setAside(format.key).catch(logUnexpected);
   return store;
+}
+
+/** An unreadable row opens as empty. This copy outlasts the next write, for a release to repair. */
+async function setAside(key: string) {
+  await AsyncStorage.setItem(`${key}.unreadable`, (await AsyncStorage.getItem(key)) ?? "");
 }

@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import {
-  Fragment,
   useCallback,
   useMemo,
   useRef,
@@ -8,23 +7,28 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { SheetContext, type AtStake, type Sheets } from "../../context/SheetContext";
 import { BottomSheet } from "./BottomSheet";
+import { DiscardTextQuestion } from "./DiscardTextQuestion";
+
+/** `isClosing` is true while the person is asked about the text that closing would lose. */
+type Shown = { content: ReactElement; turn: number; isClosing?: boolean };
 
 /**
  * A screen's one bottom sheet. Opening another swaps the content, because iOS will not present a
  * modal while the last one is still closing.
  */
 export function SheetProvider({ children }: PropsWithChildren) {
-  const [shown, setShown] = useState<{ content: ReactElement; turn: number } | null>(null);
+  const [shown, setShown] = useState<Shown | null>(null);
   const atStake = useRef<AtStake>(null);
   const sheets = useMemo<Sheets>(
     () => ({
       open: (content) => setShown((last) => ({ content, turn: (last?.turn ?? 0) + 1 })),
       close: () => setShown(null),
       cancel: () => {
-        if (atStake.current !== "outcome") setShown(null);
+        if (atStake.current === null) setShown(null);
+        if (atStake.current === "text") setShown((last) => last && { ...last, isClosing: true });
       },
       setAtStake: (now) => {
         atStake.current = now;
@@ -43,9 +47,22 @@ export function SheetProvider({ children }: PropsWithChildren) {
       {children}
       {shown && (
         <BottomSheet onBack={sheets.cancel} onTapOutside={tapOutside}>
-          <Fragment key={shown.turn}>{shown.content}</Fragment>
+          <View key={shown.turn} style={shown.isClosing ? styles.hidden : styles.content}>
+            {shown.content}
+          </View>
+          {shown.isClosing && (
+            <DiscardTextQuestion
+              onDiscard={sheets.close}
+              onKeepEditing={() => setShown({ ...shown, isClosing: false })}
+            />
+          )}
         </BottomSheet>
       )}
     </SheetContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexShrink: 1 },
+  hidden: { display: "none" },
+});
