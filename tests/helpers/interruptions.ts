@@ -1,4 +1,5 @@
 import { act, waitFor } from "@testing-library/react-native";
+import { STATUS_CODES } from "node:http";
 import { interceptors, type Interceptor } from "./device/network";
 
 // Each helper takes a text to look for in a request's address or body, such as "saveCamp".
@@ -49,7 +50,8 @@ export function dropRequests(text: string) {
 
 /** Such requests get this HTTP status, as from a crashed or overloaded server. */
 export function respondWithStatus(text: string, status: number) {
-  return { stop: interceptEvery(text, async () => Response.json({}, { status })) };
+  const body = { error: { message: STATUS_CODES[status] } };
+  return { stop: interceptEvery(text, async () => Response.json(body, { status })) };
 }
 
 /** Counts such requests from now on. */

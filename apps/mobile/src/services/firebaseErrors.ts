@@ -8,6 +8,7 @@ const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
   internal: "serverError",
   "resource-exhausted": "serverError",
   unavailable: "serverError",
+  unknown: "serverError",
 
   "functions/unauthenticated": "signInRequired",
   "functions/deadline-exceeded": "serverError",
@@ -44,7 +45,9 @@ function gotNoResponse({ code, message }: z.infer<typeof firebaseErrorSchema>): 
   // Functions calls both a crash and a lost connection "internal". Only the HTTP status at the end
   // of the message tells them apart: it is 0 with no response, and 200 with half of one.
   if (code === "functions/internal") return !/\[[45]\d\d\]$/.test(message);
-  return code === "unknown" || code === "auth/network-request-failed";
+  // Firestore calls both a lost connection and its own HTTP 500 "unknown".
+  if (code === "unknown") return !/internal/i.test(message);
+  return code === "auth/network-request-failed";
 }
 
 /** The problem that an error from Firestore, Functions or Auth stands for. */
