@@ -44,7 +44,6 @@ export const deletedReviewSchema = reviewSchema.pick({
   replyRevision: true,
   hiddenReason: true,
 });
-export type DeletedReview = z.infer<typeof deletedReviewSchema>;
 
 export const reviewFormSchema = z.strictObject({
   stars: z.int("starsRequired").min(1, "starsRequired").max(5, "starsRequired"),
