@@ -17,12 +17,17 @@ import { mayReadCamp } from "./campAccess";
 import { campCountOf, readCounter, setCounter } from "./campCounters";
 import { changeCamp } from "./campStore";
 
-export async function deleteCamp(uid: string, { campId }: CallData<"deleteCamp">): Promise<null> {
+export async function deleteCamp(
+  uid: string,
+  { campId, revision = Infinity }: CallData<"deleteCamp">,
+): Promise<null> {
   const closed = await transact(async (tx) => {
     const caller = await readCaller(tx, uid);
     const camp = await readOne(tx, camps.doc(campId));
     if (camp && !mayReadCamp(caller, camp)) throw new Problem("campGone");
     if (camp && camp.ownerId !== uid) throw new Problem("notAllowed");
+    // A stalled deletion must not destroy a later save.
+    if (camp && !camp.deleting && camp.revision > revision) throw new Problem("staleRevision");
 
     // A camp that does not exist gets a tombstone too: its first save may still be on its way.
     if (isCampIdOf(uid, campId)) tx.set(deletedCamps.doc(campId), { ownerId: uid });
