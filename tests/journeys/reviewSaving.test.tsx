@@ -7,6 +7,7 @@ import {
   dropRequests,
   holdRequest,
   holdResponse,
+  respondWithStatus,
   skipSeconds,
 } from "../helpers/interruptions";
 import { openAs, openCamp, see, seeNo, valueOf } from "../helpers/steps";
@@ -14,6 +15,7 @@ import { camper, manager, publishedCamp, replyTo, reviewBy, storedIn } from "../
 
 const COMMENT = "Comment (optional)";
 const OUTCOME_UNKNOWN = /cannot tell whether this went through/;
+const MAY_STILL_LAND = /it may still go through/;
 /** In every query of the reviews collection. */
 const READS_OF_REVIEWS = '"collectionId":"reviews"';
 
@@ -79,7 +81,40 @@ describe("leaving the screen", () => {
 
     await tap("Back");
 
-    await see("Your last save got no response, so it may still go through.");
+    await see(MAY_STILL_LAND);
+  });
+
+  test("a save that met a server error is still in doubt after a restart", async () => {
+    const app = await openCampAs(author);
+    await writeReview("Slow out here");
+    respondWithStatus("saveReview", 500);
+    await tap("Save");
+    await see(/^The server had a problem/);
+    await app.restart();
+    await tap(/^Sidra Camp/);
+    await tap("Continue");
+
+    await tap("Back");
+
+    await see(MAY_STILL_LAND);
+  });
+
+  test("undoing an edit that may still land does not count as saved", async () => {
+    await reviewBy(author, camp, { stars: 4 });
+    await openCampAs(author);
+    await tap("Write review");
+    await see("Edit review");
+    await tap("1 star", "radio");
+    await stallOn("Save", "saveReview");
+
+    await tap("4 stars", "radio");
+    await setSignal("offline");
+    await tap("Save");
+
+    await see(/^Could not connect/);
+    await seeNo("Your review is saved");
+    await tap("Back");
+    await see(MAY_STILL_LAND);
   });
 
   test("a review that is kept for later can be continued from the camp's page", async () => {
@@ -304,6 +339,21 @@ describe("a reply's requests out of order", () => {
     await fillIn("Your reply", "Come again");
     await tap("Retry");
     await see("Come again");
+
+    await stalled.release();
+
+    expect(await storedIn("reviews")).toMatchObject([{ reply: "Come again" }]);
+  });
+
+  test("saving a reply as it was before stops a stalled edit of it", async () => {
+    await replyTo(owner, review, "Come again");
+    await openCampAs(owner);
+    await see("Come again");
+    await writeReply("Go away");
+    const stalled = await stallOn("Save", "saveReply");
+    await fillIn("Your reply", "Come again");
+    await tap("Retry");
+    await see("Your reply is saved");
 
     await stalled.release();
 

@@ -1,9 +1,11 @@
-import { Problem, type Review, type ReviewForm } from "@mashta/domain";
+import { Problem, problemOf, type ProblemCode, type Review, type ReviewForm } from "@mashta/domain";
 import isEqual from "lodash/isEqual";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { usePhoneCache } from "../context/appContexts";
 import { matchesForm, useOwnReview, useOwnReviewActions } from "./useOwnReview";
+
+const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"];
 
 /** The user's saved review of a camp, with their unsaved changes on top. Those are persisted. */
 export function useReviewDraft(campId: string) {
@@ -16,16 +18,18 @@ export function useReviewDraft(campId: string) {
 
   const savedForm = { stars: saved?.stars ?? 0, comment: saved?.comment ?? "" };
   const savedRevision = saved?.revision ?? null;
-  const draft = unsaved ?? { campId, revision: savedRevision, changes: {} };
+  const draft = unsaved ?? { campId, revision: savedRevision, changes: {}, wasSent: false };
   const form: ReviewForm = { ...savedForm, ...draft.changes };
 
   // A newer review is either this draft, whose save had no response, or another phone's work.
   const isOvertaken = draft.revision !== savedRevision;
-  const hasChanges = isOvertaken ? !matchesForm(saved, form) : !isEqual(form, savedForm);
+  const differs = isOvertaken ? !matchesForm(saved, form) : !isEqual(form, savedForm);
+  const mayStillLand = draft.wasSent && !isOvertaken;
+  const isUnfinished = differs || mayStillLand;
 
   useEffect(() => {
-    if (unsaved && !hasChanges) unsavedReviews.remove(campId);
-  }, [unsaved, hasChanges, unsavedReviews, campId]);
+    if (unsaved && !isUnfinished) unsavedReviews.remove(campId);
+  }, [unsaved, isUnfinished, unsavedReviews, campId]);
 
   const discard = () => unsavedReviews.remove(campId);
 
@@ -33,11 +37,22 @@ export function useReviewDraft(campId: string) {
     unsavedReviews.put({ ...draft, changes: { ...draft.changes, ...changes } });
   }
 
-  async function save(sent: ReviewForm) {
-    const { latest, isSaved } = await actions.save(sent, draft.revision);
+  async function send() {
+    // Recorded first, since the app may be killed before the response arrives.
+    unsavedReviews.put({ ...draft, wasSent: true });
+    try {
+      return await actions.save(form, draft.revision);
+    } catch (error) {
+      if (!UNKNOWN_OUTCOMES.includes(problemOf(error))) unsavedReviews.put(draft);
+      throw error;
+    }
+  }
+
+  async function save() {
+    const { latest, isSaved } = await send();
     if (isSaved) return discard();
     // The author is now shown the newer review, so their next save may replace it.
-    unsavedReviews.put({ ...draft, revision: latest?.revision ?? null });
+    unsavedReviews.put({ ...draft, revision: latest?.revision ?? null, wasSent: false });
     throw new Problem(latest && draft.revision === null ? "reviewExists" : "staleRevision");
   }
 
@@ -46,5 +61,5 @@ export function useReviewDraft(campId: string) {
     discard();
   }
 
-  return { saved, form, hasChanges, isOvertaken, change, discard, save, remove };
+  return { saved, form, isUnfinished, isOvertaken, mayStillLand, change, discard, save, remove };
 }

@@ -7,6 +7,8 @@ const unsavedReviewSchema = z.object({
   revision: z.int().nullable(),
   /** Only the fields that the author touched. */
   changes: z.object({ stars: z.int(), comment: z.string() }).partial(),
+  /** True once a save made from that revision has had no known outcome. */
+  wasSent: z.boolean(),
 });
 type UnsavedReview = z.infer<typeof unsavedReviewSchema>;
 

@@ -54,7 +54,7 @@ export function ReviewsSection({ camp }: { camp: KnownCamp }) {
 function UnfinishedReviewNotice({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useReviewDraft(camp.id).hasChanges) return null;
+  if (!useReviewDraft(camp.id).isUnfinished) return null;
 
   const resume = () => navigation.navigate("Review", { campId: camp.id, campName: camp.name });
   return (

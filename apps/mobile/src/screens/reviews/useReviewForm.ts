@@ -18,24 +18,23 @@ export function useReviewForm(campId: string) {
   const toast = useToast();
   const draft = useReviewDraft(campId);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  /** A save that got no response. It can still arrive while the review stays at its revision. */
-  const [stalledSave, setStalledSave] = useState<{ revision: number | undefined }>();
-  const mayStillArrive =
-    stalledSave !== undefined && stalledSave.revision === draft.saved?.revision;
 
   const mutation = useMutation({
     mutationFn: draft.save,
-    onError(error) {
-      if (problemOf(error) === "timedOut") setStalledSave({ revision: draft.saved?.revision });
-    },
+    onMutate: () => ({ form: draft.form, revision: draft.saved?.revision ?? 0 }),
   });
   const failure = mutation.error && problemOf(mutation.error);
-  const hasArrived = mutation.isError && matchesForm(draft.saved, mutation.variables);
+  const failedSave = mutation.isError ? mutation.context : undefined;
+  // A review that merely matches proves nothing while an earlier save can still replace it.
+  const hasArrived =
+    failedSave !== undefined &&
+    (draft.saved?.revision ?? 0) > failedSave.revision &&
+    matchesForm(draft.saved, failedSave.form);
 
   const leave = useLeaveGuard({
-    hasChanges: draft.hasChanges,
+    hasChanges: draft.isUnfinished,
     isSaving: mutation.isPending,
-    hint: t(mayStillArrive ? "leaving.unknownHint" : "reviews.keepHint"),
+    hint: t(draft.mayStillLand ? "leaving.unknownHint" : "reviews.keepHint"),
     canKeep: true,
     onDiscard: draft.discard,
   });
@@ -43,7 +42,7 @@ export function useReviewForm(campId: string) {
   function submit() {
     setIsSubmitted(true);
     if (!reviewFormSchema.safeParse(draft.form).success) return;
-    mutation.mutate(draft.form, {
+    mutation.mutate(undefined, {
       onSuccess() {
         toast(t("reviews.saved"));
         leave();
@@ -62,7 +61,7 @@ export function useReviewForm(campId: string) {
     saving: {
       isPending: mutation.isPending,
       error: hasArrived ? null : mutation.error,
-      hasArrivedLate: hasArrived && !draft.hasChanges,
+      hasArrivedLate: hasArrived && !draft.isUnfinished,
       hasConflict: draft.isOvertaken || failure === "reviewExists" || failure === "staleRevision",
     },
   };
