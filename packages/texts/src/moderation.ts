@@ -65,7 +65,6 @@ export const en = {
       review: "The author will see this reason.",
     },
     hiddenDone: "It is now hidden",
-    hiddenBecause: "Hidden by a supervisor: {{reason}}",
     hiddenBy: {
       supervisor: "Hidden by a supervisor: {{reason}}",
       suspension: "Hidden because the account is suspended: {{reason}}",
@@ -198,7 +197,6 @@ export const ar: InArabic<typeof en> = {
       review: "سيظهر هذا السبب لصاحب التقييم.",
     },
     hiddenDone: "تم الإخفاء",
-    hiddenBecause: "أخفاه المشرف: {{reason}}",
     hiddenBy: {
       supervisor: "أخفاه المشرف: {{reason}}",
       suspension: "مخفي لأن الحساب موقوف: {{reason}}",
