@@ -3,7 +3,7 @@ import type { MediaStore } from "@mashta/mobile/src/services/mediaStore";
 import { dataUrlOf, NO_PICTURE } from "./dataUrl";
 
 export type FakeMediaStore = MediaStore & {
-  /** While false, `put` and `remove` fail as they do with no signal. */
+  /** While false, `put` and `remove` fail as they do when no response comes. */
   reachable: boolean;
   storedKeys(): string[];
 };
@@ -19,7 +19,7 @@ export function createFakeMediaStore(): FakeMediaStore {
     reachable: true,
     storedKeys: () => [...pictures.keys()],
     async put(file, key) {
-      if (!store.reachable) throw new Problem("offline");
+      if (!store.reachable) throw new Problem("timedOut");
       if (pictures.has(key)) return key;
       if (file.size >= PHOTO_MAX_BYTES) throw new Problem("imageTooLarge");
       const url = await dataUrlOf(file);
@@ -29,7 +29,7 @@ export function createFakeMediaStore(): FakeMediaStore {
     },
     urlFor: (storageKey) => pictures.get(storageKey) ?? NO_PICTURE,
     remove(storageKey) {
-      if (!store.reachable) return Promise.reject(new Problem("offline"));
+      if (!store.reachable) return Promise.reject(new Problem("timedOut"));
       pictures.delete(storageKey);
       return Promise.resolve();
     },

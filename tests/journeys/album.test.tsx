@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
 import { setSignal } from "../helpers/device/network";
@@ -52,6 +54,15 @@ describe("full screen, in an album of 25 photos,", () => {
     await swipeToPhoto(20);
 
     await see("20 / 25");
+  });
+
+  test("scrolls the grid behind it to the photo last seen", async () => {
+    const grid = screen.UNSAFE_getAllByType(FlatList).at(-1).instance;
+    const scrollToRow = jest.spyOn(grid, "scrollToIndex");
+
+    await swipeToPhoto(13);
+
+    expect(scrollToRow).toHaveBeenLastCalledWith(expect.objectContaining({ index: 6 }));
   });
 
   test("offers Retry when the next photos cannot be fetched", async () => {

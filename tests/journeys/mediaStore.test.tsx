@@ -57,10 +57,10 @@ describe.each([
     await expect(store.put(new Blob([file]), key)).rejects.toMatchObject({ code });
   });
 
-  test("out of reach, put fails as offline", async () => {
+  test("with no response, put fails as timed out", async () => {
     await cutOff(store);
 
-    await expect(store.put(await photo(), key)).rejects.toMatchObject({ code: "offline" });
+    await expect(store.put(await photo(), key)).rejects.toMatchObject({ code: "timedOut" });
   });
 });
 

@@ -57,6 +57,17 @@ describe("a saved camp", () => {
     expect(await storedIds()).toEqual([ids[0], ids[14], ...ids.slice(1, 14)]);
   });
 
+  test("offers a photo's moves as soon as its photos have loaded", async () => {
+    await fillWithPhotos(owner, camp, 2);
+    const slow = holdResponse('"collectionId":"photos"');
+    await openEditorAs(owner);
+    await tap("Photo 2 of 2 · Not loaded");
+
+    await slow.release();
+
+    await see("Make it the cover");
+  });
+
   test("keeps a later move when an earlier one arrives after it", async () => {
     const [a, b, c] = await fillWithPhotos(owner, camp, 3);
     await openEditorAs(owner);
@@ -96,6 +107,7 @@ describe("a saved camp", () => {
     });
 
     test("can still be reordered with its 21 tiles", async () => {
+      // The response to this first move brings the other phone's photo.
       await tap(/^Photo 2 of/);
       await tap("Make it the cover");
       await tap("Photo 3 of 21 · Uploaded");

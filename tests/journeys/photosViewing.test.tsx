@@ -14,7 +14,7 @@ import {
   storedPhotos,
   swipeToPhoto,
 } from "../helpers/photoSteps";
-import { openAsGuest, openCamp, see } from "../helpers/steps";
+import { openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
 import {
   albumPhotoBy,
   draftCamp,
@@ -60,6 +60,18 @@ describe("a camp's page", () => {
 
     await see("4 / 5");
   });
+});
+
+test("a camp known only by its card does not claim to have one photo", async () => {
+  await fillWithPhotos(owner, await publishedCamp(owner), 2);
+  await openAsGuest();
+  await see("Sidra Camp");
+  await setSignal("offline");
+
+  await tap(/^Sidra Camp/);
+
+  await see("Call");
+  await seeNo("1 / 1");
 });
 
 describe("a photo that failed to load", () => {

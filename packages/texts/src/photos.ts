@@ -38,7 +38,7 @@ export const en = {
     someTaken:
       "Only {{taken}} of the {{picked}} were taken: a camp can have {{photosPerCamp}} photos at most.",
     crop: "Crop",
-    cropHint: "Drag the corners to crop, and the frame to move it.",
+    cropHint: "Drag the frame or its corners to crop.",
     cropFrame: "Crop frame",
     cropCorner: "Corner of the crop frame",
     resetCrop: "Whole photo",

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import * as photosApi from "../api/photosApi";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices, useUploader } from "../context/appContexts";
-import { campTiles, movedTiles, type PhotoTile } from "../uploads/photoTiles";
+import { campTiles, isNotLoaded, movedTiles, type PhotoTile } from "../uploads/photoTiles";
 import { showChangedPhotos } from "../uploads/photoUpdates";
 import { useOwnCamps } from "./useOwnCamps";
 import { useQueuedTiles } from "./useUploads";
@@ -25,6 +26,14 @@ export function useCampPhotos(campId: string) {
     enabled: camp !== undefined,
   });
   const tiles = campTiles({ photoKeys: camp?.photoKeys ?? [], stored: query.data ?? [], queued });
+
+  // After a change on another phone, either the camp or its photos can be the older of the two.
+  const isOutOfDate = query.data !== undefined && tiles.some(isNotLoaded);
+  useEffect(() => {
+    if (!isOutOfDate) return;
+    void cache.queryClient.invalidateQueries({ queryKey: keys.campPhotos(campId) });
+    void cache.queryClient.invalidateQueries({ queryKey: keys.allOwnCamps });
+  }, [isOutOfDate, cache, campId]);
 
   async function move(photoId: string, index: number) {
     const moved = movedTiles(tiles, photoId, index);

@@ -28,7 +28,7 @@ export function useRunUploads() {
 }
 
 /** The queued photos of one camp, or of the general album when `campId` is null. */
-export function useQueuedPhotos(campId: string | null): QueuedPhoto[] {
+function useQueuedPhotos(campId: string | null): QueuedPhoto[] {
   return useStore(
     usePhoneCache().uploadQueue.store,
     useShallow(({ photos }) => photos.filter((photo) => photo.campId === campId)),

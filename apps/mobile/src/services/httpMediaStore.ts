@@ -1,14 +1,8 @@
-import { DEADLINE_MS, failAs, Problem, type ProblemCode } from "@mashta/domain";
+import { DEADLINE_MS, failAs, Problem } from "@mashta/domain";
 import type { Auth } from "firebase/auth";
 import { refusalSchema } from "./firebaseErrors";
 import type { MediaStore } from "./mediaStore";
 import { freshToken, request } from "./network";
-
-/** A response that names no problem comes from a crash, a gateway or a busy server. */
-async function problemIn(response: Response): Promise<ProblemCode> {
-  const body: unknown = await response.json().catch(failAs("serverError"));
-  return refusalSchema.safeParse(body).data?.problem ?? "serverError";
-}
 
 /** The client of the `media` function, whose address is `baseUrl`. */
 export function createHttpMediaStore({
@@ -28,9 +22,13 @@ export function createHttpMediaStore({
     await request(kind, async () => {
       const signal = AbortSignal.timeout(DEADLINE_MS[kind]);
       const response = await fetch(urlOf(key), { ...init, headers, signal }).catch(
-        failAs("offline"),
+        failAs("timedOut"),
       );
-      if (!response.ok) throw new Problem(await problemIn(response));
+      const body: unknown = await response.json().catch(() => null);
+      if (response.ok) return;
+      // A response that names no problem comes from a crash, a gateway or a busy server.
+      const problem = refusalSchema.safeParse(body).data?.problem ?? "serverError";
+      throw new Problem(problem, { cause: new Error(`HTTP ${response.status}`) });
     });
   }
 

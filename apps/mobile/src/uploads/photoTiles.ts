@@ -21,7 +21,9 @@ export type PhotoTile = {
   problem: ProblemCode | null;
 };
 
-export const isUploaded = ({ state }: PhotoTile) => state === "uploaded" || state === "notLoaded";
+export const isNotLoaded = (tile: PhotoTile) => tile.state === "notLoaded";
+
+export const isUploaded = (tile: PhotoTile) => tile.state === "uploaded" || isNotLoaded(tile);
 
 /** Campers will not see a photo that has failed or is unfinished. */
 export const canBeCover = ({ state }: PhotoTile) => state !== "failed" && state !== "unfinished";

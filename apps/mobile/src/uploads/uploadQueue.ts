@@ -71,8 +71,6 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
       const added = photos.map(({ uri, ...photo }) => ({ ...photo, ...UNSENT }));
       store.setState({ photos: [...all(), ...added] });
     },
-    release: (campId: string) => void campId,
-    dropHeld: (campId: string) => dropWhere((photo) => photo.campId === campId && isHeld(photo)),
     retry: (photoId: string) =>
       update(photoId, { state: "pending", storageKey: null, problem: null }),
     reorder: (photoIds: string[]) =>

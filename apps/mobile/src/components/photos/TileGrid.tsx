@@ -42,7 +42,7 @@ export function TileGrid({ tiles, coverId, isPrivate, onPress }: TileGridProps) 
         const state = t(`photos.states.${tile.state}`);
         const tone = STATE_TONES[tile.state];
         return (
-          <View key={tile.id} style={[styles.cell, { width }]}>
+          <View key={isUploaded(tile) ? tile.storageKey : tile.id} style={[styles.cell, { width }]}>
             <Touchable
               aria-label={joinFacts(title, state)}
               onPress={() => onPress(tile)}

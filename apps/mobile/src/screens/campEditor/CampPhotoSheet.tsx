@@ -10,25 +10,27 @@ import { SheetBody } from "../../components/sheets/SheetBody";
 import { useCampPhotos } from "../../hooks/useCampPhotos";
 import { useSheetAction } from "../../hooks/useSheetAction";
 import { spacing } from "../../theme";
-import { canBeCover, coverOf } from "../../uploads/photoTiles";
+import { canBeCover, coverOf, isNotLoaded } from "../../uploads/photoTiles";
 
 /** A photo's menu, with every position that it can move to. */
 export function CampPhotoSheet({ campId, photoId }: { campId: string; photoId: string }) {
   const { t } = useTranslation();
   const { tiles, move } = useCampPhotos(campId);
-  const moving = useSheetAction({ action: (index: number) => move(photoId, index) });
+  // A tile that was tapped before it loaded had its storage key as its id.
+  const tile = tiles.find(({ id, storageKey }) => id === photoId || storageKey === photoId);
+  const moving = useSheetAction({ action: (index: number) => tile && move(tile.id, index) });
   const [targetIndex, setTargetIndex] = useState<number | null>(null);
 
-  const currentIndex = tiles.findIndex(({ id }) => id === photoId);
-  const tile = tiles[currentIndex];
   if (!tile) return <SheetBody title={t("photos.title")} hint={t("problems.photoGone")} />;
 
+  const currentIndex = tiles.indexOf(tile);
   const title = t("photos.numbered", { number: currentIndex + 1, total: tiles.length });
-  if (tile.state === "notLoaded") {
-    return <SheetBody title={title} hint={t("photos.stateHints.notLoaded")} />;
-  }
+  if (isNotLoaded(tile)) return <SheetBody title={title} hint={t("photos.stateHints.notLoaded")} />;
 
+  const canMove = tiles.length > 1 && !tiles.some(isNotLoaded);
+  const canBecomeCover = canMove && currentIndex > 0 && canBeCover(tile) && tile !== coverOf(tiles);
   const isMovingTo = (index: number) => moving.isPending && index === targetIndex;
+
   function moveTo(index: number) {
     if (moving.isPending) return;
     setTargetIndex(index);
@@ -41,9 +43,7 @@ export function CampPhotoSheet({ campId, photoId }: { campId: string; photoId: s
       tile={tile}
       title={title}
       rows={
-        currentIndex > 0 &&
-        canBeCover(tile) &&
-        tile !== coverOf(tiles) && (
+        canBecomeCover && (
           <MenuRow
             icon="star-outline"
             label={t("photos.makeCover")}
@@ -54,7 +54,7 @@ export function CampPhotoSheet({ campId, photoId }: { campId: string; photoId: s
       }
       footer={moving.error && <FailureNotice error={moving.error} onRetry={moving.retry} />}
     >
-      {tiles.length > 1 && (
+      {canMove && (
         <Column gap={spacing.xs}>
           <Text variant="label">{t("photos.moveTo")}</Text>
           <Wrap>

@@ -1,4 +1,4 @@
-import { LIMITS, type Camp } from "@mashta/domain";
+import { LIMITS } from "@mashta/domain";
 import { leftToRight } from "@mashta/texts";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,9 +12,7 @@ import { useCampPhotos } from "../../hooks/useCampPhotos";
 import { coverOf } from "../../uploads/photoTiles";
 import { CampPhotoSheet } from "./CampPhotoSheet";
 
-type PhotosSectionProps = { campId: string; camp?: Camp; isNew?: boolean; isPrivate?: boolean };
-
-export const PhotosSection = memo(function PhotosSection({ campId }: PhotosSectionProps) {
+export const PhotosSection = memo(function PhotosSection({ campId }: { campId: string }) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { camp, query, tiles } = useCampPhotos(campId);

@@ -66,14 +66,18 @@ export function CropArea({ photo, onChange }: CropAreaProps) {
       style={[styles.centred, styles.room]}
       onLayout={(event) => setRoom(event.nativeEvent.layout)}
     >
-      <Image source={{ uri }} cachePolicy="memory" style={[styles.dimmed, size]} />
+      <Image source={{ uri }} cachePolicy="memory" style={[styles.photo, styles.dimmed, size]} />
       <GestureDetector gesture={drag(movedFrame)}>
         <View
           role="img"
           aria-label={t("photos.cropFrame")}
           style={[styles.centred, styles.frame, frameSize, offset(frameX, frameY)]}
         >
-          <Image source={{ uri }} cachePolicy="memory" style={[size, offset(-frameX, -frameY)]} />
+          <Image
+            source={{ uri }}
+            cachePolicy="memory"
+            style={[styles.photo, size, offset(-frameX, -frameY)]}
+          />
           <View style={[StyleSheet.absoluteFill, styles.outline]} />
         </View>
       </GestureDetector>
@@ -102,6 +106,8 @@ export function CropArea({ photo, onChange }: CropAreaProps) {
 const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
   room: { flex: 1, overflow: "hidden", backgroundColor: colors.darkroom },
+  // The server puts white behind a transparent photo too.
+  photo: { backgroundColor: colors.card },
   dimmed: { position: "absolute", opacity: 0.4 },
   frame: { position: "absolute", overflow: "hidden" },
   outline: { borderWidth: 2, borderColor: colors.inverse },
