@@ -9,6 +9,8 @@ const shared = {
     "<rootDir>/tests/helpers/workerEmulators.ts",
     "<rootDir>/tests/helpers/freshConnections.ts",
   ],
+  // Looking up a global is slow inside Jest's sandbox, and React does it for every element.
+  sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
 };
 
 const node = {
@@ -52,7 +54,11 @@ const onPhone = (platform) => ({
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
-      { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+      {
+        // Reanimated is mocked, and compiling worklets would take a quarter of a cold start.
+        presets: [["babel-preset-expo", { reanimated: false }]],
+        caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+      },
     ],
   },
   transformIgnorePatterns: [

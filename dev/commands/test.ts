@@ -18,6 +18,8 @@ runCommand(async () => {
   const emulators = await Promise.all(Array.from({ length: workers }, startPrivateEmulators));
   const jest = execa("jest", [`--maxWorkers=${workers}`, ...process.argv.slice(2)], {
     env: {
+      // Rendering makes many short-lived objects, and Node's default space for them is small.
+      NODE_OPTIONS: "--max-semi-space-size=64",
       ...process.env,
       EMULATORS_BY_WORKER: JSON.stringify(emulators.map(({ address }) => environmentFor(address))),
     },
