@@ -4,7 +4,7 @@ import { campCountOf, lastCampNumber, readCounter, setCounter } from "../camps/c
 import { changeCamp } from "../camps/campStore";
 import { camps, reviews } from "../collections";
 import { readAll, readOne, transact } from "../database";
-import { checkTotals, type Fault } from "./checkTotals";
+import { checkTotals } from "./checkTotals";
 import { rebuildDirectory } from "./rebuildDirectory";
 
 /**
