@@ -107,7 +107,7 @@ service cloud.firestore {
     }
 
     match /directory/{page} {
-      allow get: if true;
+      allow read: if true;
     }
 
     match /directoryIndex/pages {

@@ -75,7 +75,7 @@ describe.each([
     SUPERVISORS,
   ],
   ["an album photo", () => firstIn("albumPhotos"), EVERYBODY, EVERYBODY],
-  ["a page of the directory", () => firstIn("directory"), EVERYBODY, []],
+  ["a page of the directory", () => firstIn("directory"), EVERYBODY, EVERYBODY],
   ["the directory's index", () => "directoryIndex/pages", EVERYBODY, []],
   ["a suspension", () => firstIn("suspensions"), SUPERVISORS, SUPERVISORS],
   ["a report", () => firstIn("reports"), SUPERVISORS, SUPERVISORS],
