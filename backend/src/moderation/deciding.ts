@@ -70,8 +70,8 @@ export function approveCamp(uid: string, { campId, revision }: CallData<"approve
   });
 }
 
-export function dismissReports(uid: string, ref: TargetRef) {
-  return closeReportsAndDecide(uid, ref, (tx, supervisor, target) => {
+export function dismissReports(uid: string, dismissal: CallData<"dismissReports">) {
+  return closeReportsAndDecide(uid, dismissal, (tx, supervisor, target) => {
     if (!isReported(target)) return null;
 
     setReported(tx, target, false);
@@ -86,7 +86,7 @@ export function dismissReports(uid: string, ref: TargetRef) {
  */
 export async function closeReportsAndDecide<Result>(
   uid: string,
-  ref: TargetRef,
+  { newestSeenAt = Infinity, ...ref }: TargetRef & { newestSeenAt?: number },
   decide: (tx: Transaction, supervisor: Account, target: StoredTarget) => Result | Promise<Result>,
 ): Promise<Result> {
   let decided: { result: Result } | undefined;
@@ -94,6 +94,8 @@ export async function closeReportsAndDecide<Result>(
     decided = await transact(async (tx) => {
       const { supervisor, target } = await readForDecision(tx, uid, ref);
       const page = await readAll(tx, openReportsOn(ref).limit(DOCUMENTS_PER_COMMIT));
+      if (page.some(({ createdAt }) => createdAt > newestSeenAt))
+        throw new Problem("staleRevision");
       const isLastPage = page.length < DOCUMENTS_PER_COMMIT;
 
       const outcome = isLastPage ? { result: await decide(tx, supervisor, target) } : undefined;

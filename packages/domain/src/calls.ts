@@ -87,7 +87,11 @@ export const CALLS = {
   reportTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
   hideTarget: { takes: hideable.extend({ reason: reasonField }), gives: z.null() },
   unhideTarget: { takes: hideable, gives: z.null() },
-  dismissReports: { takes: targetRefSchema, gives: z.null() },
+  /** `newestSeenAt` is the `createdAt` of the newest report that the supervisor has read. */
+  dismissReports: {
+    takes: targetRefSchema.extend({ newestSeenAt: z.number().optional() }),
+    gives: z.null(),
+  },
   /** `revision` is the one that the supervisor looked at. */
   approveCamp: { takes: oneCamp.extend({ revision }), gives: z.null() },
   suspendAccount: { takes: oneUser.extend({ reason: reasonField }), gives: z.null() },
