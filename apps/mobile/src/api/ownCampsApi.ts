@@ -35,6 +35,6 @@ export function confirmCamp(firebase: FirebaseHandles, campId: string) {
   return call(firebase, "confirmCamp", { campId });
 }
 
-export function deleteCamp(firebase: FirebaseHandles, campId: string) {
-  return call(firebase, "deleteCamp", { campId });
+export function deleteCamp(firebase: FirebaseHandles, campId: string, revision: number) {
+  return call(firebase, "deleteCamp", { campId, revision });
 }

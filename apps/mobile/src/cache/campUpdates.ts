@@ -37,6 +37,4 @@ export function showDeletedCamp(cache: PhoneCache, campId: string) {
   replaceQuery(cache.queryClient, keys.camp(campId), null);
   patchQuery(cache.queryClient, keys.ownCamps(uid), (camps) => without(camps, campId));
   updateCard(cache, campId, null);
-  cache.uploadQueue.dropCamp(campId);
-  cache.unsavedForms.drop(campId);
 }

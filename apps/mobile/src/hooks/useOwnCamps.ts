@@ -75,9 +75,18 @@ export function useCampActions() {
       showChangedCamp(cache, await ownCampsApi.confirmCamp(firebase, campId));
     },
 
-    delete: async (campId: string) => {
-      await ownCampsApi.deleteCamp(firebase, campId);
+    delete: async (campId: string, revision: number) => {
+      try {
+        await ownCampsApi.deleteCamp(firebase, campId, revision);
+      } catch (error) {
+        if (problemOf(error) !== "staleRevision") throw error;
+        // The revision is there to stop a stalled request. This one is still wanted.
+        const latest = await fetchCamp(firebase, campId);
+        if (latest) await ownCampsApi.deleteCamp(firebase, campId, latest.revision);
+      }
       showDeletedCamp(cache, campId);
+      cache.uploadQueue.dropCamp(campId);
+      cache.unsavedForms.drop(campId);
     },
   };
 }

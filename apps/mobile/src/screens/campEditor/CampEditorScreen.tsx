@@ -1,4 +1,4 @@
-import { problemOf, type ParsedCampForm } from "@mashta/domain";
+import type { ParsedCampForm } from "@mashta/domain";
 import { formatMissing } from "@mashta/texts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +9,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useToast } from "../../context/ToastContext";
-import type { ScreenProps } from "../../navigation/routes";
+import type { Routes, ScreenProps } from "../../navigation/routes";
 import { BasicsSection } from "./BasicsSection";
 import { DeletedCamp } from "./DeletedCamp";
 import { DetailsSection } from "./DetailsSection";
@@ -26,10 +26,15 @@ import { useSaveCamp } from "./useSaveCamp";
 import { useUnsavedWork } from "./useUnsavedWork";
 
 export function CampEditorScreen({ route }: ScreenProps<"CampEditor">) {
+  // The key starts the editor afresh when a deleted camp's details become a new camp.
+  return <CampEditor key={route.params.campId} params={route.params} />;
+}
+
+function CampEditor({ params }: { params: Routes["CampEditor"] }) {
   const { t } = useTranslation();
   const toast = useToast();
   const sheet = useSheet();
-  const edited = useEditedCamp(route.params);
+  const edited = useEditedCamp(params);
   const work = useUnsavedWork(edited);
   const form = useCampForm(edited, work);
   const saving = useSaveCamp(edited, work, form);
@@ -64,8 +69,7 @@ export function CampEditorScreen({ route }: ScreenProps<"CampEditor">) {
     leave();
   }
 
-  const isGone = edited.isDeleted || problemOf(saving.error) === "campGone";
-  if (isGone && !isDeletedHere) return <DeletedCamp form={form} />;
+  if (saving.isCampGone && !isDeletedHere) return <DeletedCamp campId={campId} form={form} />;
 
   const footer = (
     <>
@@ -86,11 +90,11 @@ export function CampEditorScreen({ route }: ScreenProps<"CampEditor">) {
       <FormScroll isLocked={saving.isPending}>
         <StatusNotices edited={edited} work={work} publishing={publishing} />
         <BasicsSection control={form.control} />
-        <LocationSection form={form} picked={route.params.picked} />
+        <LocationSection form={form} picked={params.picked} />
         <PhotosSection campId={campId} />
         <DetailsSection control={form.control} />
         {!isNew && (
-          <SavedCampActions campId={campId} hasChanges={work.exists} onDeleted={leaveDeleted} />
+          <SavedCampActions edited={edited} hasChanges={work.exists} onDeleted={leaveDeleted} />
         )}
       </FormScroll>
     </Screen>

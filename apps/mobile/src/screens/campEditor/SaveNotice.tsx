@@ -19,7 +19,7 @@ export function SaveNotice({ edited: { camp, base }, work, saving }: SaveNoticeP
   if (work.exists && work.changedMeanwhile.length > 0) {
     return <ChangedMeanwhile fields={work.changedMeanwhile} saved={base} />;
   }
-  if (camp && saving.isOvertaken) {
+  if (camp && saving.isErrorOutdated) {
     return work.exists ? (
       <Notice tone="warning" message={t("editor.saveAgain")} />
     ) : (

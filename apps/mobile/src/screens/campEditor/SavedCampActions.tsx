@@ -5,10 +5,12 @@ import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useToast } from "../../context/ToastContext";
 import { useCampActions } from "../../hooks/useOwnCamps";
+import type { EditedCamp } from "./useEditedCamp";
 
-type SavedCampActionsProps = { campId: string; hasChanges: boolean; onDeleted: () => void };
+type SavedCampActionsProps = { edited: EditedCamp; hasChanges: boolean; onDeleted: () => void };
 
-export function SavedCampActions({ campId, hasChanges, onDeleted }: SavedCampActionsProps) {
+export function SavedCampActions({ edited, hasChanges, onDeleted }: SavedCampActionsProps) {
+  const { campId, revision } = edited;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -27,7 +29,7 @@ export function SavedCampActions({ campId, hasChanges, onDeleted }: SavedCampAct
         title={t("editor.deleteQuestion")}
         hint={t("editor.deleteHint")}
         confirmLabel={t("common.delete")}
-        action={() => actions.delete(campId)}
+        action={() => actions.delete(campId, revision)}
         doneMessage={t("editor.deleted")}
         onDone={onDeleted}
       />,

@@ -12,15 +12,12 @@ const resolver = zodResolver(typedFormSchema.transform(formToSave).pipe(campForm
 const FIELDS = typedFormSchema.keyof().options;
 
 /** The editor's fields: the latest saved values, with the owner's changes on top. */
-export function useCampForm({ camp, base, revision }: EditedCamp, work: UnsavedWork): EditorForm {
+export function useCampForm({ base, revision }: EditedCamp, work: UnsavedWork): EditorForm {
   const values = { ...base, ...work.changes };
   const form: EditorForm = useForm({ resolver, defaultValues: values });
   const { reset, subscribe } = form;
 
-  const showNewRevision = useEffectEvent(() => {
-    // A camp that has gone leaves the form as it is.
-    if (camp) reset(values);
-  });
+  const showNewRevision = useEffectEvent(() => reset(values));
   useEffect(() => showNewRevision(), [revision]);
 
   const recordChange = useEffectEvent((event: { name?: string; values: TypedForm }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useCampActions } from "../../hooks/useOwnCamps";
+import { useHeldPhotos } from "../../hooks/useUploads";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import type { EditedCamp } from "./useEditedCamp";
 import type { Saving } from "./useSaveCamp";
@@ -9,20 +10,23 @@ import type { UnsavedWork } from "./useUnsavedWork";
 export function useLeaveEditor({ campId, isNew }: EditedCamp, work: UnsavedWork, saving: Saving) {
   const { t } = useTranslation();
   const actions = useCampActions();
+  const heldPhotos = useHeldPhotos(campId);
+  const { isCampGone } = saving;
   const camp = isNew ? "newCamp" : "savedCamp";
   const changes = work.mayStillLand ? "unknown" : "unsaved";
 
   async function discard() {
     // The server refuses to save a deleted camp, so it cannot appear later without its photos.
-    if (isNew && work.mayStillLand) await actions.delete(campId);
-    work.discard();
+    if (isNew && work.mayStillLand && !isCampGone) await actions.delete(campId, 0);
+    if (isNew || isCampGone) heldPhotos.discard();
+    work.drop();
   }
 
   return useLeaveGuard({
     canKeep: true,
     hasChanges: work.exists,
     isSaving: saving.isPending,
-    hint: t(`editor.leaving.${camp}.${changes}`),
+    hint: isCampGone ? undefined : t(`editor.leaving.${camp}.${changes}`),
     onDiscard: discard,
   });
 }

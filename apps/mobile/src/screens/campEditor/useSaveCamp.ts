@@ -12,7 +12,7 @@ const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"
 export type Saving = ReturnType<typeof useSaveCamp>;
 
 export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorForm) {
-  const { campId, camp, revision } = edited;
+  const { campId, revision, isDeleted } = edited;
   const actions = useCampActions();
 
   const mutation = useMutation({
@@ -28,7 +28,7 @@ export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorF
         throw error;
       }
     },
-    onSuccess: work.markSaved,
+    onSuccess: work.drop,
   });
 
   /** A tag that stayed in its text field would show twice after a save with no response lands. */
@@ -39,13 +39,14 @@ export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorF
     form.setValue("nextFeature", "");
   }
 
-  // Once the camp has another revision, the failure of a save from the old one says nothing.
-  const isOvertaken = mutation.isError && camp !== undefined && mutation.variables !== revision;
+  // The camp has a newer revision than the failed save named, so the outcome is known now.
+  const isErrorOutdated = mutation.isError && mutation.variables !== revision;
 
   return {
     isPending: mutation.isPending,
-    isOvertaken,
-    error: isOvertaken ? null : mutation.error,
+    isErrorOutdated,
+    error: isErrorOutdated ? null : mutation.error,
+    isCampGone: isDeleted || problemOf(mutation.error) === "campGone",
     start(parsed: ParsedCampForm, onSuccess: (saved: Camp) => void) {
       addTypedTags(parsed);
       mutation.mutate(revision, { onSuccess });

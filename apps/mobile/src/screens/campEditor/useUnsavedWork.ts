@@ -10,7 +10,13 @@ import type { EditedCamp } from "./useEditedCamp";
 
 export type UnsavedWork = ReturnType<typeof useUnsavedWork>;
 
-/** What the owner has done in the editor and the server has not confirmed. It is persisted. */
+/**
+ * What the owner has done in the editor and the server has not confirmed. It is persisted.
+ *
+ * The form shows `base` with `changes` on top. The first change stores `base` as `original`, so
+ * whatever differs between those two later was saved meanwhile. A save sets `sentRevision`, and a
+ * refusal takes it back. A confirmed save or Discard drops all three.
+ */
 export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedCamp) {
   const { unsavedForms } = usePhoneCache();
   const heldPhotos = useHeldPhotos(campId);
@@ -22,8 +28,8 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
 
   const fields = unsavedFields(unsaved, base);
   const mayStillLand = isOutcomeUnknown(unsaved, camp);
-  const hasHeldPhotos = isNew && heldPhotos.count > 0;
-  const exists = !isDeleted && (fields.length > 0 || mayStillLand || hasHeldPhotos);
+  const hasHeldPhotos = (isNew || isDeleted) && heldPhotos.count > 0;
+  const exists = fields.length > 0 || mayStillLand || hasHeldPhotos;
 
   // A form is stored for as long as there is something to lose, even if that is only photos.
   const persist = useEffectEvent(() => unsavedForms.put(latest()));
@@ -54,10 +60,6 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
     change,
     setSentRevision: (sentRevision: number | undefined) =>
       unsavedForms.put({ ...latest(), sentRevision }),
-    markSaved: () => unsavedForms.drop(campId),
-    discard() {
-      if (isNew) heldPhotos.discard();
-      unsavedForms.drop(campId);
-    },
+    drop: () => unsavedForms.drop(campId),
   };
 }

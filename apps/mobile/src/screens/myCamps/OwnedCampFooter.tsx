@@ -28,7 +28,7 @@ export function OwnedCampFooter({ camp }: { camp: Camp }) {
       <ActionChip
         icon="trash-outline"
         label={t("myCamps.finishDeleting")}
-        action={() => actions.delete(camp.id)}
+        action={() => actions.delete(camp.id, camp.revision)}
         doneMessage={t("editor.deleted")}
       />
     );
