@@ -264,3 +264,13 @@ describe("while a supervisor has hidden another of the owner's camps", () => {
     await see("Waiting for review · No. 2");
   });
 });
+
+test("a published camp warns that changes may wait, once another camp is hidden", async () => {
+  await publishedCamp(owner);
+  await hide(await publishedCamp(owner, { name: "Hidden Camp" }));
+  await openAs(owner);
+
+  await openEditor();
+
+  await see(/may take this camp off the list until a supervisor reviews it/);
+});

@@ -75,6 +75,8 @@ export const en = {
     toPublish: "Add {{missing}} to publish",
     complete: "Everything needed to publish is here",
     mayWait: "The details are complete. A supervisor may review them before the camp is listed.",
+    changesMayWait:
+      "A new name, phone or location may take this camp off the list until a supervisor reviews it.",
     name: "Camp name",
     price: "Price (SAR)",
     weekendPrice: "Thu and Fri (optional)",
@@ -226,6 +228,7 @@ export const ar: InArabic<typeof en> = {
     toPublish: "أضف {{missing}} ليظهر مخيمك للناس",
     complete: "اكتملت البيانات اللازمة للنشر",
     mayWait: "اكتملت البيانات، وقد يراجعها مشرف قبل ظهور المخيم.",
+    changesMayWait: "تغيير الاسم أو الجوال أو الموقع قد يخفي المخيم حتى يراجعه مشرف.",
     name: "اسم المخيم",
     price: "السعر (ر.س)",
     weekendPrice: "الخميس والجمعة (اختياري)",

@@ -10,7 +10,7 @@ import type { UnsavedWork } from "./useUnsavedWork";
 
 type StatusNoticesProps = { edited: EditedCamp; work: UnsavedWork; publishing: Publishing };
 
-/** The top of the form: why the camp is not in the list, and which changes were restored. */
+/** The top of the form: the camp's place in the list, and which changes were restored. */
 export function StatusNotices({ edited: { camp, isNew }, work, publishing }: StatusNoticesProps) {
   const { t } = useTranslation();
   const status = camp && shownStatus(camp);
@@ -21,6 +21,9 @@ export function StatusNotices({ edited: { camp, isNew }, work, publishing }: Sta
   return (
     <>
       {(isNew || status === "draft") && <PublishChecklist {...publishing} />}
+      {status === "published" && publishing.mayWait && (
+        <Notice tone="warning" message={t("editor.changesMayWait")} />
+      )}
       {status === "paused" && <Notice tone="warning" message={t("editor.paused")} />}
       {camp && <HiddenNotice target={camp} />}
       {!isNew && restored.length > 0 && (
