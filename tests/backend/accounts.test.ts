@@ -8,6 +8,7 @@ import { expectConsistentDatabase } from "./helpers/consistency";
 import {
   albumPhoto,
   complaintAbout,
+  deleteCamp,
   deleteReviewBy,
   draftCamp,
   editCamp,
@@ -126,7 +127,7 @@ describe("an owner who has added ten camps today", () => {
   });
 
   test("cannot add another, even after deleting one", async () => {
-    await owner.direct.deleteCamp({ campId: tenth.id });
+    await deleteCamp(owner, tenth);
 
     expect(await outcomeOf(draftCamp(owner))).toBe("dailyCamps");
   });
@@ -167,7 +168,7 @@ describe("deleting an account", () => {
     await other.direct.reportTarget(complaintAbout(await reviewBy(user, otherCamp)));
     await deleteReviewBy(user, otherCamp);
     await (await supervisor()).direct.hideTarget(complaintAbout(ownCamp));
-    await user.direct.deleteCamp({ campId: ownCamp.id });
+    await deleteCamp(user, ownCamp);
 
     await user.deleteAccount({});
 

@@ -1,7 +1,14 @@
 import * as firstInstance from "../../backend/src";
 import { clearEmulators } from "../helpers/emulators";
 import { expectConsistentDatabase } from "./helpers/consistency";
-import { newCamp, newPhoto, pendingPhoto, publishedCamp, reviewBy } from "./helpers/content";
+import {
+  deleteCamp,
+  newCamp,
+  newPhoto,
+  pendingPhoto,
+  publishedCamp,
+  reviewBy,
+} from "./helpers/content";
 import { storedCamp, storedIn, tracesOf } from "./helpers/database";
 import { plainPhoto } from "./helpers/images";
 import { download, upload } from "./helpers/mediaClient";
@@ -67,7 +74,7 @@ test("30 simultaneous photos leave exactly 20", async () => {
 });
 
 describe.each([
-  ["its camp", (owner, camp) => owner.direct.deleteCamp({ campId: camp.id })],
+  ["its camp", (owner, camp) => deleteCamp(owner, camp)],
   ["its camp's owner", (owner) => owner.direct.deleteAccount({})],
 ])("racing the deletion of %s", (_, startDeletion) => {
   test("a review leaves nothing", async () => {

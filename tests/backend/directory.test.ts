@@ -11,6 +11,7 @@ import { sampleCamp } from "../../packages/domain/testing/samples";
 import { clearEmulators } from "../helpers/emulators";
 import {
   complaintAbout,
+  deleteCamp,
   draftCamp,
   editCamp,
   NAME_ONLY,
@@ -43,7 +44,7 @@ describe("a published camp", () => {
   ];
   const REMOVALS = [
     ["paused", () => setPaused(owner, camp, true)],
-    ["deleted", () => owner.direct.deleteCamp({ campId: camp.id })],
+    ["deleted", () => deleteCamp(owner, camp)],
   ];
 
   test.each([...CHANGES, ...REMOVALS])(

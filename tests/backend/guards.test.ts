@@ -60,7 +60,7 @@ function goodCall(name: string): [Person, object] {
     saveCamp: [owner, editOf(camp, COMPLETE)],
     setCampPaused: [owner, { campId, revision: 1, paused: true }],
     confirmCamp: [owner, { campId }],
-    deleteCamp: [owner, { campId }],
+    deleteCamp: [owner, { campId, revision: 1 }],
     saveReview: [author, { campId, revision: 1, stars: 1, comment: "" }],
     deleteReview: [author, { campId, revision: 1 }],
     saveReply: [owner, { reviewId: review.id, revision: 1, reply: "Welcome back" }],

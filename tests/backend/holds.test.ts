@@ -3,6 +3,7 @@ import { clearEmulators } from "../helpers/emulators";
 import {
   complaintAbout,
   COMPLETE,
+  deleteCamp,
   draftCamp,
   editCamp,
   publishedCamp,
@@ -47,7 +48,7 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
   });
 
   test("their next camp waits even if they delete the hidden one", async () => {
-    await owner.direct.deleteCamp({ campId: hiddenCamp.id });
+    await deleteCamp(owner, hiddenCamp);
 
     expect(await publishedCamp(owner)).toMatchObject(WAITING);
   });

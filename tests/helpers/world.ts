@@ -149,6 +149,7 @@ export async function suspend({ uid }: Person, reason = "Fake listings") {
   await call(await supervisor(), "suspendAccount", { userId: uid, reason });
 }
 
-export function deleteCamp(owner: Person, camp: Camp) {
-  return call(owner, "deleteCamp", { campId: camp.id });
+export async function deleteCamp(owner: Person, { id }: Pick<Camp, "id">) {
+  const { revision } = await stored(`camps/${id}`);
+  return call(owner, "deleteCamp", { campId: id, revision });
 }

@@ -19,7 +19,7 @@ import { changeCamp } from "./campStore";
 
 export async function deleteCamp(
   uid: string,
-  { campId, revision = Infinity }: CallData<"deleteCamp">,
+  { campId, revision }: CallData<"deleteCamp">,
 ): Promise<null> {
   const closed = await transact(async (tx) => {
     const caller = await readCaller(tx, uid);

@@ -51,7 +51,7 @@ export const CALLS = {
   },
   setCampPaused: { takes: oneCamp.extend({ revision, paused: z.boolean() }), gives: campSchema },
   confirmCamp: { takes: oneCamp, gives: campSchema },
-  deleteCamp: { takes: oneCamp.extend({ revision: revision.optional() }), gives: z.null() },
+  deleteCamp: { takes: oneCamp.extend({ revision }), gives: z.null() },
 
   saveReview: {
     takes: oneCamp.extend({ ...reviewFormSchema.shape, revision }),

@@ -59,14 +59,22 @@ export function draftCamp(owner: Person) {
 
 // These act from the revision that is stored now, as a phone that is up to date would.
 
+async function campRevisionOf(campId: string): Promise<number> {
+  return (await stored(`camps/${campId}`))?.revision ?? 0;
+}
+
 export async function editCamp(owner: Person, { id }: { id: string }, fields: Partial<CampForm>) {
-  const revision = (await stored(`camps/${id}`))?.revision ?? 0;
+  const revision = await campRevisionOf(id);
   return owner.direct.saveCamp({ campId: id, revision, form: { ...COMPLETE, ...fields } });
 }
 
 export async function setPaused(owner: Person, { id }: { id: string }, paused: boolean) {
-  const revision = (await stored(`camps/${id}`))?.revision ?? 0;
+  const revision = await campRevisionOf(id);
   return owner.direct.setCampPaused({ campId: id, revision, paused });
+}
+
+export async function deleteCamp(owner: Person, { id }: { id: string }) {
+  return owner.direct.deleteCamp({ campId: id, revision: await campRevisionOf(id) });
 }
 
 async function reviewRevisionOf(author: Person, campId: string): Promise<number> {

@@ -2,6 +2,7 @@ import { clearEmulators } from "../../helpers/emulators";
 import {
   albumPhoto,
   complaintAbout,
+  deleteCamp,
   deleteReviewBy,
   editOf,
   NAME_ONLY,
@@ -53,7 +54,7 @@ export async function buildWorld() {
   // A tombstone of each kind.
   await reviewBy(otherManager, published.camp);
   await deleteReviewBy(otherManager, published.camp);
-  await otherManager.direct.deleteCamp({ campId: (await publishedCamp(otherManager)).id });
+  await deleteCamp(otherManager, await publishedCamp(otherManager));
 
   const suspended = {
     camp: await publishedCamp(people.suspended, { phone: "0559999999" }),
