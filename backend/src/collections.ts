@@ -8,6 +8,7 @@ import {
   reviewSchema,
   suspensionSchema,
   targetRefSchema,
+  type Target,
 } from "@mashta/domain";
 import { z } from "zod";
 import { collectionOf } from "./database";
@@ -26,8 +27,10 @@ const clearanceSchema = z.object({
   campId: z.string(),
   /** Every number that the camp has been published or approved with. */
   phones: z.array(z.string()),
-  approved: z.boolean().default(false),
+  /** The name, phone number and pin that a supervisor last approved. */
+  approvedAs: campSchema.pick({ name: true, phone: true, lat: true, lng: true }).optional(),
 });
+export type Clearance = z.infer<typeof clearanceSchema>;
 
 /** `heldPhones/{uid}`: the numbers that were on an account's camps when it was suspended. */
 const heldPhonesSchema = z.object({ phones: z.array(z.string()) });
@@ -63,12 +66,23 @@ export type Reservation = z.infer<typeof reservationSchema>;
 /** It repeats `campId` so that serving a picture need not read its reservation. */
 const pictureSchema = z.object({ campId: z.string().nullable(), bytes: z.instanceof(Buffer) });
 
+/**
+ * Writes derive the status from `hiddenBy`, which the old functions do not set during an upgrade.
+ * Without this, the next write would publish what they had hidden.
+ */
+export function withHiddenBy<Stored extends Target>(target: Stored): Stored {
+  return {
+    ...target,
+    hiddenBy: target.status === "hidden" ? (target.hiddenBy ?? "supervisor") : null,
+  };
+}
+
 export const users = collectionOf("users", accountSchema);
-export const camps = collectionOf("camps", campSchema);
+export const camps = collectionOf("camps", campSchema.transform(withHiddenBy));
 export const deletedCamps = collectionOf("deletedCamps", deletedCampSchema);
 export const clearances = collectionOf("clearances", clearanceSchema);
 export const counters = collectionOf("counters", counterSchema);
-export const reviews = collectionOf("reviews", reviewSchema);
+export const reviews = collectionOf("reviews", reviewSchema.transform(withHiddenBy));
 export const deletedReviews = collectionOf("deletedReviews", deletedReviewSchema);
 export const reports = collectionOf("reports", reportSchema);
 export const decisions = collectionOf("decisions", decisionSchema);

@@ -1,3 +1,4 @@
+import { targetRefOf } from "@mashta/domain";
 import { WriteBatch } from "firebase-admin/firestore";
 import { findAuthUser } from "../../backend/src/accounts/authUser";
 import { freshDay } from "../../backend/src/accounts/dailyLimits";
@@ -10,6 +11,7 @@ import {
   complaintAbout,
   deleteCamp,
   deleteReviewBy,
+  dismissalOf,
   draftCamp,
   editCamp,
   newPhoto,
@@ -167,7 +169,8 @@ describe("deleting an account", () => {
     const [ownCamp, otherCamp] = [await publishedCamp(user), await publishedCamp(other)];
     await other.direct.reportTarget(complaintAbout(await reviewBy(user, otherCamp)));
     await deleteReviewBy(user, otherCamp);
-    await (await supervisor()).direct.hideTarget(complaintAbout(ownCamp));
+    await other.direct.reportTarget(complaintAbout(ownCamp));
+    await (await supervisor()).direct.dismissReports(dismissalOf(targetRefOf(ownCamp)));
     await deleteCamp(user, ownCamp);
 
     await user.deleteAccount({});

@@ -1,6 +1,14 @@
 import { CALLS, LIMITS, targetRefOf } from "@mashta/domain";
 import * as backend from "../../backend/src";
-import { complaintAbout, COMPLETE, editOf, idsOf, newCamp, newPhoto } from "./helpers/content";
+import {
+  complaintAbout,
+  COMPLETE,
+  dismissalOf,
+  editOf,
+  idsOf,
+  newCamp,
+  newPhoto,
+} from "./helpers/content";
 import { overwrite, wholeDatabase } from "./helpers/database";
 import { outcomeOf, supervisor, type Guest, type Person } from "./helpers/people";
 import { buildWorld, type World } from "./helpers/world";
@@ -75,7 +83,7 @@ function goodCall(name: string): [Person, object] {
     reportTarget: [author, complaintAbout(camp)],
     hideTarget: [supervisor, complaintAbout(review)],
     unhideTarget: [supervisor, targetRefOf(world.hidden.camp)],
-    dismissReports: [supervisor, targetRefOf(camp)],
+    dismissReports: [supervisor, dismissalOf(targetRefOf(camp))],
     approveCamp: [supervisor, { campId: world.waiting.camp.id, revision: 1 }],
     suspendAccount: [supervisor, { userId: owner.uid, reason: "Fraud" }],
     liftSuspension: [supervisor, { userId: suspended.uid }],

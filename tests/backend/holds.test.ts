@@ -9,7 +9,7 @@ import {
   publishedCamp,
   setPaused,
 } from "./helpers/content";
-import { storedCamp, storedCard } from "./helpers/database";
+import { storedCamp, storedCard, storedIn } from "./helpers/database";
 import { manager, outcomeOf, supervisor } from "./helpers/people";
 
 const WAITING = { status: "hidden", hiddenBy: "hold", hiddenReason: null };
@@ -66,8 +66,16 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
     expect(await editCamp(owner, draft, COMPLETE)).toMatchObject(WAITING);
   });
 
-  test("their published camp stays published when edited", async () => {
-    expect(await editCamp(owner, earlierCamp, { phone: "0557654321" })).toMatchObject(PUBLISHED);
+  test("their published camp stays published when its price changes", async () => {
+    expect(await editCamp(owner, earlierCamp, { priceSar: "400" })).toMatchObject(PUBLISHED);
+  });
+
+  test.each([
+    { name: "Another name" },
+    { phone: "0557654321" },
+    { location: { lat: 26, lng: 46 } },
+  ])("their published camp waits when it changes to %j", async (fields) => {
+    expect(await editCamp(owner, earlierCamp, fields)).toMatchObject(WAITING);
   });
 
   test("their paused camp waits when resumed, so none can be kept in reserve", async () => {
@@ -97,6 +105,14 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
       expect(await pauseAndResume(owner, camp)).toMatchObject(PUBLISHED);
     });
 
+    test("waits again if it is renamed after approval, even while paused", async () => {
+      await approve(camp);
+      await setPaused(owner, camp, true);
+      await editCamp(owner, camp, { name: "Another name" });
+
+      expect(await setPaused(owner, camp, false)).toMatchObject(WAITING);
+    });
+
     test("is not approved if it was edited after the supervisor read it", async () => {
       await editCamp(owner, camp, { phone: "0557654321" });
 
@@ -120,6 +136,53 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
 
       expect(await editCamp(owner, camp, COMPLETE)).toMatchObject(WAITING);
     });
+  });
+});
+
+describe("the number that a camp had when it was hidden", () => {
+  const ITS_NUMBER = { phone: "0558888888" };
+  const publishWithIt = async () => publishedCamp(await manager(), ITS_NUMBER);
+  let camp;
+
+  beforeEach(async () => {
+    camp = await publishedCamp(owner, ITS_NUMBER);
+    await moderator.direct.hideTarget(complaintAbout(camp, "Fraud"));
+  });
+
+  test.each([
+    ["deleted", () => deleteCamp(owner, camp)],
+    ["left with no number", () => editCamp(owner, camp, { phone: "" })],
+  ])("is held by a suspension, though the camp was %s first", async (_, coverUp) => {
+    await coverUp();
+
+    await moderator.direct.suspendAccount({ userId: owner.uid, reason: "Fraud" });
+
+    expect(await publishWithIt()).toMatchObject(WAITING);
+  });
+
+  test("is held when the owner deletes their account, by a suspension with no name", async () => {
+    await owner.direct.deleteAccount({});
+
+    expect(await publishWithIt()).toMatchObject(WAITING);
+    expect(await storedIn("suspensions")).toMatchObject([
+      { displayName: null, reason: "Fraud", phones: [camp.phone] },
+    ]);
+  });
+
+  test("is freed when the deleted account's suspension is lifted", async () => {
+    await owner.direct.deleteAccount({});
+
+    await moderator.direct.liftSuspension({ userId: owner.uid });
+
+    expect(await publishWithIt()).toMatchObject(PUBLISHED);
+  });
+
+  test("is forgotten when the camp is unhidden", async () => {
+    await moderator.direct.unhideTarget(targetRefOf(camp));
+
+    await owner.direct.deleteAccount({});
+
+    expect(await publishWithIt()).toMatchObject(PUBLISHED);
   });
 });
 

@@ -1,10 +1,17 @@
-import { campSchema, directoryPageSchema } from "@mashta/domain";
+import { adjustedRating, campSchema, directoryPageSchema } from "@mashta/domain";
 import omit from "lodash/omit";
 import { migrate } from "../../backend/src/migrations/migrate";
 import { checkTotals } from "../../backend/src/totals/checkTotals";
 import { expectConsistentDatabase } from "./helpers/consistency";
 import { COMPLETE, editCamp, publishedCamp, reviewBy, setPaused } from "./helpers/content";
-import { overwrite, stored, storedCard, wholeDatabase } from "./helpers/database";
+import {
+  addCopies,
+  overwrite,
+  stored,
+  storedCard,
+  storedIn,
+  wholeDatabase,
+} from "./helpers/database";
 import { DATABASE_V1, loadDatabase } from "./helpers/fixtures";
 import { download } from "./helpers/mediaClient";
 import { directCalls, guest } from "./helpers/people";
@@ -104,12 +111,61 @@ describe("a version 1.0 database, once migrated,", () => {
     expect(await setPaused(owner, camp, false)).toMatchObject({ status: "published" });
   });
 
-  test("catches up with a camp that the old functions hid before the second run", async () => {
-    await overwrite(`camps/${camp.id}`, { status: "hidden", hiddenReason: "Fake" });
+  describe("while the old functions still run", () => {
+    const hideTheOldWay = (path) => overwrite(path, { status: "hidden", hiddenReason: "Fake" });
 
-    await migrate();
+    test("keeps a camp that they hid hidden when its owner edits it", async () => {
+      await hideTheOldWay(`camps/${camp.id}`);
 
-    expect(await stored(`camps/${camp.id}`)).toMatchObject({ hiddenBy: "supervisor" });
-    await expectConsistentDatabase();
+      expect(await editCamp(owner, camp, COMPLETE)).toMatchObject({ status: "hidden" });
+    });
+
+    test("records a camp that they hid on the second run, even if it was edited since", async () => {
+      await hideTheOldWay(`camps/${camp.id}`);
+      await editCamp(owner, camp, COMPLETE);
+
+      await migrate();
+
+      expect(await stored("users/owner")).toMatchObject({ hiddenCampIds: [camp.id] });
+      await expectConsistentDatabase();
+    });
+
+    test("clears a number that they published on the second run", async () => {
+      await overwrite(`camps/${camp.id}`, { phone: "+966557654321" });
+
+      await migrate();
+
+      expect((await stored(`clearances/${camp.id}`)).phones).toContain("+966557654321");
+    });
+
+    test("hides a banned review that they let through on the second run", async () => {
+      const id = `${camp.id}_scammer`;
+      const review = { ...DATABASE_V1[`reviews/${camp.id}_camper`], id, authorId: "scammer" };
+      await addCopies("reviews", 1, () => ({ ...review, reported: false }));
+      await overwrite(`camps/${camp.id}`, adjustedRating(camp, { add: review.stars }));
+
+      await migrate();
+
+      expect(await stored(`reviews/${id}`)).toMatchObject({
+        status: "hidden",
+        hiddenReason: "Spam",
+      });
+      await expectConsistentDatabase();
+    });
+  });
+});
+
+test("an author's report of their own review becomes a report of the reply", async () => {
+  const reviewId = `${camp.id}_camper`;
+  const { [`reports/${reviewId}_troll`]: report, ...rest } = DATABASE_V1;
+  const id = `${reviewId}_camper`;
+  await loadDatabase({ ...rest, [`reports/${id}`]: { ...report, id, reporterId: "camper" } });
+
+  await migrate();
+
+  expect(await storedIn("reports")).toMatchObject([{ targetKind: "reply", open: true }]);
+  expect(await stored(`reviews/${reviewId}`)).toMatchObject({
+    reported: false,
+    replyReported: true,
   });
 });

@@ -6,6 +6,7 @@ import {
   COMPLETE,
   deleteReplyTo,
   deleteReviewBy,
+  dismissalOf,
   editCamp,
   editOf,
   NAME_ONLY,
@@ -85,10 +86,21 @@ describe("a report", () => {
     expect(await editCamp(owner, camp, COMPLETE)).toMatchObject({ reported: true });
   });
 
+  test("is not dismissed by a supervisor who read the card before it arrived", async () => {
+    await owner.direct.reportTarget(complaintAbout(review));
+    const [{ createdAt }] = await storedIn("reports");
+    await (await camper()).direct.reportTarget(complaintAbout(review, "Fraud"));
+
+    const dismissal = moderator.dismissReports({ ...targetRefOf(review), newestSeenAt: createdAt });
+
+    expect(await outcomeOf(dismissal)).toBe("staleRevision");
+    expect(await storedIn("reports")).toMatchObject([{ open: true }, { open: true }]);
+  });
+
   describe("that was dismissed", () => {
     beforeEach(async () => {
       await owner.direct.reportTarget(complaintAbout(review));
-      await moderator.dismissReports(targetRefOf(review));
+      await moderator.dismissReports(dismissalOf(targetRefOf(review)));
     });
 
     test("is closed, and leaves the review as it was", async () => {
@@ -146,7 +158,7 @@ describe("a report of a reply", () => {
     await reader.direct.reportTarget(complaint());
     await reader.direct.reportTarget(complaintAbout(review));
 
-    await moderator.dismissReports(targetRefOf(review));
+    await moderator.dismissReports(dismissalOf(targetRefOf(review)));
 
     const open = (await storedIn("reports")).filter((report) => report.open);
     expect(open).toMatchObject([{ targetKind: "reply" }, { targetKind: "reply" }]);
@@ -233,7 +245,7 @@ describe("a hidden camp", () => {
 
 test.each([
   ["hiding", () => moderator.hideTarget(complaintAbout(review))],
-  ["dismissing", () => moderator.dismissReports(targetRefOf(review))],
+  ["dismissing", () => moderator.dismissReports(dismissalOf(targetRefOf(review)))],
 ])("%s closes 600 reports and takes the review out of the queue", async (_, decide) => {
   await addReportsOn(review, 600);
 
@@ -250,8 +262,11 @@ describe("a supervisor who owns the camp", () => {
     ["hide a review of it", () => owner.hideTarget(complaintAbout(review))],
     ["unhide it", () => owner.unhideTarget(targetRefOf(camp))],
     ["approve it", () => owner.direct.approveCamp({ campId: camp.id, revision: 1 })],
-    ["dismiss its reports", () => owner.dismissReports(targetRefOf(camp))],
-    ["dismiss the reports of their reply", () => owner.dismissReports(replyRefOf(review))],
+    ["dismiss its reports", () => owner.dismissReports(dismissalOf(targetRefOf(camp)))],
+    [
+      "dismiss the reports of their reply",
+      () => owner.dismissReports(dismissalOf(replyRefOf(review))),
+    ],
     [
       "suspend its reviewer",
       () => owner.direct.suspendAccount({ userId: author.uid, reason: "No" }),
@@ -289,7 +304,7 @@ test("each decision is recorded once, with who made it and when", async () => {
   const startedAt = Date.now();
 
   for (const decide of [
-    () => moderator.dismissReports(targetRefOf(review)),
+    () => moderator.dismissReports(dismissalOf(targetRefOf(review))),
     () => moderator.hideTarget(complaintAbout(review, "Insults")),
     () => moderator.unhideTarget(targetRefOf(review)),
     () => moderator.deleteReply({ reviewId: review.id, revision: 1 }),

@@ -8,6 +8,7 @@ import {
   deleteCamp,
   deleteReplyTo,
   deleteReviewBy,
+  dismissalOf,
   editCamp,
   replyTo,
   reviewBy,
@@ -51,7 +52,7 @@ const ACTIONS = {
   report: [8, ({ reporter, target }) => reporter.direct.reportTarget({ ...target, reason })],
   hide: [6, ({ moderator, target }) => moderator.direct.hideTarget({ ...target, reason })],
   unhide: [10, ({ moderator, target }) => moderator.direct.unhideTarget(target)],
-  dismiss: [3, ({ moderator, target }) => moderator.direct.dismissReports(target)],
+  dismiss: [3, ({ moderator, target }) => moderator.direct.dismissReports(dismissalOf(target))],
   approve: [
     4,
     async ({ moderator, camp }) => {

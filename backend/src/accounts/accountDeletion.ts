@@ -15,6 +15,7 @@ import { deleteAll, readAll, readOne, removeEach, transact } from "../database";
 import { auth } from "../firebase";
 import { sweepMedia } from "../media/reservations";
 import { withdrawReport } from "../moderation/reporting";
+import { holdHiddenCampPhones } from "../moderation/suspending";
 import { sweepReviewsBy } from "../reviews/reviewDeletion";
 import { findAuthUser } from "./authUser";
 
@@ -43,9 +44,11 @@ export async function removeAccount(uid: string): Promise<void> {
 
 function closeAccount(uid: string): Promise<void> {
   return transact(async (tx) => {
-    if (!(await readOne(tx, users.doc(uid)))) return;
+    const account = await readOne(tx, users.doc(uid));
+    if (!account) return;
     const ownCamps = await readAll(tx, camps.where("ownerId", "==", uid));
 
+    await holdHiddenCampPhones(tx, account);
     tx.update(users.doc(uid), { deleting: true });
     for (const camp of ownCamps) closeCamp(tx, camp);
   });

@@ -23,6 +23,7 @@ export function createAccount(uid: string, { displayName, role }: NewAccount): P
       blockedUsers: {},
       today: freshDay(now),
       hiddenCampIds: [],
+      hiddenCampPhones: {},
       suspended: null,
       deleting: false,
       createdAt: now,

@@ -14,7 +14,7 @@ import { readCaller } from "../accounts/caller";
 import { countAgainstDailyLimit } from "../accounts/dailyLimits";
 import { camps, deletedCamps } from "../collections";
 import { readOne, transact, transactInTurn } from "../database";
-import { holdOrClear } from "../moderation/holds";
+import { clearPhone, hiddenByAfterChange, readHoldFacts } from "../moderation/holds";
 import { requireRevision } from "../revisions";
 import { readOwnCamp, requireOwnCamp } from "./campAccess";
 import { campCountOf, lastCampNumber, readCounter, setCounter } from "./campCounters";
@@ -53,8 +53,13 @@ export function confirmCamp(uid: string, { campId }: CallData<"confirmCamp">) {
 
 /** Stores an owner's changes as the camp's next revision. */
 async function reviseCamp(tx: Transaction, owner: Account, camp: Camp, changes: CampChanges) {
-  const hiddenBy = await holdOrClear(tx, owner, camp, changes);
-  return changeCamp(tx, camp, { ...changes, hiddenBy, revision: camp.revision + 1 });
+  const after = { ...camp, ...changes };
+  const facts = await readHoldFacts(tx, after);
+  const hiddenBy = hiddenByAfterChange(owner, { before: camp, after }, facts);
+
+  const revised = changeCamp(tx, camp, { ...changes, hiddenBy, revision: camp.revision + 1 });
+  if (revised.status === "published" && !facts.isPhoneCleared) clearPhone(tx, revised);
+  return revised;
 }
 
 async function createCamp(tx: Transaction, owner: Account, campId: string, form: ParsedCampForm) {

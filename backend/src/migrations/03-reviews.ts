@@ -1,4 +1,5 @@
 import { reviewSchema, type Review } from "@mashta/domain";
+import { withHiddenBy } from "../collections";
 import { cleanName } from "./01-accounts";
 import { rewriteEach } from "./rewriteEach";
 
@@ -8,9 +9,5 @@ export function migrateReviews() {
 }
 
 function upgrade(review: Review): Review {
-  return {
-    ...review,
-    hiddenBy: review.status === "hidden" ? (review.hiddenBy ?? "supervisor") : null,
-    authorName: cleanName(review.authorName),
-  };
+  return { ...withHiddenBy(review), authorName: cleanName(review.authorName) };
 }

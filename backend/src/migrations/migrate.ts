@@ -3,6 +3,8 @@ import { migrateAccounts } from "./01-accounts";
 import { migrateCamps } from "./02-camps";
 import { migrateReviews } from "./03-reviews";
 import { migrateReviewBans } from "./04-reviewBans";
+import { migrateHolds } from "./05-holds";
+import { migrateReplyReports } from "./06-replyReports";
 
 /** Each returns how many documents it changed, and must change nothing when it is repeated. */
 const MIGRATIONS = {
@@ -10,6 +12,8 @@ const MIGRATIONS = {
   "02-camps": migrateCamps,
   "03-reviews": migrateReviews,
   "04-reviewBans": migrateReviewBans,
+  "05-holds": migrateHolds,
+  "06-replyReports": migrateReplyReports,
 };
 
 /**

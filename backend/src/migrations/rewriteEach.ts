@@ -1,24 +1,16 @@
 import { isDeepStrictEqual } from "node:util";
-import type { DocumentData, Transaction } from "firebase-admin/firestore";
+import type { DocumentData } from "firebase-admin/firestore";
 import type { z } from "zod";
 import { everyDocument, readOne, transact } from "../database";
 import { db } from "../firebase";
 
-type Rewrite<Stored> = {
-  /** Its defaults fill in the new fields. */
-  schema: z.ZodType<Stored>;
-  upgrade: (document: Stored) => Stored;
-  /** Further writes, made together with each rewritten document. */
-  alsoWrite?: (tx: Transaction, upgraded: Stored) => Promise<void>;
-};
-
 /**
- * Rewrites a collection's outdated documents, and returns how many there were. Each is read again
- * in a transaction, so it is safe while people use the app.
+ * Rewrites a collection's outdated documents, and returns how many there were. The schema's
+ * defaults fill in new fields. Each is read again in a transaction, so the app can stay in use.
  */
 export async function rewriteEach<Stored extends DocumentData & { id: string }>(
   path: string,
-  { schema, upgrade, alsoWrite }: Rewrite<Stored>,
+  { schema, upgrade }: { schema: z.ZodType<Stored>; upgrade: (document: Stored) => Stored },
 ): Promise<number> {
   let rewritten = 0;
   for await (const found of everyDocument(db.collection(path))) {
@@ -28,10 +20,7 @@ export async function rewriteEach<Stored extends DocumentData & { id: string }>(
     const document = db.collection(path).doc(parsed.id);
     await transact(async (tx) => {
       const current = await readOne(tx, document);
-      if (!current) return;
-      const upgraded = upgrade(schema.parse(current));
-      await alsoWrite?.(tx, upgraded);
-      tx.set(document, upgraded);
+      if (current) tx.set(document, upgrade(schema.parse(current)));
     });
     rewritten++;
   }

@@ -7,7 +7,7 @@ import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
 import { changeReview } from "../reviews/reviewStore";
 import { requireRevision } from "../revisions";
 import { recordDecision } from "./decisionLog";
-import { recordApproval, updateHiddenCampIds, waitsForItsPhone } from "./holds";
+import { readHoldFacts, recordApproval, updateHiddenCamps } from "./holds";
 import { openReportsOn } from "./reporting";
 import { hiddenIfSuspended } from "./suspending";
 import { isReported, ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
@@ -24,7 +24,7 @@ export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget
     } else {
       const owner = await readOne(tx, users.doc(camp.ownerId));
       const hiddenCamp = changeCamp(tx, camp, hidden);
-      if (owner) updateHiddenCampIds(tx, owner, hiddenCamp);
+      if (owner) updateHiddenCamps(tx, owner, hiddenCamp);
     }
     recordDecision(tx, supervisor, target, "hide", reason);
     return null;
@@ -47,12 +47,13 @@ export function unhideTarget(uid: string, ref: TargetRef) {
 }
 
 async function unhideCamp(tx: Transaction, camp: Camp, owner: Account | undefined) {
-  const waits = await waitsForItsPhone(tx, camp);
+  const { isPhoneHeld, isPhoneCleared } = await readHoldFacts(tx, camp);
+  const waits = isPhoneHeld && !isPhoneCleared;
   if (!waits) recordApproval(tx, camp);
 
   const waiting = { hiddenBy: "hold", hiddenReason: null } as const;
   const unhidden = changeCamp(tx, camp, waits ? waiting : hiddenIfSuspended(owner));
-  if (owner) updateHiddenCampIds(tx, owner, unhidden);
+  if (owner) updateHiddenCamps(tx, owner, unhidden);
 }
 
 export function approveCamp(uid: string, { campId, revision }: CallData<"approveCamp">) {

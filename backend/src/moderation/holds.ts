@@ -1,55 +1,68 @@
+import { isDeepStrictEqual } from "node:util";
 import { statusOf, type Account, type Camp } from "@mashta/domain";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
-import type { CampChanges } from "../camps/campStore";
-import { clearances, heldPhones, users } from "../collections";
+import { clearances, heldPhones, users, type Clearance } from "../collections";
 import { readOne } from "../database";
 
-/**
- * Returns what hides a camp after its owner's changes. If they would publish it, the camp either
- * waits for a supervisor or has its phone number cleared for good. It reads and then writes.
- */
-export async function holdOrClear(
-  tx: Transaction,
-  owner: Account,
-  camp: Camp,
-  changes: CampChanges,
-): Promise<Camp["hiddenBy"]> {
-  const isWaiting = camp.hiddenBy === "hold";
-  const changed = { ...camp, ...changes, hiddenBy: isWaiting ? null : camp.hiddenBy };
-  if (statusOf(changed) !== "published") return camp.hiddenBy;
+/** What a hold depends on, besides the camp and its owner. */
+type HoldFacts = {
+  approvedAs: Clearance["approvedAs"];
+  isPhoneCleared: boolean;
+  isPhoneHeld: boolean;
+};
 
-  const clearance = await readOne(tx, clearances.doc(camp.id));
-  const entersList = camp.status !== "published";
-  if (entersList && owner.hiddenCampIds.length > 0 && !clearance?.approved) return "hold";
-  if (clearance?.phones.includes(changed.phone)) return null;
-  if (isWaiting || (await isPhoneHeld(tx, changed.phone))) return "hold";
-
-  tx.set(clearances.doc(camp.id), clearanceOf(changed), { merge: true });
-  return null;
+export async function readHoldFacts(tx: Transaction, { id, phone }: Camp): Promise<HoldFacts> {
+  const clearance = await readOne(tx, clearances.doc(id));
+  const holders = await tx.get(heldPhones.where("phones", "array-contains", phone).limit(1));
+  return {
+    approvedAs: clearance?.approvedAs,
+    isPhoneCleared: clearance?.phones.includes(phone) ?? false,
+    isPhoneHeld: !holders.empty,
+  };
 }
 
-/** True if a camp's number is held, and the camp was never published or approved with it. */
-export async function waitsForItsPhone(tx: Transaction, { id, phone }: Camp): Promise<boolean> {
-  const clearance = await readOne(tx, clearances.doc(id));
-  return !clearance?.phones.includes(phone) && isPhoneHeld(tx, phone);
+/** What hides a camp once its owner has changed it from `before` to `after`. */
+export function hiddenByAfterChange(
+  owner: Account,
+  { before, after }: { before: Camp; after: Camp },
+  facts: HoldFacts,
+): Camp["hiddenBy"] {
+  const isWaiting = before.hiddenBy === "hold";
+  const withoutHold = isWaiting ? { ...after, hiddenBy: null } : after;
+  if (statusOf(withoutHold) !== "published") return before.hiddenBy;
+
+  const identity = identityOf(after);
+  const isListedAsIs =
+    before.status === "published" && isDeepStrictEqual(identityOf(before), identity);
+  const isApprovedAsIs = isDeepStrictEqual(facts.approvedAs, identity);
+  if (owner.hiddenCampIds.length > 0 && !isListedAsIs && !isApprovedAsIs) return "hold";
+
+  if (facts.isPhoneCleared) return null;
+  return isWaiting || facts.isPhoneHeld ? "hold" : null;
+}
+
+/** From now on, the camp never waits because of the number that it has now. */
+export function clearPhone(tx: Transaction, { id, phone }: Camp): void {
+  tx.set(clearances.doc(id), { campId: id, phones: FieldValue.arrayUnion(phone) }, { merge: true });
 }
 
 export function recordApproval(tx: Transaction, camp: Camp): void {
-  tx.set(clearances.doc(camp.id), { ...clearanceOf(camp), approved: true }, { merge: true });
+  clearPhone(tx, camp);
+  tx.set(clearances.doc(camp.id), { approvedAs: identityOf(camp) }, { merge: true });
 }
 
-/** Keeps `hiddenCampIds` in step with a camp that a supervisor has hidden or unhidden. */
-export function updateHiddenCampIds(tx: Transaction, owner: Account, camp: Camp): void {
-  const others = owner.hiddenCampIds.filter((id) => id !== camp.id);
-  const hiddenCampIds = camp.hiddenBy === "supervisor" ? [...others, camp.id] : others;
-  tx.update(users.doc(owner.id), { hiddenCampIds });
+/** Keeps the owner's account in step with a camp that a supervisor has hidden or unhidden. */
+export function updateHiddenCamps(tx: Transaction, owner: Account, camp: Camp): void {
+  const hiddenCampIds = owner.hiddenCampIds.filter((id) => id !== camp.id);
+  const { [camp.id]: phoneWhenFirstHidden, ...hiddenCampPhones } = owner.hiddenCampPhones;
+  if (camp.hiddenBy === "supervisor") {
+    hiddenCampIds.push(camp.id);
+    hiddenCampPhones[camp.id] = phoneWhenFirstHidden ?? camp.phone;
+  }
+  tx.update(users.doc(owner.id), { hiddenCampIds, hiddenCampPhones });
 }
 
-/** To be merged into a camp's clearance. */
-export function clearanceOf(camp: Camp) {
-  return { campId: camp.id, phones: FieldValue.arrayUnion(camp.phone) };
-}
-
-async function isPhoneHeld(tx: Transaction, phone: string): Promise<boolean> {
-  return !(await tx.get(heldPhones.where("phones", "array-contains", phone).limit(1))).empty;
+/** Changing any of these can turn a camp into a copy of another. */
+function identityOf({ name, phone, lat, lng }: Camp) {
+  return { name, phone, lat, lng };
 }

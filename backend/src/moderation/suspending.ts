@@ -2,7 +2,7 @@ import { Problem, reviewIdFor, type Account, type CallData, type Camp } from "@m
 import type { Transaction } from "firebase-admin/firestore";
 import { readSupervisor } from "../accounts/caller";
 import { changeCamp } from "../camps/campStore";
-import { camps, heldPhones, reviews, suspensions, users } from "../collections";
+import { camps, decisions, heldPhones, reviews, suspensions, users } from "../collections";
 import { everyDocument, readAll, readOne, transact } from "../database";
 import { changeReview } from "../reviews/reviewStore";
 import { recordDecision } from "./decisionLog";
@@ -30,6 +30,31 @@ export async function liftSuspension(uid: string, { userId }: CallData<"liftSusp
   return null;
 }
 
+/**
+ * Deleting an account must not free the numbers of its hidden camps for a new account, so it leaves
+ * a suspension that holds them, made from the decision that hid one.
+ */
+export async function holdHiddenCampPhones(tx: Transaction, account: Account): Promise<void> {
+  const phones = phonesOf(account, []);
+  if (account.suspended || phones.length === 0) return;
+  const hides = decisions.where("targetOwnerId", "==", account.id).where("action", "==", "hide");
+  const hide = (await readAll(tx, hides)).find(({ targetId }) =>
+    account.hiddenCampIds.includes(targetId),
+  );
+  if (!hide?.reason) return;
+
+  tx.set(heldPhones.doc(account.id), { phones });
+  tx.set(suspensions.doc(account.id), {
+    id: account.id,
+    displayName: null,
+    reason: hide.reason,
+    phones,
+    supervisorId: hide.supervisorId,
+    state: "suspended",
+    createdAt: Date.now(),
+  });
+}
+
 /** The fields for an account's camp or review that nothing else hides. */
 export function hiddenIfSuspended(account: Pick<Account, "suspended"> | undefined) {
   return account?.suspended
@@ -50,13 +75,14 @@ async function startSuspending(tx: Transaction, uid: string, userId: string, rea
   for (const camp of ownCamps.filter(({ status }) => status === "published")) {
     changeCamp(tx, camp, hiddenIfSuspended({ suspended }));
   }
-  const phones = phonesOf(ownCamps);
+  const phones = phonesOf(account, ownCamps);
   if (phones.length > 0) tx.set(heldPhones.doc(userId), { phones });
+  const nonDrafts = ownCamps.filter(({ status }) => status !== "draft");
   tx.set(suspensions.doc(userId), {
     id: userId,
     displayName: account.displayName,
     reason,
-    phones: phonesOf(ownCamps.filter(({ status }) => status !== "draft")),
+    phones: phonesOf(account, nonDrafts),
     supervisorId: uid,
     state: "suspending",
     createdAt: Date.now(),
@@ -103,6 +129,11 @@ async function updateReviewsBy(userId: string): Promise<void> {
   }
 }
 
-function phonesOf(someCamps: Camp[]): string[] {
-  return [...new Set(someCamps.map(({ phone }) => phone))].filter((phone) => phone !== "");
+/** The numbers on these camps, and those that the account's hidden camps had when hidden. */
+function phonesOf(account: Account, someCamps: Camp[]): string[] {
+  const phones = [
+    ...someCamps.map(({ phone }) => phone),
+    ...Object.values(account.hiddenCampPhones),
+  ];
+  return [...new Set(phones)].filter((phone) => phone !== "");
 }

@@ -24,6 +24,8 @@ export const accountSchema = z.object({
   }),
   /** Its camps that a supervisor has hidden, deleted ones too. Any of them holds its next camps. */
   hiddenCampIds: z.array(z.string()).default([]),
+  /** The phone number that each of those camps had when it was hidden, by camp id. */
+  hiddenCampPhones: z.record(z.string(), z.string()).default({}),
   /** A suspended account can only read, and delete itself. */
   suspended: z.object({ reason: z.string() }).nullable().default(null),
   deleting: z.boolean(),

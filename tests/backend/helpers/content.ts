@@ -8,6 +8,7 @@ import {
   type CampForm,
   type Review,
   type Target,
+  type TargetRef,
 } from "@mashta/domain";
 import { stored } from "./database";
 import { plainPhoto } from "./images";
@@ -44,8 +45,13 @@ export function idsOf(photo: { id: string; campId: string }) {
 }
 
 /** What `reportTarget` and `hideTarget` take. */
-export function complaintAbout(item: Target, reason = "Abusive") {
-  return { ...targetRefOf(item), reason };
+export function complaintAbout(target: Target, reason = "Abusive") {
+  return { ...targetRefOf(target), reason };
+}
+
+/** What `dismissReports` takes from a supervisor who has read every report so far. */
+export function dismissalOf(target: TargetRef) {
+  return { ...target, newestSeenAt: Date.now() };
 }
 
 /** A complete camp, which is published unless something holds it. */
