@@ -88,17 +88,17 @@ describe("a city", () => {
     const inRiyadh = sampleCard({ city: "الرياض", lat: 24.3, lng: 47 });
 
     expect(citiesOf([thumamah, khuraim, inRiyadh, inRiyadh], null).slice(0, 3)).toEqual([
-      { city: "الرياض", count: 3 },
-      { city: "العيينة", count: 1 },
-      { city: "روضة خريم", count: 1 },
+      "الرياض",
+      "العيينة",
+      "روضة خريم",
     ]);
   });
 
   test("that is large is offered for the camps around it, though none names it", () => {
-    expect(citiesOf([thumamah], null).map(({ city }) => city)).toEqual(["العيينة", "الرياض"]);
+    expect(citiesOf([thumamah], null)).toEqual(["العيينة", "الرياض"]);
   });
 
   test("that is chosen stays on offer with no camps", () => {
-    expect(citiesOf([], "العلا")).toEqual([{ city: "العلا", count: 0 }]);
+    expect(citiesOf([], "العلا")).toEqual(["العلا"]);
   });
 });

@@ -36,7 +36,7 @@ export function priceOn(
 const CITY_RADIUS_IN_DEGREES = LIMITS.cityRadiusKm / KM_PER_DEGREE_OF_LATITUDE;
 
 /** The camps that name a city, and those in the desert around it. */
-function campsAround(cards: Card[], city: string): Card[] {
+export function campsAround(cards: Card[], city: string): Card[] {
   const centre = placeOf(city);
   if (!centre) return cards.filter((card) => card.city === city);
   return cards.filter(
@@ -71,16 +71,16 @@ export function onlyCityAndDay({ city, priceDay }: Filters): Filters {
 }
 
 /**
- * The cities to filter by, with how many camps each would give. Those that the most camps name come
- * first: by count, a large city's suburbs would push every other city down.
+ * The cities to filter by. Those that the most camps name come first: ordered by the camps around
+ * them, a large city's suburbs would push every other city down.
  */
-export function citiesOf(cards: Card[], chosen: string | null): { city: string; count: number }[] {
+export function citiesOf(cards: Card[], chosen: string | null): string[] {
   const timesNamed = new Map(LARGE_CITIES.map((place) => [place.ar, 0]));
   if (chosen !== null) timesNamed.set(chosen, 0);
   for (const { city } of cards) timesNamed.set(city, (timesNamed.get(city) ?? 0) + 1);
 
   return [...timesNamed]
+    .filter(([city, times]) => times > 0 || city === chosen || campsAround(cards, city).length > 0)
     .sort(([, a], [, b]) => b - a)
-    .map(([city]) => ({ city, count: campsAround(cards, city).length }))
-    .filter(({ city, count }) => count > 0 || city === chosen);
+    .map(([city]) => city);
 }

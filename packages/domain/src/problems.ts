@@ -105,6 +105,11 @@ export function problemOf(error: unknown): ProblemCode {
   return error instanceof Problem ? error.code : "unexpected";
 }
 
+/** Whether a failed write may have landed. Otherwise it was refused, or never left the phone. */
+export function mayHaveLanded(error: unknown): boolean {
+  return ["timedOut", "serverError", "unexpected"].includes(problemOf(error));
+}
+
 /** For a promise's `catch`: whatever went wrong becomes this problem. */
 export function failAs(code: ProblemCode) {
   return (cause: unknown): never => {

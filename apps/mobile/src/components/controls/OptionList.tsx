@@ -7,6 +7,8 @@ import { OptionRow } from "./Menu";
 type OptionListProps<Value> = {
   header?: ReactElement;
   options: { value: Value; label: string; aside?: string }[];
+  /** For an aside that takes work, so that it is worked out only for the rows that show. */
+  asideOf?: (value: Value) => string;
   chosen: Value;
   onChoose: (value: Value) => void;
 };
@@ -17,9 +19,10 @@ export function OptionList<Value extends string | null>(props: OptionListProps<V
     <FlatList
       data={props.options}
       keyExtractor={({ value }) => String(value)}
-      renderItem={({ item: { value, ...texts } }) => (
+      renderItem={({ item: { value, label, aside } }) => (
         <OptionRow
-          {...texts}
+          label={label}
+          aside={aside ?? props.asideOf?.(value)}
           isChosen={value === props.chosen}
           onPress={() => props.onChoose(value)}
         />
@@ -27,6 +30,7 @@ export function OptionList<Value extends string | null>(props: OptionListProps<V
       ListHeaderComponent={props.header}
       ItemSeparatorComponent={Divider}
       initialNumToRender={16}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.options}
     />

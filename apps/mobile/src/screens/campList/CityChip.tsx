@@ -1,4 +1,5 @@
-import { citiesOf, cityName, LIMITS } from "@mashta/domain";
+import { campsAround, citiesOf, cityName, LIMITS } from "@mashta/domain";
+import memoize from "lodash/memoize";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { OptionList } from "../../components/controls/OptionList";
@@ -33,11 +34,14 @@ function CitySheet() {
   const { filters, changeFilters } = useFinder();
   const anywhere = useMatchesIn(null);
   const cities = useMemo(() => citiesOf(anywhere, filters.city), [anywhere, filters.city]);
+  const countIn = useMemo(
+    () => memoize((city: string | null) => (city ? campsAround(anywhere, city) : anywhere).length),
+    [anywhere],
+  );
 
-  const options = [{ city: null, count: anywhere.length }, ...cities].map(({ city, count }) => ({
+  const options = [null, ...cities].map((city) => ({
     value: city,
     label: city === null ? t("filters.allCities") : cityName(city, language),
-    aside: t("list.count", { count }),
   }));
 
   function choose(city: string | null) {
@@ -51,6 +55,7 @@ function CitySheet() {
       <OptionList
         header={<Caption>{t("filters.cityHint", { km: LIMITS.cityRadiusKm })}</Caption>}
         options={options}
+        asideOf={(city) => t("list.count", { count: countIn(city) })}
         chosen={filters.city}
         onChoose={choose}
       />
