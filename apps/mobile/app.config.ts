@@ -5,7 +5,7 @@ import english from "./locales/en.json";
 
 export const APPLICATION_ID = "com.mashta.app";
 /** The stores refuse a number that they have seen, so raise it for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 export const MAPS_KEY = z.string().optional().parse(process.env.ANDROID_GOOGLE_MAPS_API_KEY);
 const LOGO_BACKGROUND = "#FFFFFF";
 
@@ -25,7 +25,7 @@ export function configFor({ applicationId, mapsKey, appFolder, extraPlugins }: B
     name: "Mashta",
     slug: "mashta",
     scheme: "mashta",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["android", "ios"],
     orientation: "portrait",
     userInterfaceStyle: "light",

@@ -4,9 +4,15 @@ import i18next from "i18next";
 import path from "node:path";
 import type { Browser, ViewportSize } from "playwright-core";
 import { openPhone, type Phone } from "./phone";
+import { walkCampPage } from "./walks/campPage";
+import { walkFinding } from "./walks/finding";
+import { walkListing } from "./walks/listing";
+import { walkModerating } from "./walks/moderating";
 import { walkAsNewcomer } from "./walks/newcomer";
+import { walkPhotos } from "./walks/photos";
 import { walkAsPioneer } from "./walks/pioneer";
-import { walkThroughProfiles } from "./walks/profile";
+import { walkProfile } from "./walks/profile";
+import { walkReviewing } from "./walks/reviewing";
 
 /** Each walk starts on Welcome, and leaves the data as it found it. */
 type Walks = Record<string, (phone: Phone) => Promise<void>>;
@@ -15,7 +21,13 @@ export const EMPTY_WALKS: Walks = { pioneer: walkAsPioneer };
 
 export const SAMPLE_WALKS: Walks = {
   newcomer: walkAsNewcomer,
-  profile: walkThroughProfiles,
+  finding: walkFinding,
+  campPage: walkCampPage,
+  reviewing: walkReviewing,
+  listing: walkListing,
+  photos: walkPhotos,
+  moderating: walkModerating,
+  profile: walkProfile,
 };
 
 type WalkOptions = { previewUrl: string; viewport: ViewportSize; folder: string };

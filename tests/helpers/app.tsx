@@ -1,10 +1,13 @@
 import { onlineManager } from "@tanstack/react-query";
 import { configure, render, screen } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
+import { updateCurrentUser, type User } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore/lite";
+import { setImmediate } from "node:timers/promises";
 import { App } from "../../apps/mobile/App";
 import type { Services } from "../../apps/mobile/src/services/services";
 import { storedSignIn } from "../../apps/mobile/src/services/storedSignIn";
+import { openSession } from "../../apps/mobile/src/stores/session";
 import { functionUrl } from "../../dev/emulators/address";
 import { connectToEmulators } from "../../dev/emulators/connect";
 import { fakeGeocoder } from "../../dev/fakes/fakeGeocoder";
@@ -35,6 +38,14 @@ beforeEach(() => {
 });
 afterEach(closeApp);
 
+/** Leaves on the phone what an earlier sign-in would have. That is quicker than the screens. */
+export async function storeSignIn(user: User) {
+  const { auth } = connectToEmulators(emulatorAddress(), storedSignIn());
+  await updateCurrentUser(auth, user);
+  await deleteApp(auth.app);
+  (await openSession()).setState({ uid: user.uid, workOwner: user.uid });
+}
+
 /** Starts the whole app on the emulators, with the fakes or whichever services the test hands in. */
 export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}) {
   const fakes = { mediaStore: createFakeMediaStore(), photoFolder: createMemoryPhotoFolder() };
@@ -56,7 +67,11 @@ export async function openApp(handedIn: Partial<Omit<Services, "firebase">> = {}
       unmount();
       // React Query keeps this in a global, which a real restart would not.
       onlineManager.setOnline(true);
+      // Deleting the app cancels its requests, which a killed app would not live to log.
+      const log = jest.spyOn(console, "warn").mockImplementation();
       await deleteApp(firebase.auth.app);
+      await setImmediate();
+      log.mockRestore();
     };
     await screen.findAllByRole("button");
   }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { signIn, tap } from "./actions";
-import { openApp } from "./app";
+import { tap } from "./actions";
+import { openApp, storeSignIn } from "./app";
 import type { Person } from "./world";
 
 type HandedIn = Parameters<typeof openApp>[0];
@@ -12,9 +12,8 @@ export async function openAsGuest() {
 }
 
 export async function openAs(person: Person, handedIn?: HandedIn) {
-  const app = await openApp(handedIn);
-  await signIn(person);
-  return app;
+  await storeSignIn(person.auth.currentUser);
+  return openApp(handedIn);
 }
 
 /** From the list or the saved camps, to a camp whose details have loaded. */

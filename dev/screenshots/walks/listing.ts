@@ -4,7 +4,7 @@ import { LOGINS } from "../../samples/people";
 import type { Phone } from "../phone";
 import { shootSheet, signIn } from "../steps";
 
-export async function walkThroughListing(phone: Phone) {
+export async function walkListing(phone: Phone) {
   await signIn(phone, LOGINS.manager);
   await phone.tap(t("myCamps.title"));
   await phone.shoot("my-camps");

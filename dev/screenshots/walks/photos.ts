@@ -5,7 +5,7 @@ import { pictureOf, SCENE_CAPTIONS } from "../../samples/pictures";
 import type { Phone } from "../phone";
 import { shootSheet, signIn } from "../steps";
 
-export async function walkThroughPhotos(phone: Phone) {
+export async function walkPhotos(phone: Phone) {
   await signIn(phone, LOGINS.manager);
   await phone.tap(t("myCamps.title"));
   await addPhotosToANewCamp(phone);

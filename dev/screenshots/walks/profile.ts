@@ -3,7 +3,7 @@ import { LOGINS, SUSPENDED_OWNER, type Person } from "../../samples/people";
 import type { Phone } from "../phone";
 import { shootScreen, shootSheet, signIn } from "../steps";
 
-export async function walkThroughProfiles(phone: Phone) {
+export async function walkProfile(phone: Phone) {
   await phone.tap(t("welcome.guest"));
   await phone.tap(t("profile.title"));
   await phone.shoot("guest");

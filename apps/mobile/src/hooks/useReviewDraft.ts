@@ -1,11 +1,9 @@
-import { Problem, problemOf, type ProblemCode, type Review, type ReviewForm } from "@mashta/domain";
+import { Problem, mayHaveLanded, type Review, type ReviewForm } from "@mashta/domain";
 import isEqual from "lodash/isEqual";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { usePhoneCache } from "../context/appContexts";
 import { matchesForm, useOwnReview, useOwnReviewActions } from "./useOwnReview";
-
-const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"];
 
 /** The user's saved review of a camp, with their unsaved changes on top. Those are persisted. */
 export function useReviewDraft(campId: string) {
@@ -43,7 +41,7 @@ export function useReviewDraft(campId: string) {
     try {
       return await actions.save(form, draft.revision);
     } catch (error) {
-      if (!UNKNOWN_OUTCOMES.includes(problemOf(error))) unsavedReviews.put(draft);
+      if (!mayHaveLanded(error)) unsavedReviews.put(draft);
       throw error;
     }
   }
