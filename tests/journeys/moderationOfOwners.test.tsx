@@ -138,7 +138,9 @@ describe("suspending", () => {
 
     await tap("Terms and privacy");
 
-    await see(/phone numbers on its camps are held .* even after the account is deleted/);
+    await see(
+      /phone numbers on its camps.* when it was hidden, are held .* even after the account is deleted/,
+    );
   });
 });
 

@@ -13,7 +13,7 @@ export const en = {
     },
     moderation: {
       title: "Hiding and suspension",
-      body: "Supervisors hide what breaks these terms. Once one of your camps is hidden, your next camps wait for approval. Supervisors can also suspend an account: its camps and reviews are hidden, and it can only browse or be deleted. The phone numbers on its camps are held until the suspension is lifted, even after the account is deleted. A camp that takes up a held number waits for approval.",
+      body: "Supervisors hide what breaks these terms. Once one of your camps is hidden, your next camps wait for approval, and so does a camp whose name, phone number or location you change. Supervisors can also suspend an account: its camps and reviews are hidden, and it can only browse or be deleted. The phone numbers on its camps, and any that a camp had when it was hidden, are held until the suspension is lifted, even after the account is deleted. A camp that takes up a held number waits for approval.",
     },
     stored: {
       title: "What we store",
@@ -29,7 +29,7 @@ export const en = {
     },
     deleting: {
       title: "Deleting your data",
-      body: "You can delete your account at any time, from Profile in the app. Your camps, their photos, your reviews, your reports and your sign-in go with it. Your name stays in the lists of people who blocked you, and a supervisor's album photos and decisions stay. If the account is suspended, the reason and its held phone numbers stay too, without your name.",
+      body: "You can delete your account at any time, from Profile in the app. Your camps, their photos, your reviews, your reports and your sign-in go with it. Your name stays in the lists of people who blocked you, and a supervisor's album photos and decisions stay. If the account is suspended or a supervisor has hidden one of its camps, the reason stays and those phone numbers are held, without your name.",
     },
     credits: {
       title: "Credits",
@@ -51,7 +51,7 @@ export const ar: InArabic<typeof en> = {
     },
     moderation: {
       title: "الإخفاء والإيقاف",
-      body: "يخفي المشرفون ما يخالف هذه الشروط، وإذا أُخفي أحد مخيماتك انتظرت مخيماتك التالية موافقتهم. وللمشرفين إيقاف الحساب، فتُخفى مخيماته وتقييماته، ولا يبقى لصاحبه إلا التصفح أو حذف الحساب. تبقى أرقام جوال مخيماته محجوزة إلى أن يُرفع الإيقاف، حتى بعد حذف الحساب، وأي مخيم يستخدم رقمًا بعد حجزه ينتظر الموافقة.",
+      body: "يخفي المشرفون ما يخالف هذه الشروط، وإذا أُخفي أحد مخيماتك انتظرت مخيماتك التالية موافقتهم، وكذلك أي مخيم تغيّر اسمه أو رقم جواله أو موقعه. وللمشرفين إيقاف الحساب، فتُخفى مخيماته وتقييماته، ولا يبقى لصاحبه إلا التصفح أو حذف الحساب. تبقى أرقام جوال مخيماته، ومنها رقم المخيم وقت إخفائه، محجوزة إلى أن يُرفع الإيقاف، حتى بعد حذف الحساب، وأي مخيم يستخدم رقمًا بعد حجزه ينتظر الموافقة.",
     },
     stored: {
       title: "ما نحفظه",
@@ -67,7 +67,7 @@ export const ar: InArabic<typeof en> = {
     },
     deleting: {
       title: "حذف بياناتك",
-      body: "يمكنك حذف حسابك في أي وقت من صفحة «حسابي» في التطبيق، فتُحذف معه مخيماتك وصورها وتقييماتك وبلاغاتك وبيانات دخولك. يبقى اسمك في قوائم من حظروك، وتبقى صور الألبوم والقرارات التي أضافها المشرف. وإذا كان الحساب موقوفًا بقي سبب الإيقاف وأرقام الجوال المحجوزة، دون اسمك.",
+      body: "يمكنك حذف حسابك في أي وقت من صفحة «حسابي» في التطبيق، فتُحذف معه مخيماتك وصورها وتقييماتك وبلاغاتك وبيانات دخولك. يبقى اسمك في قوائم من حظروك، وتبقى صور الألبوم والقرارات التي أضافها المشرف. وإذا كان الحساب موقوفًا أو أخفى مشرف أحد مخيماته، بقي السبب وحُجزت أرقام الجوال المعنية، دون اسمك.",
     },
     credits: {
       title: "المصادر",
