@@ -63,7 +63,7 @@ describe("reporting", () => {
 
   test("a review can be reported again after the first report was dismissed", async () => {
     await reportTarget(owner, targetRefOf(review), "Rude");
-    await dismissReports(await supervisor(), targetRefOf(review));
+    await dismissReports(await supervisor(), targetRefOf(review), await storedIn("reports"));
     await openAs(owner);
     await openCamp();
 
@@ -195,6 +195,18 @@ describe("deciding", () => {
 
     await see("No reports waiting");
     expect(await storedIn("camps")).toMatchObject([{ status: "published", reported: false }]);
+  });
+
+  test("dismissing shows a report that arrived after the card was read, and closes none", async () => {
+    await report(camp, "Closed");
+    await openModeration();
+    await see(/Closed/);
+    await report(camp, "Took my deposit");
+
+    await tap("Dismiss");
+
+    await see(/Took my deposit/);
+    expect(await storedIn("reports")).toMatchObject([{ open: true }, { open: true }]);
   });
 
   test("a reported reply's card says so, and removes the reply alone", async () => {

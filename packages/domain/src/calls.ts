@@ -89,7 +89,7 @@ export const CALLS = {
   unhideTarget: { takes: hideable, gives: z.null() },
   /** `newestSeenAt` is the `createdAt` of the newest report that the supervisor has read. */
   dismissReports: {
-    takes: targetRefSchema.extend({ newestSeenAt: z.number().optional() }),
+    takes: targetRefSchema.extend({ newestSeenAt: z.number() }),
     gives: z.null(),
   },
   /** `revision` is the one that the supervisor looked at. */

@@ -120,8 +120,10 @@ export function unhideTarget(firebase: FirebaseHandles, target: HideableRef) {
   return call(firebase, "unhideTarget", target);
 }
 
-export function dismissReports(firebase: FirebaseHandles, target: TargetRef) {
-  return call(firebase, "dismissReports", target);
+/** The server refuses this if there is a newer report than those in `seen`. */
+export function dismissReports(firebase: FirebaseHandles, target: TargetRef, seen: Report[]) {
+  const newestSeenAt = Math.max(0, ...seen.map((report) => report.createdAt));
+  return call(firebase, "dismissReports", { ...target, newestSeenAt });
 }
 
 export function approveCamp(firebase: FirebaseHandles, { id, revision }: Camp) {

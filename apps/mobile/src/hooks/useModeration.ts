@@ -3,6 +3,7 @@ import {
   isCampIdOf,
   isReview,
   type Camp,
+  type Report,
   type Target,
   type TargetRef,
 } from "@mashta/domain";
@@ -122,7 +123,8 @@ export function useModerationActions() {
     hide: (target: HideableRef, reason: string) =>
       decide(moderationApi.hideTarget(firebase, target, reason)),
     unhide: (target: HideableRef) => decide(moderationApi.unhideTarget(firebase, target)),
-    dismiss: (target: TargetRef) => decide(moderationApi.dismissReports(firebase, target)),
+    dismiss: (target: TargetRef, seen: Report[]) =>
+      decide(moderationApi.dismissReports(firebase, target, seen)),
     approve: (camp: Camp) => decide(moderationApi.approveCamp(firebase, camp)),
     suspend: (userId: string, reason: string) =>
       decide(moderationApi.suspendAccount(firebase, userId, reason)),

@@ -1,4 +1,11 @@
-import { isReview, replyRefOf, targetRefOf, type Review, type Target } from "@mashta/domain";
+import {
+  isReview,
+  replyRefOf,
+  targetRefOf,
+  type Report,
+  type Review,
+  type Target,
+} from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { useSheet } from "../../context/SheetContext";
 import { useModerationActions, type HideableRef } from "../../hooks/useModeration";
@@ -21,27 +28,27 @@ export function HideButton(target: HideableRef) {
   );
 }
 
-export function HideOrDismiss({ target }: { target: Target }) {
+export function HideOrDismiss({ target, reports }: { target: Target; reports: Report[] }) {
   const { t } = useTranslation();
   const { dismiss } = useModerationActions();
   return (
     <ActionButton
       label={t("moderation.dismiss")}
-      action={() => dismiss(targetRefOf(target))}
+      action={() => dismiss(targetRefOf(target), reports)}
       doneMessage={t("moderation.dismissedDone")}
       beside={<HideButton {...targetRefOf(target)} />}
     />
   );
 }
 
-export function RemoveReplyOrDismiss({ review }: { review: Review }) {
+export function RemoveReplyOrDismiss({ review, reports }: { review: Review; reports: Report[] }) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { dismiss } = useModerationActions();
   return (
     <ActionButton
       label={t("moderation.dismiss")}
-      action={() => dismiss(replyRefOf(review))}
+      action={() => dismiss(replyRefOf(review), reports)}
       doneMessage={t("moderation.dismissedDone")}
       beside={
         <Button

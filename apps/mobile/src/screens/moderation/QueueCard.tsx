@@ -1,4 +1,4 @@
-import { isReview, type AccountSummary, type Review, type Target } from "@mashta/domain";
+import { isReview, type AccountSummary, type Review } from "@mashta/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "../../components/controls/Menu";
@@ -54,7 +54,7 @@ export function QueueCard({ target, reports, isAboutReply, writerId, accounts }:
       )}
       {reports.length > 0 && <Reasons reports={reports} />}
       {mayDecide ? (
-        <Decisions target={target} isAboutReply={isAboutReply} />
+        <Decisions target={target} reports={reports} isAboutReply={isAboutReply} />
       ) : (
         <Caption>{t("problems.ownContentDecision")}</Caption>
       )}
@@ -78,8 +78,12 @@ function ReviewFacts({ review }: { review: Review }) {
   );
 }
 
-function Decisions({ target, isAboutReply }: { target: Target; isAboutReply: boolean }) {
-  if (isAboutReply && isReview(target)) return <RemoveReplyOrDismiss review={target} />;
+type DecisionsProps = Pick<QueueCardProps, "target" | "reports" | "isAboutReply">;
+
+function Decisions({ target, reports, isAboutReply }: DecisionsProps) {
+  if (isAboutReply && isReview(target)) {
+    return <RemoveReplyOrDismiss review={target} reports={reports} />;
+  }
   if (target.status === "hidden") return <ApproveOrUnhide target={target} />;
-  return <HideOrDismiss target={target} />;
+  return <HideOrDismiss target={target} reports={reports} />;
 }
