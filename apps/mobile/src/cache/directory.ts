@@ -29,7 +29,7 @@ const indexSchema = z.object({
 type Index = z.infer<typeof indexSchema>;
 
 /** The index is undefined until the server has been reached once. */
-export type DirectoryState = { index: Index | undefined; pages: Record<string, DirectoryPage> };
+type DirectoryState = { index: Index | undefined; pages: Record<string, DirectoryPage> };
 
 /** Whether the phone has every page. Only then does a missing card mean an unlisted camp. */
 export function isComplete({ index, pages }: DirectoryState): boolean {

@@ -1,13 +1,10 @@
-import { problemOf, type Camp, type ParsedCampForm, type ProblemCode } from "@mashta/domain";
+import { mayHaveLanded, problemOf, type Camp, type ParsedCampForm } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useCampActions } from "../../hooks/useOwnCamps";
 import { formToSave } from "../../stores/typedCampForm";
 import type { EditorForm } from "./useCampForm";
 import type { EditedCamp } from "./useEditedCamp";
 import type { UnsavedWork } from "./useUnsavedWork";
-
-/** After any other failure, the save was refused or never left the phone. */
-const UNKNOWN_OUTCOMES: ProblemCode[] = ["timedOut", "serverError", "unexpected"];
 
 export type Saving = ReturnType<typeof useSaveCamp>;
 
@@ -24,7 +21,7 @@ export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorF
         const typed = formToSave(form.getValues());
         return await actions.save({ campId, revision: madeFrom, form: typed });
       } catch (error) {
-        if (!UNKNOWN_OUTCOMES.includes(problemOf(error))) work.setSentRevision(sentEarlier);
+        if (!mayHaveLanded(error)) work.setSentRevision(sentEarlier);
         throw error;
       }
     },
