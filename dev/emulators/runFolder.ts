@@ -33,7 +33,7 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
     // Java's optimising compiler costs a short run more time than it saves.
     JAVA_TOOL_OPTIONS: "-XX:TieredStopAtLevel=1",
     METADATA_SERVER_DETECTION: "none",
-    // Or the CLI tells whatever listens on port 40001 of each start and stop.
+    // Otherwise the CLI tells whatever listens on port 40001 of each start and stop.
     VSCODE_WEBHOOK_PORT: String(config.emulators.hub.port),
     // Finds the functions through a file, where it would take a port that another run may want.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
