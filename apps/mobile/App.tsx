@@ -53,7 +53,7 @@ function Screens() {
   );
 }
 
-/** What goes on whichever screen is open. It has no children, so its updates render nothing. */
+/** Work that runs on every screen. It has no children, so its updates re-render nothing else. */
 function BackgroundWork() {
   useFollowSignIn();
   useRunUploads();

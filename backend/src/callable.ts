@@ -21,7 +21,7 @@ type Handler<Name extends CallName> = (
 ) => Promise<CallResult<Name>>;
 
 // Seen through this type, a call's name tells TypeScript what its schema returns.
-const CONTRACT: { [Name in CallName]: { takes: z.ZodType<CallData<Name>> } } = CALLS;
+const CONTRACT: { [Name in CallName]: { input: z.ZodType<CallData<Name>> } } = CALLS;
 
 /** A function for signed-in users that takes what `CALLS[name]` says, and refuses with a code. */
 export function callable<Name extends CallName>(
@@ -32,7 +32,7 @@ export function callable<Name extends CallName>(
   return onCall({ ...DEFAULTS, ...options }, async ({ auth, data }) => {
     try {
       if (!auth) throw new Problem("signInRequired");
-      const parsed = CONTRACT[name].takes.safeParse(data);
+      const parsed = CONTRACT[name].input.safeParse(data);
       if (!parsed.success) throw new Problem(problemOfMessage(parsed.error.issues[0]?.message));
       return await handler(auth.uid, parsed.data, auth.token);
     } catch (error) {

@@ -1,6 +1,6 @@
 import { Problem } from "@mashta/domain";
 
-/** Refuses a change that was made from anything but what is stored, such as a stalled request. */
+/** Refuses a change whose revision is not the stored one, such as a request that arrives late. */
 export function requireRevision(stored: number, named: number): void {
   if (named !== stored) throw new Problem("staleRevision");
 }

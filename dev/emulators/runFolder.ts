@@ -35,7 +35,7 @@ export async function prepareRunFolder(listenOn: EmulatorAddress, watchBackend: 
     METADATA_SERVER_DETECTION: "none",
     // Otherwise the CLI tells whatever listens on port 40001 of each start and stop.
     VSCODE_WEBHOOK_PORT: String(config.emulators.hub.port),
-    // Finds the functions through a file, where it would take a port that another run may want.
+    // Discovers the functions through a file. The default uses a port that another run may need.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
     FUNCTIONS_DISCOVERY_TIMEOUT: "60",
     // The emulator starts a Node process for each simultaneous call. Queueing is far quicker.

@@ -89,7 +89,7 @@ describe.each([
   ["reviews", 50, "dailyReviews", (user, { other }) => reviewBy(user, other)],
   ["reports", 50, "dailyReports", (user, { other }) => user.reportTarget(complaintAbout(other))],
   ["photos", 500, "dailyPhotos", (user, { own }) => user.reserveCampPhoto(newPhoto(own, "photo"))],
-])("a day's %s", (kind, max, problem, add) => {
+])("%s per day", (kind, max, problem, add) => {
   let user;
   const newCamps = async () => ({
     own: await draftCamp(user),
@@ -101,7 +101,7 @@ describe.each([
     await overwrite(`users/${user.uid}`, { [`today.${kind}`]: max - 1 });
   });
 
-  test(`end at ${max}, though the last may be repeated`, async () => {
+  test(`are limited to ${max}, not counting repeats`, async () => {
     const last = await newCamps();
     await add(user, last);
 
@@ -164,7 +164,7 @@ describe("deleting an account", () => {
     await expectConsistentDatabase();
   });
 
-  test("takes its tombstones, and the reports and decisions that outlasted its content", async () => {
+  test("deletes its tombstones, and the reports and decisions about what it had deleted", async () => {
     const [user, other] = [await manager(), await manager()];
     const [ownCamp, otherCamp] = [await publishedCamp(user), await publishedCamp(other)];
     await other.direct.reportTarget(complaintAbout(await reviewBy(user, otherCamp)));
@@ -200,14 +200,22 @@ describe("deleting an account", () => {
     expect(await storedCamp(camp)).toMatchObject({ reported: true });
   });
 
-  test("leaves the general album whole, and takes a supervisor's unfinished uploads", async () => {
+  test("leaves the general album whole", async () => {
+    const user = await supervisor();
+    const photo = await albumPhoto(user);
+
+    await user.deleteAccount({});
+
+    expect(await storedIn("albumPhotos")).toEqual([photo]);
+  });
+
+  test("deletes a supervisor's unfinished uploads", async () => {
     const user = await supervisor();
     const photo = await albumPhoto(user);
     await user.direct.reserveAlbumPhoto({ photoId: "unfinished" });
 
     await user.deleteAccount({});
 
-    expect(await storedIn("albumPhotos")).toEqual([photo]);
     expect(await storedIn("media")).toMatchObject([{ storageKey: photo.storageKey }]);
   });
 

@@ -125,7 +125,7 @@ describe("saving a camp", () => {
     expect(await outcomeOf(owner.saveCamp(newCamp(owner)))).toBe("accepted");
   });
 
-  test("as new is open to a supervisor", async () => {
+  test("for the first time is allowed for a supervisor", async () => {
     await setSupervisor(owner.email, true);
 
     expect(await owner.saveCamp(newCamp(owner))).toMatchObject({ status: "published" });

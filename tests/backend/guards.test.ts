@@ -212,7 +212,7 @@ describe("another's document", () => {
 
 describe("a malformed payload", () => {
   const idFields = EVERY_CALL.flatMap((name) =>
-    Object.keys(CALLS[name].takes.shape)
+    Object.keys(CALLS[name].input.shape)
       .filter((field) => field.endsWith("Id"))
       .map((field) => [name, field]),
   );
@@ -229,7 +229,7 @@ describe("a malformed payload", () => {
     expectRefusal("saveReview", { with: { stars } }, "starsRequired"),
   );
 
-  test.each(EVERY_CALL.filter((name) => "revision" in CALLS[name].takes.shape))(
+  test.each(EVERY_CALL.filter((name) => "revision" in CALLS[name].input.shape))(
     "%s requires a revision",
     (name) => expectRefusal(name, { with: { revision: undefined } }, "invalidInput"),
   );

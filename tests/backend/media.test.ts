@@ -194,10 +194,15 @@ describe("a suspended owner", () => {
 describe("cancelling an upload", () => {
   beforeEach(() => uploadPlainPhoto());
 
-  test("drops its bytes, and succeeds when repeated", async () => {
+  test("drops its bytes", async () => {
     await cancelUpload(owner, key);
 
     await expectNoBytes();
+  });
+
+  test("succeeds when repeated", async () => {
+    await cancelUpload(owner, key);
+
     expect((await cancelUpload(owner, key)).status).toBe(200);
   });
 

@@ -130,7 +130,7 @@ describe("a version 1.0 database, once migrated,", () => {
       await expectConsistentDatabase();
     });
 
-    test("clears a number that they published on the second run", async () => {
+    test("a second run adds a phone number that they published to the camp's clearance", async () => {
       await overwrite(`camps/${camp.id}`, { phone: "+966557654321" });
 
       await migrate();

@@ -193,7 +193,7 @@ describe("a hidden review", () => {
     expect(await storedCamp(camp)).toMatchObject(NO_RATING);
   });
 
-  test("counts once again, however often it is unhidden", async () => {
+  test("is added back to the rating only once when unhidden twice", async () => {
     await moderator.unhideTarget(targetRefOf(review));
     await moderator.unhideTarget(targetRefOf(review));
 

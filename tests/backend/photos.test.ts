@@ -70,7 +70,7 @@ describe("a camp's photo", () => {
     expect(await outcomeOf(settling)).toBe("notAllowed");
   });
 
-  test("leaves no reservation when deleted under a key of its store's", async () => {
+  test("leaves no reservation when deleted, even if the store returned its own key", async () => {
     const photo = await pendingPhoto(owner, camp);
     const storageKey = `camps/${photo.storageKey}.jpg`;
     await owner.settleCampPhoto({ ...idsOf(photo), uploadState: "uploaded", storageKey });
@@ -113,7 +113,19 @@ describe("a camp's photo", () => {
     expect(response.camp.photoKeys).toEqual([first.storageKey, second.storageKey]);
   });
 
-  test("moves to the front when listed, past unknown ids and before the unlisted", async () => {
+  test("is reordered as requested, with unknown ids ignored and omitted photos last", async () => {
+    for (const id of ["a", "b", "c", "d"]) await uploadedPhoto(owner, camp, id);
+
+    const response = await owner.reorderCampPhotos({
+      campId: camp.id,
+      photoIds: ["d", "x", "b", "d"],
+    });
+
+    expect(response.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
+    expect((await storedIn("photos")).map(({ order }) => order)).toEqual([2, 1, 3, 0]);
+  });
+
+  test("has its new order on the camp and the card", async () => {
     for (const id of ["a", "b", "c", "d"]) await uploadedPhoto(owner, camp, id);
 
     const response = await owner.reorderCampPhotos({
@@ -122,8 +134,6 @@ describe("a camp's photo", () => {
     });
 
     const keys = response.photos.map((photo) => photo.storageKey);
-    expect(response.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
-    expect((await storedIn("photos")).map(({ order }) => order)).toEqual([2, 1, 3, 0]);
     expect(await storedCamp(camp)).toMatchObject({ photoKeys: keys });
     expect(await storedCard(camp)).toMatchObject({ coverKey: keys[0] });
   });
@@ -146,12 +156,19 @@ describe("a camp's photo", () => {
     });
   });
 
-  test("leaves no bytes when deleted, and the next is the cover", async () => {
-    const [cover, next] = [await uploadedPhoto(owner, camp), await uploadedPhoto(owner, camp)];
+  test("leaves no bytes when deleted", async () => {
+    const cover = await uploadedPhoto(owner, camp);
 
     await owner.deleteCampPhoto(idsOf(cover));
 
     expect(await tracesOf(cover.storageKey)).toEqual([]);
+  });
+
+  test("makes the next one the cover when it is deleted", async () => {
+    const [cover, next] = [await uploadedPhoto(owner, camp), await uploadedPhoto(owner, camp)];
+
+    await owner.deleteCampPhoto(idsOf(cover));
+
     expect(await storedCard(camp)).toMatchObject({ coverKey: next.storageKey });
   });
 

@@ -81,7 +81,7 @@ describe("deleting a review", () => {
     review = await reviewBy(author, camp);
   });
 
-  test("brings the dash back when it was the only one", async () => {
+  test("leaves the camp with no average when it was the only one", async () => {
     const response = await author.deleteReview({ campId: camp.id, revision: 1 });
 
     expect([response, await storedCard(camp)].map(formatAverage)).toEqual(["—", "—"]);
@@ -124,10 +124,15 @@ describe("the owner's reply", () => {
     expect(review).toMatchObject({ revision: 1, updatedAt: review.createdAt });
   });
 
-  test("stays when the review is edited, and is known to be the older", async () => {
+  test("stays when the review is edited", async () => {
     const edited = await reviewBy(author, camp, 1);
 
     expect(edited.reply).toBe("Thank you");
+  });
+
+  test("is known to be older than an edit that follows it", async () => {
+    const edited = await reviewBy(author, camp, 1);
+
     expect([review, edited].map(isEditedSinceReply)).toEqual([false, true]);
   });
 

@@ -120,7 +120,7 @@ test("an account that has been deleted cannot be suspended", async () => {
 test.each([
   ["camp", () => camp, storedCamp],
   ["review", () => review, storedReview],
-])("unhiding a suspended account's %s leaves it to the suspension", async (_, target, read) => {
+])("unhiding a suspended account's %s does not make it visible", async (_, target, read) => {
   await moderator.direct.hideTarget(complaintAbout(target()));
   await suspend();
 
@@ -194,7 +194,7 @@ describe("a lift that was interrupted", () => {
     await expectConsistentDatabase();
   });
 
-  test("does not leave a review hidden for good that is deleted and written again", async () => {
+  test("makes a review visible if its author deletes it and writes it again", async () => {
     await user.direct.deleteReview({ campId: reviewedCamp.id, revision: 1 });
 
     expect(await reviewBy(user, reviewedCamp)).toMatchObject({ status: "visible" });

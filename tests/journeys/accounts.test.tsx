@@ -64,7 +64,7 @@ describe("registering", () => {
     await skipSeconds(31);
   }
 
-  test("a name and role that are changed before Retry hold", async () => {
+  test("Retry saves a name and role that were changed after the first try", async () => {
     await registerAndLoseResponse();
 
     await fillIn("Name", "Another name");
@@ -77,7 +77,7 @@ describe("registering", () => {
     ]);
   });
 
-  test("a password that is changed before Retry holds", async () => {
+  test("Retry saves a password that was changed after the first try", async () => {
     await registerAndLoseResponse();
 
     await fillIn("Password", "another password");
@@ -276,14 +276,23 @@ test("a phone in a third language starts in Arabic", async () => {
   await see("المتابعة كزائر");
 });
 
-test("the language switches at once and is remembered", async () => {
-  const app = await openAsGuest();
+test("the language switches at once", async () => {
+  await openAsGuest();
   await tap("Profile");
 
   await tap("Language");
   await tap("العربية", "radio");
 
   await see("تواصل معنا");
+});
+
+test("the language is remembered after a restart", async () => {
+  const app = await openAsGuest();
+  await tap("Profile");
+
+  await tap("Language");
+  await tap("العربية", "radio");
+
   await app.restart();
   await see("لا توجد مخيمات بعد");
 });

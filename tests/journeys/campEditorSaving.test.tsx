@@ -412,7 +412,7 @@ describe("a new camp", () => {
   });
 });
 
-test("a form is not taken for a deleted camp's when the persisted list is older", async () => {
+test("a camp that is missing from an outdated cached list is not treated as deleted", async () => {
   app = await openAs(owner);
   await tap("My camps");
   await see("You have no camps yet");

@@ -6,7 +6,7 @@ import { dropRequests, holdResponse } from "../helpers/interruptions";
 import { openAs, openAsGuest, see, seeInOrder, seeNo, valueOf } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp } from "../helpers/world";
 
-const SEARCH = "Search by camp name or number";
+const SEARCH = "Search by camp name, place or number";
 const CAMP_NAMES = /^\w+ Camp$/;
 const NEWEST_FIRST = ["Far Camp", "Dear Camp", "Near Camp"];
 

@@ -110,7 +110,7 @@ describe("deleting an account", () => {
   });
 });
 
-test("a sign-out on a hanging signal holds, even if the app is killed straight after", async () => {
+test("signing out on a hanging connection persists, even if the app is killed straight after", async () => {
   const app = await openAs(await camper());
   await app.restart(() => setSignal("hanging"));
   await signOut();

@@ -36,12 +36,19 @@ describe("the next camp of an owner whose camp was hidden", () => {
     waiting = await publishedCamp(owner, { name: "Second Try" });
   });
 
-  test("its owner sees that it waits, and why the first is hidden", async () => {
+  test("its owner sees that it waits", async () => {
     await openAs(owner);
 
     await tap("My camps");
 
     await see(/^Waiting for review/);
+  });
+
+  test("its owner sees why the first camp is hidden", async () => {
+    await openAs(owner);
+
+    await tap("My camps");
+
     await see("Hidden by a supervisor: False photos");
   });
 

@@ -49,16 +49,24 @@ async function aMonthWithNoSignal() {
 }
 
 describe("a cold start a month later, with no signal", () => {
-  test("the person is still signed in, and the banner tells the data's age", async () => {
+  test("the person is still signed in", async () => {
     const app = await openAs(owner);
     await see("My camps");
     await see("Sidra Camp");
 
     await app.restart(aMonthWithNoSignal);
 
-    await see("Last updated a month ago");
     await tap("Profile");
     await see(owner.email);
+  });
+
+  test("the banner gives the age of the data", async () => {
+    const app = await openAs(owner);
+    await see("Sidra Camp");
+
+    await app.restart(aMonthWithNoSignal);
+
+    await see("Last updated a month ago");
   });
 
   test("the list can be searched, sorted and filtered", async () => {
@@ -69,7 +77,7 @@ describe("a cold start a month later, with no signal", () => {
     await see("4 camps");
     await app.restart(aMonthWithNoSignal);
 
-    await fillIn("Search by camp name or number", "sidra");
+    await fillIn("Search by camp name, place or number", "sidra");
     await tap("Sort by: Newest");
     await tap("Price: low to high", "radio");
     await tap("Filters");
@@ -160,12 +168,19 @@ describe("the banner", () => {
     await seeNo(/offline/i);
   });
 
-  test("with nothing cached the list says that it is offline, and loads when it can", async () => {
+  test("with nothing cached, the list says that it is offline", async () => {
     await setSignal("offline");
     await openAsGuest();
 
     await see("You are offline");
     await seeNo("No camps yet");
+  });
+
+  test("a list that never loaded loads when the signal is back", async () => {
+    await setSignal("offline");
+    await openAsGuest();
+
+    await see("You are offline");
 
     await setSignal("online");
     await see("Sidra Camp");

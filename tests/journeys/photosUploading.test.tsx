@@ -54,7 +54,7 @@ describe("the queue", () => {
     await seeTile("Photo 1 of 1 · Uploaded");
   });
 
-  test("offline, a camp of 19 photos that were never loaded takes one of three", async () => {
+  test("offline, photos that were never loaded still count toward the limit of 20", async () => {
     await fillWithPhotos(owner, camp, 19);
     await openAs(owner);
     await tap("My camps");

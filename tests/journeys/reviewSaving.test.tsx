@@ -307,7 +307,7 @@ describe("a review's requests out of order", () => {
     expect(await valueOf(COMMENT)).toBe("Newer");
   });
 
-  test("a review follows a deleted one, whose tombstone is read only on saving", async () => {
+  test("reviewing again after a deletion reads the tombstone only on Save", async () => {
     await deleteReview(author, await reviewBy(author, camp));
     const tombstoneReads = countRequests("deletedReviews");
     await openCampAs(author);

@@ -171,9 +171,20 @@ describe("reading reviews", () => {
     expect(screen.getByLabelText("5 stars · 0 reviews")).toBeOnTheScreen();
   });
 
-  test("only an edited review says so, as does the reply that came before the edit", async () => {
+  test("only an edited review says that it was edited", async () => {
     const author = await camper();
     await reviewBy(await camper(), camp);
+    await reviewBy(author, camp, { stars: 5 });
+    await reviewBy(author, camp, { stars: 1, comment: "Noisy" });
+    await openAsGuest();
+
+    await openCamp();
+
+    await seeInOrder(/^Edited/, ["Edited just now"]);
+  });
+
+  test("a reply says when it came before an edit", async () => {
+    const author = await camper();
     const review = await reviewBy(author, camp, { stars: 5 });
     await replyTo(owner, review, "Thank you for five stars");
     await reviewBy(author, camp, { stars: 1, comment: "Noisy" });
@@ -181,7 +192,6 @@ describe("reading reviews", () => {
 
     await openCamp();
 
-    await seeInOrder(/^Edited/, ["Edited just now"]);
     await see("Written before the review was edited");
   });
 

@@ -12,7 +12,7 @@ function upgrade(camp: Camp): Camp {
     ...withHiddenBy(camp),
     nameNormalized: normalizeName(camp.name),
     facilities: [...new Set(camp.facilities.map(storedFacility))],
-    // Details that a phone stored before there were counts read as 0, and must lose to the card.
+    // Details cached by version 1.0 default to 0, so start at 1 to make the card count as newer.
     changeCount: Math.max(camp.changeCount, 1),
   };
 }

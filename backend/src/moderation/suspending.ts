@@ -116,7 +116,7 @@ async function readImpartialSupervisor(tx: Transaction, uid: string, userId: str
   return supervisor;
 }
 
-/** Each review follows the account as it is by then, so runs that overlap still end right. */
+/** Reads the account again per review, so an overlapping suspend and lift stay consistent. */
 async function updateReviewsBy(userId: string): Promise<void> {
   for await (const { id, campId } of everyDocument(reviews.where("authorId", "==", userId))) {
     await transact(async (tx) => {

@@ -39,7 +39,7 @@ function editedReview(review: Review, author: Account, save: ReviewSave): Review
   };
 }
 
-/** It continues from a deleted review: its revisions, its open reports and its being hidden. */
+/** Inherits the revisions, open reports and hidden state of the author's deleted review, if any. */
 async function newReview(tx: Transaction, author: Account, save: ReviewSave): Promise<Review> {
   const { campId, revision, stars, comment } = save;
   const id = reviewIdFor(campId, author.id);

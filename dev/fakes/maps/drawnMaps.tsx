@@ -15,7 +15,7 @@ import { project, type Size } from "./projection";
 /** A map's size until it is laid out, which under Jest it never is. */
 export const UNMEASURED_SIZE: Size = { width: 390, height: 600 };
 
-// React Native tells where a press landed in the first way, a browser's click in the second.
+// A React Native press has `locationX` and `locationY`. A browser click has the two offsets.
 const tapSchema = z.union([
   z
     .object({ locationX: z.number(), locationY: z.number() })

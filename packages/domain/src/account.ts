@@ -22,7 +22,7 @@ export const accountSchema = z.object({
     photos: z.int(),
     camps: z.int().default(0),
   }),
-  /** Its camps that a supervisor has hidden, deleted ones too. Any of them holds its next camps. */
+  /** Its camps that a supervisor hid, even deleted ones. If any, its new camps need approval. */
   hiddenCampIds: z.array(z.string()).default([]),
   /** The phone number that each of those camps had when it was hidden, by camp id. */
   hiddenCampPhones: z.record(z.string(), z.string()).default({}),

@@ -41,71 +41,71 @@ const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSche
  * Every call is safe to repeat, though a repeated save is refused with `staleRevision`.
  */
 export const CALLS = {
-  createAccount: { takes: newAccountSchema, gives: accountSchema },
-  becomeManager: { takes: nothing, gives: accountSchema },
-  deleteAccount: { takes: nothing, gives: z.null() },
+  createAccount: { input: newAccountSchema, output: accountSchema },
+  becomeManager: { input: nothing, output: accountSchema },
+  deleteAccount: { input: nothing, output: z.null() },
 
   saveCamp: {
-    takes: oneCamp.extend({ revision, form: campFormSchema }),
-    gives: campSchema,
+    input: oneCamp.extend({ revision, form: campFormSchema }),
+    output: campSchema,
   },
-  setCampPaused: { takes: oneCamp.extend({ revision, paused: z.boolean() }), gives: campSchema },
-  confirmCamp: { takes: oneCamp, gives: campSchema },
-  deleteCamp: { takes: oneCamp.extend({ revision }), gives: z.null() },
+  setCampPaused: { input: oneCamp.extend({ revision, paused: z.boolean() }), output: campSchema },
+  confirmCamp: { input: oneCamp, output: campSchema },
+  deleteCamp: { input: oneCamp.extend({ revision }), output: z.null() },
 
   saveReview: {
-    takes: oneCamp.extend({ ...reviewFormSchema.shape, revision }),
-    gives: z.object({ camp: campSchema, review: reviewSchema }),
+    input: oneCamp.extend({ ...reviewFormSchema.shape, revision }),
+    output: z.object({ camp: campSchema, review: reviewSchema }),
   },
   /** Returns the camp, or null when the caller may no longer read it. */
-  deleteReview: { takes: oneCamp.extend({ revision }), gives: campSchema.nullable() },
-  saveReply: { takes: oneReview.extend({ reply: replyField, revision }), gives: reviewSchema },
-  deleteReply: { takes: oneReview.extend({ revision }), gives: reviewSchema },
+  deleteReview: { input: oneCamp.extend({ revision }), output: campSchema.nullable() },
+  saveReply: { input: oneReview.extend({ reply: replyField, revision }), output: reviewSchema },
+  deleteReply: { input: oneReview.extend({ revision }), output: reviewSchema },
 
   reserveCampPhoto: {
-    takes: oneCampPhoto.extend({ width: edge, height: edge }),
-    gives: campPhotoSchema,
+    input: oneCampPhoto.extend({ width: edge, height: edge }),
+    output: campPhotoSchema,
   },
   settleCampPhoto: {
-    takes: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]), storageKey }),
-    gives: campAndPhotos,
+    input: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]), storageKey }),
+    output: campAndPhotos,
   },
   /** `previousIds` is the order that the move was made from. */
   reorderCampPhotos: {
-    takes: oneCamp.extend({ photoIds, previousIds: photoIds.default([]) }),
-    gives: campAndPhotos,
+    input: oneCamp.extend({ photoIds, previousIds: photoIds.default([]) }),
+    output: campAndPhotos,
   },
-  deleteCampPhoto: { takes: oneCampPhoto, gives: campAndPhotos },
+  deleteCampPhoto: { input: oneCampPhoto, output: campAndPhotos },
 
-  reserveAlbumPhoto: { takes: oneAlbumPhoto, gives: z.object({ storageKey: z.string() }) },
+  reserveAlbumPhoto: { input: oneAlbumPhoto, output: z.object({ storageKey: z.string() }) },
   addAlbumPhoto: {
-    takes: oneAlbumPhoto.extend({ caption: captionField, storageKey }),
-    gives: albumPhotoSchema,
+    input: oneAlbumPhoto.extend({ caption: captionField, storageKey }),
+    output: albumPhotoSchema,
   },
-  deleteAlbumPhoto: { takes: oneAlbumPhoto, gives: z.null() },
+  deleteAlbumPhoto: { input: oneAlbumPhoto, output: z.null() },
 
-  reportTarget: { takes: targetRefSchema.extend({ reason: reasonField }), gives: z.null() },
-  hideTarget: { takes: hideable.extend({ reason: reasonField }), gives: z.null() },
-  unhideTarget: { takes: hideable, gives: z.null() },
+  reportTarget: { input: targetRefSchema.extend({ reason: reasonField }), output: z.null() },
+  hideTarget: { input: hideable.extend({ reason: reasonField }), output: z.null() },
+  unhideTarget: { input: hideable, output: z.null() },
   /** `newestSeenAt` is the `createdAt` of the newest report that the supervisor has read. */
   dismissReports: {
-    takes: targetRefSchema.extend({ newestSeenAt: z.number() }),
-    gives: z.null(),
+    input: targetRefSchema.extend({ newestSeenAt: z.number() }),
+    output: z.null(),
   },
   /** `revision` is the one that the supervisor looked at. */
-  approveCamp: { takes: oneCamp.extend({ revision }), gives: z.null() },
-  suspendAccount: { takes: oneUser.extend({ reason: reasonField }), gives: z.null() },
-  liftSuspension: { takes: oneUser, gives: z.null() },
+  approveCamp: { input: oneCamp.extend({ revision }), output: z.null() },
+  suspendAccount: { input: oneUser.extend({ reason: reasonField }), output: z.null() },
+  liftSuspension: { input: oneUser, output: z.null() },
   /** Leaves out the accounts that have been deleted. */
   describeAccounts: {
-    takes: z.strictObject({ userIds: z.array(idSchema).max(50) }),
-    gives: z.array(accountSummarySchema),
+    input: z.strictObject({ userIds: z.array(idSchema).max(50) }),
+    output: z.array(accountSummarySchema),
   },
 };
 
 export type CallName = keyof typeof CALLS;
 /** What the phone sends. */
-export type CallInput<Name extends CallName> = z.input<(typeof CALLS)[Name]["takes"]>;
+export type CallInput<Name extends CallName> = z.input<(typeof CALLS)[Name]["input"]>;
 /** What the function works with, after parsing. */
-export type CallData<Name extends CallName> = z.output<(typeof CALLS)[Name]["takes"]>;
-export type CallResult<Name extends CallName> = z.output<(typeof CALLS)[Name]["gives"]>;
+export type CallData<Name extends CallName> = z.output<(typeof CALLS)[Name]["input"]>;
+export type CallResult<Name extends CallName> = z.output<(typeof CALLS)[Name]["output"]>;

@@ -84,7 +84,7 @@ describe("a city", () => {
     expect(inCity("روضة خريم", [thumamah, khuraim])).toEqual([khuraim]);
   });
 
-  test("is offered with the number of camps that it gives, the most named first", () => {
+  test("is listed earlier the more camps name it", () => {
     const inRiyadh = sampleCard({ city: "الرياض", lat: 24.3, lng: 47 });
 
     expect(citiesOf([thumamah, khuraim, inRiyadh, inRiyadh], null).slice(0, 3)).toEqual([

@@ -2,7 +2,7 @@ import type { InArabic } from "./inArabic";
 
 export const en = {
   list: {
-    search: "Search by camp name or number",
+    search: "Search by camp name, place or number",
     searchHint: "Name, place or number",
     clearSearch: "Clear search",
     count_one: "1 camp",

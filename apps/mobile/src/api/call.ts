@@ -4,7 +4,7 @@ import type { z } from "zod";
 import type { FirebaseHandles } from "../services/firebase";
 import { freshToken, request } from "../services/network";
 
-const CONTRACT: { [Name in CallName]: { gives: z.ZodType<CallResult<Name>> } } = CALLS;
+const CONTRACT: { [Name in CallName]: { output: z.ZodType<CallResult<Name>> } } = CALLS;
 
 export async function call<Name extends CallName>(
   { auth, functions }: FirebaseHandles,
@@ -17,6 +17,6 @@ export async function call<Name extends CallName>(
     const { data } = await httpsCallable(functions, name)(input);
     // A response that comes after sign-out would put private data back on the phone.
     if (auth.currentUser?.uid !== uid) throw new Problem("signInRequired");
-    return CONTRACT[name].gives.parse(data);
+    return CONTRACT[name].output.parse(data);
   });
 }

@@ -4,7 +4,7 @@ import type { FirebaseHandles } from "../services/firebase";
 import { call } from "./call";
 import { readAll } from "./documents";
 
-/** A badge counts no further. */
+/** The most new reviews that are counted per camp. */
 const MOST_NEW_REVIEWS = 100;
 
 export function fetchOwnCamps({ db }: FirebaseHandles, uid: string) {

@@ -41,3 +41,17 @@ test.each([
 
   expect(cache.queryClient.getQueryData(keys.camp("owner-1")) !== undefined).toBe(stays);
 });
+
+test("a draft whose read ends after sign-out is not cached", async () => {
+  const cache = await signedInWithUnsavedForm();
+  const queryKey = keys.camp("owner-1");
+  const slowRead = cache.queryClient.query({
+    queryKey,
+    queryFn: async () => sampleCamp({ status: "draft" }),
+  });
+
+  endSession(cache, "signOut");
+
+  await Promise.allSettled([slowRead]);
+  expect(cache.queryClient.getQueryData(queryKey)).toBeUndefined();
+});

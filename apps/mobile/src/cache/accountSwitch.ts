@@ -2,10 +2,12 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Session } from "../stores/session";
 import { cachedCamps, queriesAbout } from "./campDetails";
 import type { PhoneCache } from "./phoneCache";
-import { PRIVATE } from "./queryKeys";
+import { keys, PRIVATE } from "./queryKeys";
 
 function removePrivateQueries(queryClient: QueryClient) {
   queryClient.removeQueries({ queryKey: [PRIVATE] });
+  // A read that is still under way could bring a draft back.
+  void queryClient.cancelQueries({ queryKey: keys.allCamps, type: "inactive" });
   // Drafts and hidden camps go too, and so do camps found gone, which the next account may see.
   for (const { campId, details } of cachedCamps(queryClient)) {
     if (details?.status !== "published") queryClient.removeQueries(queriesAbout(campId));

@@ -36,16 +36,16 @@ export function isOlderThanCard(details: Camp | null | undefined, card: Card): b
   return !details || details.changeCount < card.changeCount;
 }
 
-/** After a refresh of the directory, invalidates or drops the details that it shows to be old. */
+/** After a refresh: invalidates outdated details, and drops unlisted and least recent ones. */
 export function expireCampDetails({ queryClient, directory, savedCamps }: PhoneCache) {
-  const held = directory.store.getState();
-  const cards = new Map(allCards(held.pages).map((card) => [card.id, card]));
+  const stored = directory.store.getState();
+  const cards = new Map(allCards(stored.pages).map((card) => [card.id, card]));
   const drop = (campId: string) =>
     queryClient.removeQueries({ ...queriesAbout(campId), type: "inactive" });
 
   for (const { campId, details } of cachedCamps(queryClient)) {
     const card = cards.get(campId);
-    const isUnlisted = !card && isComplete(held) && details?.status === "published";
+    const isUnlisted = !card && isComplete(stored) && details?.status === "published";
     const isOutdated = card && isOlderThanCard(details, card);
     if (isUnlisted || details === null) drop(campId);
     if (isUnlisted || isOutdated) void queryClient.invalidateQueries(queriesAbout(campId));

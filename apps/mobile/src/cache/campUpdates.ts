@@ -12,7 +12,7 @@ export function updateCard(
   const card = camp && cardOf(camp);
   if (card) directory.setCard(card);
   else directory.removeCard(campId);
-  // A page that is on its way may be older than this.
+  // A page that is downloading now may overwrite this card with an older one, so refresh again.
   if (refresher.status.getState().isFetching) void refresher.refresh();
 }
 

@@ -4,7 +4,7 @@ import { createStore } from "zustand";
 import type { DirectoryPage } from "../api/directoryApi";
 import { cacheRows } from "./rows";
 
-/** No page on the server has this version, so the next refresh fetches one that has it. */
+/** Matches no version on the server, so the next refresh downloads a page marked with it. */
 const OUTDATED = "outdated";
 
 const CARD_FIELDS = cardSchema.keyof().options.join();
@@ -92,14 +92,15 @@ export async function openDirectory() {
 
     /** Does nothing if the phone's card is at least as new. */
     setCard(card: Card) {
-      const held = findCard(store.getState(), card.id);
-      if (held && held.changeCount >= card.changeCount) return;
-      changeCards(card.campNumber, (cards) => [...cards.filter((other) => other !== held), card]);
+      const stored = findCard(store.getState(), card.id);
+      if (stored && stored.changeCount >= card.changeCount) return;
+      changeCards(card.campNumber, (cards) => [...cards.filter((other) => other !== stored), card]);
     },
 
     removeCard(campId: string) {
-      const held = findCard(store.getState(), campId);
-      if (held) changeCards(held.campNumber, (cards) => cards.filter((other) => other !== held));
+      const stored = findCard(store.getState(), campId);
+      if (stored)
+        changeCards(stored.campNumber, (cards) => cards.filter((other) => other !== stored));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { campSchema, reviewSchema } from "@mashta/domain";
-import { partialMatchKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { hashKey, partialMatchKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 import { keys } from "./queryKeys";
 import { cacheRows } from "./rows";
@@ -7,6 +7,7 @@ import { cacheRows } from "./rows";
 /** The queries that together would outgrow one row, with the schema that checks each. */
 const QUERIES_WITH_OWN_ROW = [
   { keyStart: keys.allCamps, schema: campSchema },
+  // Only the newest reviews are a plain array. The paged list under the same prefix is not stored.
   { keyStart: keys.allReviews, schema: z.array(reviewSchema) },
   { keyStart: keys.allOwnCamps, schema: z.array(campSchema) },
 ];
@@ -30,8 +31,10 @@ export async function persistQueryRows(queryClient: QueryClient) {
   const rows = cacheRows("mashta.query.", rowSchema);
 
   for (const row of await Promise.all((await rows.names()).map(rows.read))) {
-    const data = row && schemaOf(row.queryKey)?.safeParse(row.data).data;
-    if (row && data) queryClient.setQueryData(row.queryKey, data, { updatedAt: row.updatedAt });
+    if (!row) continue;
+    const data = schemaOf(row.queryKey)?.safeParse(row.data).data;
+    if (data) queryClient.setQueryData(row.queryKey, data, { updatedAt: row.updatedAt });
+    else void rows.remove(hashKey(row.queryKey));
   }
 
   queryClient.getQueryCache().subscribe((event) => {

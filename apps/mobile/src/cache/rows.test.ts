@@ -11,7 +11,7 @@ test("a row that does not match its schema is dropped", async () => {
   expect(await textRows().names()).toEqual([]);
 });
 
-test("a value that Android could not read back replaces its row with none", async () => {
+test("writing a value too large for Android to read deletes its row", async () => {
   await textRows().write("first", "short");
 
   await textRows().write("first", "ﷺ".repeat(700_000));

@@ -17,7 +17,8 @@ export function cacheRows<Value>(prefix: string, schema: z.ZodType<Value>) {
     remove,
 
     async names(): Promise<string[]> {
-      const keys = (await getAllKeys()).filter((key) => key.startsWith(prefix));
+      const allKeys = await getAllKeys().catch(logUnexpected);
+      const keys = (allKeys ?? []).filter((key) => key.startsWith(prefix));
       return keys.map((key) => key.slice(prefix.length));
     },
 

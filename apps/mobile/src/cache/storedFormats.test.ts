@@ -46,12 +46,15 @@ describe("saved camps of version 1", () => {
   });
 });
 
-test("work that cannot be read is set aside before the next write replaces it", async () => {
+test.each([
+  ["is damaged", "{ cut short"],
+  ["has a version with no migration", '{"version":9,"state":{"forms":[]}}'],
+])("a row of work that %s is backed up before it is overwritten", async (_, row) => {
   jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-  await AsyncStorage.setItem("mashta.savedCamps", "{ cut short");
+  await AsyncStorage.setItem("mashta.unsavedForms", row);
   const cache = await openPhoneCache({ photoFolder: createMemoryPhotoFolder() });
 
-  cache.savedCamps.add(null, { id: "owner-1", name: "Sidra Camp" });
+  cache.unsavedForms.clear();
 
-  expect(await AsyncStorage.getItem("mashta.savedCamps.unreadable")).toBe("{ cut short");
+  expect(await AsyncStorage.getItem("mashta.unsavedForms.unreadable")).toBe(row);
 });

@@ -9,13 +9,13 @@ import type { ReadStatus } from "./useReadStatus";
 
 /** A card for every published camp that the phone knows of. This never starts a request. */
 export function useCards(): Card[] {
-  const pages = useStore(usePhoneCache().directory.store, (held) => held.pages);
+  const pages = useStore(usePhoneCache().directory.store, (stored) => stored.pages);
   return useMemo(() => allCards(pages), [pages]);
 }
 
 export function useCard(campId: string): Card | undefined {
-  const held = useStore(usePhoneCache().directory.store);
-  return useMemo(() => findCard(held, campId), [held, campId]);
+  const stored = useStore(usePhoneCache().directory.store);
+  return useMemo(() => findCard(stored, campId), [stored, campId]);
 }
 
 export function useIsDirectoryComplete(): boolean {

@@ -4,7 +4,7 @@ import { useIsAccountUnfinished } from "../hooks/useAccount";
 import { useSessionEndedBy } from "../hooks/useSession";
 import { only } from "./routes";
 
-/** The screens where nobody is interrupted in the middle of reading a camp or filling in a form. */
+/** `AccountGate` redirects only from these, so it never interrupts a camp's page or its editor. */
 export const GATED_SCREENS = [
   "CampList",
   "Profile",

@@ -22,7 +22,7 @@ const PROBLEM_BY_FIREBASE_CODE: Record<string, ProblemCode> = {
   "auth/email-already-in-use": "emailInUse",
   // Only a registration that is tried again, much later and with another password, gets this.
   "auth/requires-recent-login": "emailInUse",
-  // What a sign-in that was given up ends with.
+  // Thrown when the app blocks a sign-in that was abandoned or timed out.
   "auth/login-blocked": "signInRequired",
   "auth/invalid-email": "emailInvalid",
   "auth/weak-password": "passwordLength",

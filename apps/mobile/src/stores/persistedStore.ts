@@ -15,12 +15,17 @@ type Format<State> = {
 
 /** State that is read from its own storage key at start, and written back on every change. */
 export async function openPersistedStore<State>(format: Format<State>): Promise<StoreApi<State>> {
+  const { getItem, removeItem, setItem } = AsyncStorage;
   const store = createStore<State>()(
     persist(() => format.empty, {
       name: format.key,
       version: format.version,
-      storage: createJSONStorage(() => AsyncStorage),
-      migrate: format.migrate,
+      storage: createJSONStorage(() => ({
+        getItem,
+        removeItem,
+        setItem: (key, json) => setItem(key, json).catch(logUnexpected),
+      })),
+      migrate: format.migrate ?? refuseOtherVersion,
       merge: (stored) => format.schema.parse(stored ?? format.empty),
       skipHydration: true,
       onRehydrateStorage: () => (_state, error) => error && logUnexpected(error),
@@ -31,7 +36,12 @@ export async function openPersistedStore<State>(format: Format<State>): Promise<
   return store;
 }
 
-/** An unreadable row opens as empty. This copy outlasts the next write, for a release to repair. */
+/** Without a `migrate`, zustand would open such a row as empty and report success. */
+function refuseOtherVersion(_stored: unknown, storedVersion: number): never {
+  throw new Error(`There is no migration from version ${storedVersion}.`);
+}
+
+/** Backs up an unreadable row before it is overwritten, so that a later release can recover it. */
 async function setAside(key: string) {
   await AsyncStorage.setItem(`${key}.unreadable`, (await AsyncStorage.getItem(key)) ?? "");
 }

@@ -10,7 +10,7 @@ const unsavedFormSchema = z.object({
   changes: typedFormSchema.partial(),
   /** What the form held before the first change. */
   original: typedFormSchema.partial().optional(),
-  /** The revision that was named by a save with no known outcome. */
+  /** The revision that was sent with a save whose outcome is still unknown. */
   sentRevision: z.int().optional(),
 });
 export type UnsavedForm = z.infer<typeof unsavedFormSchema>;

@@ -23,6 +23,7 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   let isRunning = false;
 
   async function reserve(photo: QueuedPhoto) {
+    // Offline no request is sent, so the photo can still be deleted without the server.
     if (onlineManager.isOnline()) queue.update(photo.id, { state: "pending", mayBeOnServer: true });
     queue.update(photo.id, { storageKey: await stepsFor(photo.campId).reserve(photo) });
   }

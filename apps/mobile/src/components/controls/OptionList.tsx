@@ -7,7 +7,7 @@ import { OptionRow } from "./Menu";
 type OptionListProps<Value> = {
   header?: ReactElement;
   options: { value: Value; label: string; aside?: string }[];
-  /** For an aside that takes work, so that it is worked out only for the rows that show. */
+  /** The text beside an option. It is a function so that only rendered rows compute it. */
   asideOf?: (value: Value) => string;
   chosen: Value;
   onChoose: (value: Value) => void;

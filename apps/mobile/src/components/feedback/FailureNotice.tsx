@@ -14,7 +14,7 @@ export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
   const [dealtWith, setDealtWith] = useState<Error | null>(null);
   if (!error || error === dealtWith) return null;
 
-  /** A step that removes the cause somewhere else, so the notice must not be here afterwards. */
+  /** An action that fixes the cause on another screen. Pressing it also hides this notice. */
   const remedy = (label: string, go: () => unknown): NoticeAction => ({
     label,
     onPress() {

@@ -35,7 +35,7 @@ export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
       numColumns={columns}
       columnWrapperStyle={columns === 2 ? styles.gap : undefined}
-      // Spacing by `gap` would be left out of the list's sums for the rows that it has unmounted.
+      // Not `gap`: FlatList ignores that when it computes the height of unmounted rows.
       ItemSeparatorComponent={RowGap}
       contentContainerStyle={padding}
       ListHeaderComponent={header}

@@ -28,7 +28,7 @@ export function useSaveCamp(edited: EditedCamp, work: UnsavedWork, form: EditorF
     onSuccess: work.drop,
   });
 
-  /** A tag that stayed in its text field would show twice after a save with no response lands. */
+  /** Adds half-typed tags to their lists. Otherwise a lost response would show them twice. */
   function addTypedTags({ facilities, features }: ParsedCampForm) {
     form.setValue("facilities", facilities);
     form.setValue("features", features);

@@ -40,7 +40,7 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
 
   function change<Field extends keyof TypedForm>(field: Field, value: TypedForm[Field]) {
     const { [field]: earlier, ...others } = latest().changes;
-    // A field that is typed back stays touched while a save with its other value may still land.
+    // A reverted field still counts as changed while an unconfirmed save could overwrite it.
     const isTouched = !isEqual(value, base[field]) || (mayStillLand && earlier !== undefined);
     unsavedForms.put({ ...latest(), changes: isTouched ? { ...others, [field]: value } : others });
   }
