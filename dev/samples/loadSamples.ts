@@ -55,10 +55,11 @@ export async function loadSamples(address: EmulatorAddress): Promise<void> {
     pMap(REVIEWERS, clientOf, IN_TURN),
     addGeneralAlbum(supervisor),
   ]);
-  await Promise.all([
-    pMap(camps, (camp) => addReviews(camp, reviewers), IN_TURN),
-    pMap(camps, ({ owner, campId, scenes }) => addCampPhotos(owner, campId, scenes), IN_TURN),
-  ]);
+  // One after the other, because the emulator can fail one of two simultaneous writes to a camp.
+  for (const camp of camps) {
+    await addReviews(camp, reviewers);
+    await addCampPhotos(camp.owner, camp.campId, camp.scenes);
+  }
 
   for (const { name, campId, owner } of camps) {
     if (name === REPORTED_CAMP) {

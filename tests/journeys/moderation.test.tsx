@@ -93,7 +93,8 @@ describe("reporting", () => {
 
 describe("what Moderation shows", () => {
   test("the button counts what is reported", async () => {
-    await Promise.all([report(camp, "Fraud"), report(review, "Rude")]);
+    await report(camp, "Fraud");
+    await report(review, "Rude");
 
     await openAs(await supervisor());
 
@@ -103,7 +104,8 @@ describe("what Moderation shows", () => {
   test("each tab counts what it holds", async () => {
     await report(review, "Rude");
     await hide(await publishedCamp(owner));
-    await Promise.all([publishedCamp(owner), publishedCamp(owner)]);
+    await publishedCamp(owner);
+    await publishedCamp(owner);
 
     await openModeration();
 

@@ -30,7 +30,20 @@ export function guest() {
  */
 export function directCalls(uid: string, { signedInAt = Date.now(), instance = backend } = {}) {
   const auth = { uid, token: { auth_time: signedInAt / 1000 } };
-  return callsThrough((name, data) => instance[name].run({ auth, data }));
+  return callsThrough((name, data) => withLockRetry(() => instance[name].run({ auth, data })));
+}
+
+/**
+ * When a read loses a deadlock, Firestore says that the "transaction has expired", and the Admin SDK
+ * runs it again. The emulator uses other words, which the SDK does not know, so it is run again here.
+ */
+async function withLockRetry(call: () => Promise<unknown>) {
+  try {
+    return await call();
+  } catch (error) {
+    if (!error.message.includes("Transaction is invalid or closed")) throw error;
+    return withLockRetry(call);
+  }
 }
 
 /** Somebody who has a sign-in and no account yet. */
