@@ -11,6 +11,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { fetchCamp } from "../api/campsApi";
 import * as ownCampsApi from "../api/ownCampsApi";
+import { settleWrite } from "../api/settleWrite";
 import { showChangedCamp, showDeletedCamp } from "../cache/campUpdates";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices } from "../context/appContexts";
@@ -38,22 +39,22 @@ export function useCampActions() {
   const { firebase } = useServices();
   const cache = usePhoneCache();
 
-  /** A write that is refused as stale has still succeeded if the camp holds what it sent. */
-  async function settle(campId: string, write: Promise<Camp>, holdsIt: (camp: Camp) => boolean) {
-    const camp = await write.catch(async (error: unknown) => {
-      if (problemOf(error) === "campGone") return null;
-      if (problemOf(error) !== "staleRevision") throw error;
-      const latest = await fetchCamp(firebase, campId);
-      if (!latest || holdsIt(latest)) return latest;
-      showChangedCamp(cache, latest);
-      throw error;
-    });
-    if (!camp) {
-      showDeletedCamp(cache, campId);
-      throw new Problem("campGone");
-    }
-    showChangedCamp(cache, camp);
+  async function readAgain(campId: string) {
+    const camp = await fetchCamp(firebase, campId);
+    if (!camp) throw new Problem("campGone");
     return camp;
+  }
+
+  async function settle(campId: string, write: Promise<Camp>, holdsIt: (camp: Camp) => boolean) {
+    try {
+      const { latest, hasSucceeded } = await settleWrite(write, () => readAgain(campId), holdsIt);
+      showChangedCamp(cache, latest);
+      if (!hasSucceeded) throw new Problem("staleRevision");
+      return latest;
+    } catch (error) {
+      if (problemOf(error) === "campGone") showDeletedCamp(cache, campId);
+      throw error;
+    }
   }
 
   return {

@@ -1,13 +1,7 @@
-import {
-  cleanParagraphs,
-  isCampIdOf,
-  Problem,
-  problemOf,
-  type Review,
-  type ReviewForm,
-} from "@mashta/domain";
+import { cleanParagraphs, isCampIdOf, Problem, type Review, type ReviewForm } from "@mashta/domain";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import * as reviewsApi from "../api/reviewsApi";
+import { settleWrite } from "../api/settleWrite";
 import { showChangedCamp } from "../cache/campUpdates";
 import { replaceQuery } from "../cache/patchQuery";
 import { keys } from "../cache/queryKeys";
@@ -42,45 +36,42 @@ export function useOwnReviewActions(campId: string) {
     return uid;
   }
 
-  function show(review: Review | null) {
-    replaceQuery(cache.queryClient, keys.ownReview(uid, campId), review);
-    void cache.queryClient.invalidateQueries({ queryKey: keys.reviews(campId) });
-  }
-
-  /** The revision is also stale after a write that arrived but whose response was lost. */
-  async function refetchIfStale(error: unknown): Promise<Review | null> {
-    if (problemOf(error) !== "staleRevision") throw error;
-    const latest = await reviewsApi.fetchOwnReview(firebase, campId, authorId());
+  function readAgain() {
     void refreshCamp();
-    show(latest);
-    return latest;
+    return reviewsApi.fetchOwnReview(firebase, campId, authorId());
   }
 
-  /** `seenRevision` is null for a new review. `isSaved` is false if another write came first. */
+  async function settle(
+    write: Promise<Review | null>,
+    holdsIt: (latest: Review | null) => boolean,
+  ) {
+    const outcome = await settleWrite(write, readAgain, holdsIt);
+    replaceQuery(cache.queryClient, keys.ownReview(uid, campId), outcome.latest);
+    void cache.queryClient.invalidateQueries({ queryKey: keys.reviews(campId) });
+    return outcome;
+  }
+
+  /** `seenRevision` is null for a new review. It does not succeed if another write came first. */
   async function save(form: ReviewForm, seenRevision: number | null) {
     const revision =
       seenRevision ?? (await reviewsApi.fetchFirstRevision(firebase, campId, authorId()));
-    try {
-      const { camp, review } = await reviewsApi.saveReview(firebase, campId, revision, form);
-      show(review);
-      showChangedCamp(cache, camp);
-      return { latest: review, isSaved: true };
-    } catch (error) {
-      const latest = await refetchIfStale(error);
-      return { latest, isSaved: matchesForm(latest, form) };
-    }
+    const write = reviewsApi
+      .saveReview(firebase, campId, revision, form)
+      .then(({ camp, review }) => {
+        showChangedCamp(cache, camp);
+        return review;
+      });
+    return settle(write, (latest) => matchesForm(latest, form));
   }
 
   async function remove(review: Review) {
-    try {
-      const camp = await reviewsApi.deleteReview(firebase, review);
-      show(null);
+    const write = reviewsApi.deleteReview(firebase, review).then((camp) => {
       if (camp) showChangedCamp(cache, camp);
       else void refreshCamp();
-    } catch (error) {
-      const latest = await refetchIfStale(error);
-      if (latest !== null) throw error;
-    }
+      return null;
+    });
+    const { hasSucceeded } = await settle(write, (latest) => latest === null);
+    if (!hasSucceeded) throw new Problem("staleRevision");
   }
 
   return { save, remove };

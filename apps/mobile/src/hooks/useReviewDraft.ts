@@ -47,8 +47,8 @@ export function useReviewDraft(campId: string) {
   }
 
   async function save() {
-    const { latest, isSaved } = await send();
-    if (isSaved) return discard();
+    const { latest, hasSucceeded } = await send();
+    if (hasSucceeded) return discard();
     // The author is now shown the newer review, so their next save may replace it.
     unsavedReviews.put({ ...draft, revision: latest?.revision ?? null, wasSent: false });
     throw new Problem(latest && draft.revision === null ? "reviewExists" : "staleRevision");
