@@ -45,6 +45,7 @@ export const deleteAlbumPhoto = callable("deleteAlbumPhoto", album.deleteAlbumPh
 export const reportTarget = callable("reportTarget", reporting.reportTarget);
 export const hideTarget = callable("hideTarget", deciding.hideTarget);
 export const unhideTarget = callable("unhideTarget", deciding.unhideTarget);
+export const removeReply = callable("removeReply", deciding.removeReply);
 export const dismissReports = callable("dismissReports", deciding.dismissReports);
 export const approveCamp = callable("approveCamp", deciding.approveCamp);
 export const suspendAccount = callable("suspendAccount", suspending.suspendAccount, SWEEPING);

@@ -1,5 +1,6 @@
 import { targetRefOf } from "@mashta/domain";
 import { call } from "@mashta/mobile/src/api/call";
+import { hideTarget, suspendAccount } from "@mashta/mobile/src/api/moderationApi";
 import memoize from "lodash/memoize";
 import pMap from "p-map";
 import type { EmulatorAddress } from "../emulators/address";
@@ -44,8 +45,7 @@ export async function loadSamples(address: EmulatorAddress): Promise<void> {
     const camp = await addCamp(owner, sample, index + 1);
     // Hidden straight away, so that its owner's next camp waits.
     if (sample.name === HELD_OWNERS_CAMPS.hidden) {
-      const reason = "الصور لا تطابق المخيم";
-      await call(supervisor, "hideTarget", { ...targetRefOf(camp), reason });
+      await hideTarget(supervisor, targetRefOf(camp), "الصور لا تطابق المخيم");
     }
     return { ...sample, owner, campId: camp.id };
   }
@@ -67,8 +67,7 @@ export async function loadSamples(address: EmulatorAddress): Promise<void> {
       await call(camper, "reportTarget", { targetKind: "camp", targetId: campId, reason });
       await addQuarrel(campId, { owner, author: await clientOf(COPYING_OWNER), reader: camper });
     } else if (name === SUSPENDED_OWNERS_CAMP) {
-      const reason = "يطلب عربونًا لمخيم لا يملكه";
-      await call(supervisor, "suspendAccount", { userId: owner.uid, reason });
+      await suspendAccount(supervisor, owner.uid, "يطلب عربونًا لمخيم لا يملكه");
     } else if (name === MANAGERS_CAMPS.unconfirmed) {
       await backdateCamp(campId, Date.now() - FOUR_MONTHS_MS);
     }

@@ -21,6 +21,7 @@ import {
   uploadedPhoto,
 } from "./helpers/content";
 import { overwrite, stored, storedCamp, storedCard, storedIn, tracesOf } from "./helpers/database";
+import { hide } from "./helpers/decisions";
 import { camper, directCalls, manager, outcomeOf, signedUp, supervisor } from "./helpers/people";
 
 beforeEach(clearEmulators);
@@ -155,7 +156,7 @@ describe("deleting an account", () => {
     await pendingPhoto(user, await draftCamp(user));
     await reviewBy(await camper(), ownCamp);
     await user.direct.reportTarget(complaintAbout(otherCamp));
-    await (await supervisor()).direct.hideTarget(complaintAbout(await reviewBy(user, otherCamp)));
+    await hide(await supervisor(), await reviewBy(user, otherCamp));
 
     await user.deleteAccount({});
 

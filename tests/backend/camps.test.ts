@@ -26,6 +26,7 @@ import {
   storedIn,
   tracesOf,
 } from "./helpers/database";
+import { hide } from "./helpers/decisions";
 import { plainPhoto } from "./helpers/images";
 import { upload } from "./helpers/mediaClient";
 import { camper, manager, outcomeOf, supervisor, type Person } from "./helpers/people";
@@ -153,7 +154,7 @@ test("photos, reviews and hiding do not make a camp's details look fresh", async
 
   await uploadedPhoto(owner, camp);
   await reviewBy(await camper(), camp);
-  await (await supervisor()).direct.hideTarget(complaintAbout(camp));
+  await hide(await supervisor(), camp);
 
   expect(await storedCamp(camp)).toMatchObject({ updatedAt: camp.updatedAt });
 });
@@ -195,7 +196,7 @@ describe("deleting a camp", () => {
     await uploadedPhoto(owner, camp);
     await pendingPhoto(owner, camp);
     await owner.direct.reportTarget(complaintAbout(await reviewBy(await camper(), camp)));
-    await (await supervisor()).direct.hideTarget(complaintAbout(await reviewBy(author, camp)));
+    await hide(await supervisor(), await reviewBy(author, camp));
     await deleteReviewBy(author, camp);
 
     await owner.deleteCamp({ campId: camp.id, revision: 1 });

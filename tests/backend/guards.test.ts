@@ -31,6 +31,7 @@ const SUPERVISORS_CALLS = [
   "deleteAlbumPhoto",
   "hideTarget",
   "unhideTarget",
+  "removeReply",
   "dismissReports",
   "approveCamp",
   "suspendAccount",
@@ -81,12 +82,13 @@ function goodCall(name: string): [Person, object] {
     addAlbumPhoto: [supervisor, { photoId, caption: "A new caption" }],
     deleteAlbumPhoto: [supervisor, { photoId }],
     reportTarget: [author, complaintAbout(camp)],
-    hideTarget: [supervisor, complaintAbout(review)],
-    unhideTarget: [supervisor, targetRefOf(world.hidden.camp)],
+    hideTarget: [supervisor, { ...complaintAbout(review), decisionCount: 0 }],
+    unhideTarget: [supervisor, { ...targetRefOf(world.hidden.camp), decisionCount: 1 }],
+    removeReply: [supervisor, { reviewId: review.id, revision: 1 }],
     dismissReports: [supervisor, dismissalOf(targetRefOf(camp))],
     approveCamp: [supervisor, { campId: world.waiting.camp.id, revision: 1 }],
-    suspendAccount: [supervisor, { userId: owner.uid, reason: "Fraud" }],
-    liftSuspension: [supervisor, { userId: suspended.uid }],
+    suspendAccount: [supervisor, { userId: owner.uid, reason: "Fraud", decisionCount: 0 }],
+    liftSuspension: [supervisor, { userId: suspended.uid, decisionCount: 1 }],
     describeAccounts: [supervisor, { userIds: [owner.uid] }],
   }[name];
 }
@@ -162,7 +164,7 @@ describe("another's document", () => {
     expectRefusal(name, { by: world.people.otherManager }, "notAllowed"),
   );
 
-  test.each([...OWNERS_CALLS, "saveReply"])("%s refuses a supervisor", (name) =>
+  test.each([...OWNERS_CALLS, ...REPLY_CALLS])("%s refuses a supervisor", (name) =>
     expectRefusal(name, { by: world.people.supervisor }, "notAllowed"),
   );
 

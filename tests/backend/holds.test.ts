@@ -1,7 +1,5 @@
-import { targetRefOf } from "@mashta/domain";
 import { clearEmulators } from "../helpers/emulators";
 import {
-  complaintAbout,
   COMPLETE,
   deleteCamp,
   draftCamp,
@@ -10,6 +8,7 @@ import {
   setPaused,
 } from "./helpers/content";
 import { storedCamp, storedCard, storedIn } from "./helpers/database";
+import { hide, lift, suspend, unhide } from "./helpers/decisions";
 import { manager, outcomeOf, supervisor } from "./helpers/people";
 
 const WAITING = { status: "hidden", hiddenBy: "hold", hiddenReason: null };
@@ -37,7 +36,7 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
 
   beforeEach(async () => {
     hiddenCamp = await publishedCamp(owner);
-    await moderator.direct.hideTarget(complaintAbout(hiddenCamp));
+    await hide(moderator, hiddenCamp);
   });
 
   test("their next camp waits, and has no card", async () => {
@@ -54,7 +53,7 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
   });
 
   test("their next camp is published if the hidden one has been unhidden", async () => {
-    await moderator.direct.unhideTarget(targetRefOf(hiddenCamp));
+    await unhide(moderator, hiddenCamp);
 
     expect(await publishedCamp(owner)).toMatchObject(PUBLISHED);
   });
@@ -120,7 +119,7 @@ describe("once a supervisor has hidden one of an owner's camps", () => {
     });
 
     test("stays hidden if an approval arrives after a supervisor hid it", async () => {
-      await moderator.direct.hideTarget(complaintAbout(camp));
+      await hide(moderator, camp);
 
       await approve(camp);
 
@@ -146,7 +145,7 @@ describe("the number that a camp had when it was hidden", () => {
 
   beforeEach(async () => {
     camp = await publishedCamp(owner, ITS_NUMBER);
-    await moderator.direct.hideTarget(complaintAbout(camp, "Fraud"));
+    await hide(moderator, camp, "Fraud");
   });
 
   test.each([
@@ -155,7 +154,7 @@ describe("the number that a camp had when it was hidden", () => {
   ])("is held by a suspension, though the camp was %s first", async (_, coverUp) => {
     await coverUp();
 
-    await moderator.direct.suspendAccount({ userId: owner.uid, reason: "Fraud" });
+    await suspend(moderator, owner);
 
     expect(await publishWithIt()).toMatchObject(WAITING);
   });
@@ -172,13 +171,13 @@ describe("the number that a camp had when it was hidden", () => {
   test("is freed when the deleted account's suspension is lifted", async () => {
     await owner.direct.deleteAccount({});
 
-    await moderator.direct.liftSuspension({ userId: owner.uid });
+    await lift(moderator, owner);
 
     expect(await publishWithIt()).toMatchObject(PUBLISHED);
   });
 
   test("is forgotten when the camp is unhidden", async () => {
-    await moderator.direct.unhideTarget(targetRefOf(camp));
+    await unhide(moderator, camp);
 
     await owner.direct.deleteAccount({});
 
@@ -196,7 +195,7 @@ describe("once a suspension holds a phone number", () => {
     [scammer, victim] = await Promise.all([manager(), manager()]);
     victimsCamp = await publishedCamp(victim, HELD);
     await publishedCamp(scammer, HELD);
-    await moderator.direct.suspendAccount({ userId: scammer.uid, reason: "Fraud" });
+    await suspend(moderator, scammer);
   });
 
   test("a new camp with it waits, however it was typed", async () => {
@@ -220,10 +219,10 @@ describe("once a suspension holds a phone number", () => {
   });
 
   test("a hidden camp that changes to it waits when it is unhidden", async () => {
-    await moderator.direct.hideTarget(complaintAbout(earlierCamp));
+    await hide(moderator, earlierCamp);
     await editCamp(owner, earlierCamp, HELD);
 
-    await moderator.direct.unhideTarget(targetRefOf(earlierCamp));
+    await unhide(moderator, earlierCamp);
 
     expect(await storedCamp(earlierCamp)).toMatchObject(WAITING);
   });
@@ -248,15 +247,15 @@ describe("once a suspension holds a phone number", () => {
   test("lifting the suspension frees it, also after the account is deleted", async () => {
     await scammer.direct.deleteAccount({});
 
-    await moderator.direct.liftSuspension({ userId: scammer.uid });
+    await lift(moderator, scammer);
 
     expect(await publishedCamp(owner, HELD)).toMatchObject(PUBLISHED);
   });
 
   test("lifting one of two suspensions that hold it does not free it", async () => {
-    await moderator.direct.suspendAccount({ userId: victim.uid, reason: "A mistake" });
+    await suspend(moderator, victim);
 
-    await moderator.direct.liftSuspension({ userId: victim.uid });
+    await lift(moderator, victim);
 
     expect(await publishedCamp(owner, HELD)).toMatchObject(WAITING);
   });

@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { setSupervisor } from "../../backend/src/accounts/setSupervisor";
 import { draftCamp, idsOf, newPhoto, pendingPhoto, uploadedPhoto } from "./helpers/content";
 import { stored, storedCamp } from "./helpers/database";
+import { suspend } from "./helpers/decisions";
 import {
   canvas,
   noise,
@@ -177,7 +178,7 @@ describe("a suspended owner", () => {
     const draft = await draftCamp(suspended);
     uploaded = await uploadedPhoto(suspended, draft);
     pending = await pendingPhoto(suspended, draft);
-    await world.people.supervisor.direct.suspendAccount({ userId: suspended.uid, reason: "Fraud" });
+    await suspend(world.people.supervisor, suspended);
   });
 
   test("can still fetch their own private photo", async () => {

@@ -12,6 +12,7 @@ import {
   storedIn,
   wholeDatabase,
 } from "./helpers/database";
+import { suspend } from "./helpers/decisions";
 import { DATABASE_V1, loadDatabase } from "./helpers/fixtures";
 import { download } from "./helpers/mediaClient";
 import { directCalls, guest } from "./helpers/people";
@@ -105,7 +106,7 @@ describe("a version 1.0 database, once migrated,", () => {
 
   test("never holds a camp for the number that it was published with", async () => {
     await publishedCamp(scammer, { phone: camp.phone });
-    await moderator.direct.suspendAccount({ userId: scammer.uid, reason: "Fraud" });
+    await suspend(moderator, scammer);
     await setPaused(owner, camp, true);
 
     expect(await setPaused(owner, camp, false)).toMatchObject({ status: "published" });

@@ -16,6 +16,7 @@ import {
   setPaused,
 } from "./helpers/content";
 import { addReportsOn, storedCamp, storedCard, storedIn, storedReview } from "./helpers/database";
+import { hide, suspend, unhide } from "./helpers/decisions";
 import { camper, manager, outcomeOf, supervisor, type Person } from "./helpers/people";
 
 let owner: Person;
@@ -140,7 +141,7 @@ describe("a report of a reply", () => {
   });
 
   test("is closed when a supervisor removes the reply, and the review stays visible", async () => {
-    await moderator.deleteReply({ reviewId: review.id, revision: 1 });
+    await moderator.removeReply({ reviewId: review.id, revision: 1 });
 
     const removed = { reply: null, replyReported: false };
     expect(await storedReview(review)).toMatchObject({ ...removed, status: "visible" });
@@ -168,7 +169,7 @@ describe("a report of a reply", () => {
 describe("a hidden review", () => {
   const HIDDEN = { status: "hidden", hiddenBy: "supervisor", hiddenReason: "Insults" };
 
-  beforeEach(() => moderator.hideTarget(complaintAbout(review, "Insults")));
+  beforeEach(() => hide(moderator, review, "Insults"));
 
   test("says why it is hidden, and is out of the rating", async () => {
     expect(await storedReview(review)).toEqual({ ...review, ...HIDDEN });
@@ -176,7 +177,7 @@ describe("a hidden review", () => {
   });
 
   test("is not subtracted again when hidden for another reason", async () => {
-    await moderator.hideTarget(complaintAbout(review, "Spam"));
+    await hide(moderator, review, "Spam");
 
     expect(await storedCamp(camp)).toMatchObject(NO_RATING);
   });
@@ -194,8 +195,8 @@ describe("a hidden review", () => {
   });
 
   test("is added back to the rating only once when unhidden twice", async () => {
-    await moderator.unhideTarget(targetRefOf(review));
-    await moderator.unhideTarget(targetRefOf(review));
+    await unhide(moderator, review);
+    await unhide(moderator, review);
 
     expect(await storedReview(review)).toEqual(review);
     expect(await storedCard(camp)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
@@ -203,7 +204,7 @@ describe("a hidden review", () => {
 });
 
 describe("a hidden camp", () => {
-  beforeEach(() => moderator.hideTarget(complaintAbout(camp, "Not a real camp")));
+  beforeEach(() => hide(moderator, camp, "Not a real camp"));
 
   test("says why it is hidden, and is out of the directory", async () => {
     expect(await storedCamp(camp)).toMatchObject({ hiddenReason: "Not a real camp" });
@@ -223,13 +224,13 @@ describe("a hidden camp", () => {
   test("is unhidden as a draft if it is paused", async () => {
     await setPaused(owner, camp, true);
 
-    await moderator.unhideTarget(targetRefOf(camp));
+    await unhide(moderator, camp);
 
     expect(await storedCamp(camp)).toMatchObject({ status: "draft", paused: true });
   });
 
   test("is listed again when unhidden", async () => {
-    await moderator.unhideTarget(targetRefOf(camp));
+    await unhide(moderator, camp);
 
     expect(await storedCard(camp)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
   });
@@ -237,14 +238,14 @@ describe("a hidden camp", () => {
   test("is unhidden as a draft if it has lost a required field", async () => {
     await owner.direct.saveCamp(editOf(camp, NAME_ONLY));
 
-    await moderator.unhideTarget(targetRefOf(camp));
+    await unhide(moderator, camp);
 
     expect(await storedCamp(camp)).toMatchObject({ status: "draft", hiddenReason: null });
   });
 });
 
 test.each([
-  ["hiding", () => moderator.hideTarget(complaintAbout(review))],
+  ["hiding", () => hide(moderator, review)],
   ["dismissing", () => moderator.dismissReports(dismissalOf(targetRefOf(review)))],
 ])("%s closes 600 reports and takes the review out of the queue", async (_, decide) => {
   await addReportsOn(review, 600);
@@ -259,32 +260,29 @@ describe("a supervisor who owns the camp", () => {
   beforeEach(() => setSupervisor(owner.email, true));
 
   test.each([
-    ["hide a review of it", () => owner.hideTarget(complaintAbout(review))],
-    ["unhide it", () => owner.unhideTarget(targetRefOf(camp))],
+    ["hide a review of it", () => hide(owner, review)],
+    ["unhide it", () => unhide(owner, camp)],
     ["approve it", () => owner.direct.approveCamp({ campId: camp.id, revision: 1 })],
     ["dismiss its reports", () => owner.dismissReports(dismissalOf(targetRefOf(camp)))],
     [
       "dismiss the reports of their reply",
       () => owner.dismissReports(dismissalOf(replyRefOf(review))),
     ],
-    [
-      "suspend its reviewer",
-      () => owner.direct.suspendAccount({ userId: author.uid, reason: "No" }),
-    ],
+    ["suspend its reviewer", () => suspend(owner, author)],
   ])("cannot %s", async (_, decide) => {
     expect(await outcomeOf(decide())).toBe("ownContentDecision");
   });
 });
 
 test("a supervisor cannot unhide their own review", async () => {
-  await moderator.direct.hideTarget(complaintAbout(review));
+  await hide(moderator, review);
   await setSupervisor(author.email, true);
 
-  expect(await outcomeOf(author.unhideTarget(targetRefOf(review)))).toBe("ownContentDecision");
+  expect(await outcomeOf(unhide(author, review))).toBe("ownContentDecision");
 });
 
 test("a supervisor learns an owner's name and standing, and nothing private", async () => {
-  await moderator.direct.hideTarget(complaintAbout(camp));
+  await hide(moderator, camp);
 
   expect(await moderator.describeAccounts({ userIds: [owner.uid, "deleted"] })).toEqual([
     {
@@ -305,9 +303,9 @@ test("each decision is recorded once, with who made it and when", async () => {
 
   for (const decide of [
     () => moderator.dismissReports(dismissalOf(targetRefOf(review))),
-    () => moderator.hideTarget(complaintAbout(review, "Insults")),
-    () => moderator.unhideTarget(targetRefOf(review)),
-    () => moderator.deleteReply({ reviewId: review.id, revision: 1 }),
+    () => hide(moderator, review, "Insults"),
+    () => unhide(moderator, review),
+    () => moderator.removeReply({ reviewId: review.id, revision: 1 }),
   ]) {
     await decide();
     await decide();

@@ -12,14 +12,8 @@ import { campPage } from "../../backend/src/pages/campPage";
 import { STYLESHEET } from "../../backend/src/pages/stylesheet";
 import { functionUrl } from "../../dev/emulators/address";
 import { clearEmulators, emulatorAddress } from "../helpers/emulators";
-import {
-  complaintAbout,
-  draftCamp,
-  publishedCamp,
-  reviewBy,
-  setPaused,
-  uploadedPhoto,
-} from "./helpers/content";
+import { draftCamp, publishedCamp, reviewBy, setPaused, uploadedPhoto } from "./helpers/content";
+import { hide } from "./helpers/decisions";
 import { camper, manager, supervisor } from "./helpers/people";
 
 const pagesUrl = () => functionUrl(emulatorAddress(), "pages");
@@ -212,7 +206,7 @@ describe("the page of an unknown camp", () => {
   test("is also that of a hidden camp", async () => {
     const { camp, path } = await campWith();
 
-    await (await supervisor()).direct.hideTarget(complaintAbout(camp));
+    await hide(await supervisor(), camp);
 
     await expectNotListed(path);
   });

@@ -52,6 +52,7 @@ const READS = [
     ["author", ...SUPERVISORS],
   ],
   [reviewsApi.fetchFirstRevision, "", () => [campId(), uidOf("otherManager")], ["otherManager"]],
+  [moderationApi.countDecisions, "", () => [campId("hidden")], SUPERVISORS],
   [moderationApi.fetchSuspensions, "", () => [SECOND_PAGE], SUPERVISORS],
   ...moderationApi.ALL_QUEUES.map((queue) => [
     moderationApi.countQueue,

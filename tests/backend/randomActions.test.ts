@@ -16,6 +16,7 @@ import {
   uploadedPhoto,
 } from "./helpers/content";
 import { storedCamp, storedIn } from "./helpers/database";
+import { hide, lift, suspend, unhide } from "./helpers/decisions";
 import { atOnce, manager, outcomeOf, supervisor } from "./helpers/people";
 
 const reason = "Abusive";
@@ -50,8 +51,8 @@ const ACTIONS = {
   reply: [7, ({ owner, review }) => replyTo(owner, review)],
   deleteReply: [3, ({ owner, review }) => deleteReplyTo(owner, review)],
   report: [8, ({ reporter, target }) => reporter.direct.reportTarget({ ...target, reason })],
-  hide: [6, ({ moderator, target }) => moderator.direct.hideTarget({ ...target, reason })],
-  unhide: [10, ({ moderator, target }) => moderator.direct.unhideTarget(target)],
+  hide: [6, ({ moderator, campOrReview }) => hide(moderator, campOrReview)],
+  unhide: [10, ({ moderator, campOrReview }) => unhide(moderator, campOrReview)],
   dismiss: [3, ({ moderator, target }) => moderator.direct.dismissReports(dismissalOf(target))],
   approve: [
     4,
@@ -60,15 +61,11 @@ const ACTIONS = {
       await moderator.direct.approveCamp({ campId: camp.id, revision });
     },
   ],
-  suspend: [
-    4,
-    ({ moderator, author }) => moderator.direct.suspendAccount({ userId: author.uid, reason }),
-  ],
+  suspend: [4, ({ moderator, author }) => suspend(moderator, author)],
   lift: [
     10,
     async ({ moderator }) => {
-      for (const { id } of await storedIn("suspensions"))
-        await moderator.direct.liftSuspension({ userId: id });
+      for (const { id } of await storedIn("suspensions")) await lift(moderator, { uid: id });
     },
   ],
   replaceAccount: [
@@ -109,12 +106,13 @@ const OPENING = CASTS.flatMap((cast) =>
 function take(step, users, moderator) {
   const [owner, author, reporter] = step.cast.map((index) => users[index]);
   const camp = { id: owner.campId };
-  const review = { id: reviewIdFor(camp.id, author.uid) };
+  const review = { id: reviewIdFor(camp.id, author.uid), authorId: author.uid };
   const { targetKind } = step;
-  const target = { targetKind, targetId: targetKind === "camp" ? camp.id : review.id };
+  const campOrReview = targetKind === "camp" ? camp : review;
+  const target = { targetKind, targetId: campOrReview.id };
   const people = { users, owner, author, reporter, moderator };
   const [, act] = ACTIONS[step.action];
-  return outcomeOf(act({ ...step, ...people, camp, review, target }));
+  return outcomeOf(act({ ...step, ...people, camp, review, campOrReview, target }));
 }
 
 test("any sequence of actions keeps the database consistent after every step", async () => {

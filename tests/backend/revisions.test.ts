@@ -1,5 +1,7 @@
+import { targetRefOf } from "@mashta/domain";
 import { clearEmulators } from "../helpers/emulators";
 import {
+  complaintAbout,
   COMPLETE,
   deleteCamp,
   deleteReplyTo,
@@ -13,6 +15,7 @@ import {
   setPaused,
 } from "./helpers/content";
 import { stored, wholeDatabase } from "./helpers/database";
+import { hide, lift, suspend, unhide } from "./helpers/decisions";
 import { camper, manager, outcomeOf, supervisor } from "./helpers/people";
 
 // Each late request is one that stalled on its way, and arrives after what was done next.
@@ -160,13 +163,58 @@ describe("a reply", () => {
   });
 
   test.each([
-    ["the owner", () => owner],
-    ["a supervisor", supervisor],
-  ])("that was edited is not deleted by a late request from %s", async (_, caller) => {
+    ["deleteReply", () => owner],
+    ["removeReply", supervisor],
+  ])("that was edited is not deleted by a late %s", async (name, caller) => {
     const { direct } = await caller();
     await replyTo(owner, review, "Liar");
     await replyTo(owner, review, "We are sorry");
 
-    await expectRefusal(() => direct.deleteReply({ reviewId: review.id, revision: 1 }));
+    await expectRefusal(() => direct[name]({ reviewId: review.id, revision: 1 }));
+  });
+});
+
+describe.each([
+  ["camp", () => camp],
+  ["review", () => reviewBy(author, camp)],
+])("a %s that was hidden and unhidden", (_, makeTarget) => {
+  let moderator;
+  let target;
+
+  beforeEach(async () => {
+    moderator = await supervisor();
+    target = await makeTarget();
+    await hide(moderator, target);
+    await unhide(moderator, target);
+  });
+
+  test("is not hidden by a late Hide", () =>
+    expectRefusal(() => moderator.hideTarget({ ...complaintAbout(target), decisionCount: 0 })));
+
+  test("and then hidden again is not unhidden by a late Unhide", async () => {
+    await hide(moderator, target);
+
+    await expectRefusal(() => moderator.unhideTarget({ ...targetRefOf(target), decisionCount: 1 }));
+  });
+});
+
+describe("an account whose suspension was lifted", () => {
+  let moderator;
+
+  beforeEach(async () => {
+    moderator = await supervisor();
+    await suspend(moderator, owner);
+    await lift(moderator, owner);
+  });
+
+  test("is not suspended by a late Suspend", () =>
+    expectRefusal(() =>
+      moderator.suspendAccount({ userId: owner.uid, reason: "Fraud", decisionCount: 0 }),
+    ));
+
+  test("and that was suspended again is not freed by a late Lift", async () => {
+    await suspend(moderator, owner);
+
+    await expectRefusal(() => moderator.liftSuspension({ userId: owner.uid, decisionCount: 1 }));
   });
 });

@@ -1,8 +1,7 @@
-import { targetRefOf } from "@mashta/domain";
 import { db } from "../../backend/src/firebase";
 import { clearEmulators } from "../helpers/emulators";
 import { expectConsistentDatabase } from "./helpers/consistency";
-import { complaintAbout, publishedCamp, reviewBy } from "./helpers/content";
+import { publishedCamp, reviewBy } from "./helpers/content";
 import {
   stored,
   storedCamp,
@@ -12,6 +11,7 @@ import {
   tracesOf,
   wholeDatabase,
 } from "./helpers/database";
+import { hide, lift, suspend, unhide } from "./helpers/decisions";
 import { camper, manager, outcomeOf, supervisor } from "./helpers/people";
 
 const SUSPENDED = { status: "hidden", hiddenBy: "suspension", hiddenReason: "Fraud" };
@@ -35,9 +35,6 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const suspend = () => moderator.direct.suspendAccount({ userId: user.uid, reason: "Fraud" });
-const lift = () => moderator.direct.liftSuspension({ userId: user.uid });
-
 async function cutOffAfterOneTransaction(run: () => Promise<unknown>) {
   const runTransaction = db.runTransaction.bind(db);
   jest
@@ -48,7 +45,7 @@ async function cutOffAfterOneTransaction(run: () => Promise<unknown>) {
 }
 
 describe("suspending an account", () => {
-  beforeEach(() => moderator.suspendAccount({ userId: user.uid, reason: "Fraud" }));
+  beforeEach(() => suspend(moderator, user));
 
   test("tells its user why", async () => {
     expect(await stored(`users/${user.uid}`)).toMatchObject({ suspended: { reason: "Fraud" } });
@@ -89,7 +86,7 @@ describe("suspending an account", () => {
   test("changes nothing when repeated", async () => {
     const once = await wholeDatabase();
 
-    await suspend();
+    await suspend(moderator, user);
 
     expect(await wholeDatabase()).toEqual(once);
   });
@@ -104,7 +101,7 @@ describe("suspending an account", () => {
 
 test("a suspension that holds no number goes with its account", async () => {
   const reviewer = await camper();
-  await moderator.direct.suspendAccount({ userId: reviewer.uid, reason: "Fake reviews" });
+  await suspend(moderator, reviewer);
 
   await reviewer.direct.deleteAccount({});
 
@@ -114,26 +111,26 @@ test("a suspension that holds no number goes with its account", async () => {
 test("an account that has been deleted cannot be suspended", async () => {
   await user.direct.deleteAccount({});
 
-  expect(await outcomeOf(suspend())).toBe("accountGone");
+  expect(await outcomeOf(suspend(moderator, user))).toBe("accountGone");
 });
 
 test.each([
   ["camp", () => camp, storedCamp],
   ["review", () => review, storedReview],
 ])("unhiding a suspended account's %s does not make it visible", async (_, target, read) => {
-  await moderator.direct.hideTarget(complaintAbout(target()));
-  await suspend();
+  await hide(moderator, target());
+  await suspend(moderator, user);
 
-  await moderator.direct.unhideTarget(targetRefOf(target()));
+  await unhide(moderator, target());
 
   expect(await read(target())).toMatchObject(SUSPENDED);
 });
 
 describe("lifting a suspension", () => {
   test("restores the camps, the reviews and the ratings", async () => {
-    await suspend();
+    await suspend(moderator, user);
 
-    await moderator.liftSuspension({ userId: user.uid });
+    await lift(moderator, user);
 
     expect(await storedCamp(camp)).toEqual({ ...camp, changeCount: 3 });
     expect(await storedReview(review)).toEqual(review);
@@ -141,9 +138,9 @@ describe("lifting a suspension", () => {
   });
 
   test("lets the account publish again", async () => {
-    await suspend();
+    await suspend(moderator, user);
 
-    await lift();
+    await lift(moderator, user);
 
     expect(await publishedCamp(user, { phone: "0551111111" })).toMatchObject({
       status: "published",
@@ -151,11 +148,11 @@ describe("lifting a suspension", () => {
   });
 
   test("leaves hidden what a supervisor hid before or during it", async () => {
-    await moderator.direct.hideTarget(complaintAbout(review));
-    await suspend();
-    await moderator.direct.hideTarget(complaintAbout(camp, "Fraud"));
+    await hide(moderator, review);
+    await suspend(moderator, user);
+    await hide(moderator, camp, "Fraud");
 
-    await lift();
+    await lift(moderator, user);
 
     expect(await storedCamp(camp)).toMatchObject({ hiddenBy: "supervisor" });
     expect(await storedReview(review)).toMatchObject({ hiddenBy: "supervisor" });
@@ -163,14 +160,14 @@ describe("lifting a suspension", () => {
 });
 
 describe("a suspension that was interrupted", () => {
-  beforeEach(() => cutOffAfterOneTransaction(suspend));
+  beforeEach(() => cutOffAfterOneTransaction(() => suspend(moderator, user)));
 
   test("is listed as unfinished", async () => {
     expect(await storedIn("suspensions")).toMatchObject([{ state: "suspending" }]);
   });
 
   test("finishes when repeated", async () => {
-    await suspend();
+    await suspend(moderator, user);
 
     expect(await storedIn("suspensions")).toMatchObject([{ state: "suspended" }]);
     await expectConsistentDatabase();
@@ -179,8 +176,8 @@ describe("a suspension that was interrupted", () => {
 
 describe("a lift that was interrupted", () => {
   beforeEach(async () => {
-    await suspend();
-    await cutOffAfterOneTransaction(lift);
+    await suspend(moderator, user);
+    await cutOffAfterOneTransaction(() => lift(moderator, user));
   });
 
   test("is listed as unfinished", async () => {
@@ -188,7 +185,7 @@ describe("a lift that was interrupted", () => {
   });
 
   test("finishes when repeated", async () => {
-    await lift();
+    await lift(moderator, user);
 
     expect(await storedIn("suspensions")).toEqual([]);
     await expectConsistentDatabase();

@@ -3,8 +3,9 @@ import { checkTotals } from "../../backend/src/totals/checkTotals";
 import { rebuildTotals } from "../../backend/src/totals/rebuildTotals";
 import { clearEmulators } from "../helpers/emulators";
 import { expectConsistentDatabase } from "./helpers/consistency";
-import { complaintAbout, draftCamp, publishedCamp, reviewBy } from "./helpers/content";
+import { draftCamp, publishedCamp, reviewBy } from "./helpers/content";
 import { overwrite, stored, storedCard, wholeDatabase } from "./helpers/database";
+import { hide } from "./helpers/decisions";
 import { camper, manager, supervisor } from "./helpers/people";
 
 let owner;
@@ -19,7 +20,7 @@ beforeAll(async () => {
   await draftCamp(owner);
   await reviewBy(await camper(), camp, 4);
   const abusive = await reviewBy(await camper(), camp, 1);
-  await (await supervisor()).direct.hideTarget(complaintAbout(abusive));
+  await hide(await supervisor(), abusive);
 });
 
 afterEach(() => rebuildTotals());

@@ -24,6 +24,7 @@ import {
 import once from "lodash/once";
 import { randomUUID } from "node:crypto";
 import { call } from "../../apps/mobile/src/api/call";
+import { hideTarget, suspendAccount } from "../../apps/mobile/src/api/moderationApi";
 import { register } from "../../apps/mobile/src/api/registration";
 import { PROJECT_ID } from "../../dev/emulators/address";
 import { connectClient, emulatorAddress, PASSWORD } from "./emulators";
@@ -142,11 +143,11 @@ export async function report(target: Target, reason: string) {
 }
 
 export async function hide(target: Target, reason = "Against the terms") {
-  await call(await supervisor(), "hideTarget", { ...targetRefOf(target), reason });
+  await hideTarget(await supervisor(), targetRefOf(target), reason);
 }
 
 export async function suspend({ uid }: Person, reason = "Fake listings") {
-  await call(await supervisor(), "suspendAccount", { userId: uid, reason });
+  await suspendAccount(await supervisor(), uid, reason);
 }
 
 export async function deleteCamp(owner: Person, { id }: Pick<Camp, "id">) {

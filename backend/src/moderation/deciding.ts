@@ -4,19 +4,22 @@ import { readSupervisor } from "../accounts/caller";
 import { changeCamp } from "../camps/campStore";
 import { reports, users } from "../collections";
 import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
+import { clearReply } from "../reviews/replies";
+import { readReview } from "../reviews/reviewAccess";
 import { changeReview } from "../reviews/reviewStore";
 import { requireRevision } from "../revisions";
-import { recordDecision } from "./decisionLog";
+import { recordDecision, requireDecisionCount } from "./decisionLog";
 import { readHoldFacts, recordApproval, updateHiddenCamps } from "./holds";
 import { openReportsOn } from "./reporting";
 import { hiddenIfSuspended } from "./suspending";
 import { isReported, ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
 
-export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget">) {
+export function hideTarget(uid: string, { reason, decisionCount, ...ref }: CallData<"hideTarget">) {
   return closeReportsAndDecide(uid, ref, async (tx, supervisor, target) => {
     const { camp, review } = target;
     const { hiddenBy, hiddenReason } = review ?? camp;
     if (hiddenBy === "supervisor" && hiddenReason === reason) return null;
+    await requireDecisionCount(tx, ref.targetId, decisionCount);
 
     const hidden = { hiddenBy: "supervisor", hiddenReason: reason, reported: false } as const;
     if (review) {
@@ -32,11 +35,12 @@ export function hideTarget(uid: string, { reason, ...ref }: CallData<"hideTarget
 }
 
 /** Undoes a supervisor's hide. A suspension or a held phone number may still hide the target. */
-export function unhideTarget(uid: string, ref: TargetRef) {
+export function unhideTarget(uid: string, { decisionCount, ...ref }: CallData<"unhideTarget">) {
   return transact(async (tx) => {
     const { supervisor, target } = await readForDecision(tx, uid, ref);
     const { camp, review } = target;
     if ((review ?? camp).hiddenBy !== "supervisor") return null;
+    await requireDecisionCount(tx, ref.targetId, decisionCount);
 
     const owner = await readOne(tx, users.doc(ownerIdOf(target)));
     if (review) changeReview(tx, { camp, review }, hiddenIfSuspended(owner));
@@ -71,6 +75,15 @@ export function approveCamp(uid: string, { campId, revision }: CallData<"approve
   });
 }
 
+export function removeReply(uid: string, { reviewId, revision }: CallData<"removeReply">) {
+  const ref = { targetKind: "reply", targetId: reviewId } as const;
+  return closeReportsAndDecide(uid, ref, async (tx, supervisor, target) => {
+    const found = await readReview(tx, supervisor, reviewId);
+    if (found.review.reply !== null) recordDecision(tx, supervisor, target, "removeReply");
+    return clearReply(tx, found, revision);
+  });
+}
+
 export function dismissReports(uid: string, dismissal: CallData<"dismissReports">) {
   return closeReportsAndDecide(uid, dismissal, (tx, supervisor, target) => {
     if (!isReported(target)) return null;
@@ -85,7 +98,7 @@ export function dismissReports(uid: string, dismissal: CallData<"dismissReports"
  * Reports may be too many for one transaction. The decision goes with the last of them, so after
  * an interruption the target is still in Moderation.
  */
-export async function closeReportsAndDecide<Result>(
+async function closeReportsAndDecide<Result>(
   uid: string,
   { newestSeenAt = Infinity, ...ref }: TargetRef & { newestSeenAt?: number },
   decide: (tx: Transaction, supervisor: Account, target: StoredTarget) => Result | Promise<Result>,
@@ -95,8 +108,8 @@ export async function closeReportsAndDecide<Result>(
     decided = await transact(async (tx) => {
       const { supervisor, target } = await readForDecision(tx, uid, ref);
       const page = await readAll(tx, openReportsOn(ref).limit(DOCUMENTS_PER_COMMIT));
-      if (page.some(({ createdAt }) => createdAt > newestSeenAt))
-        throw new Problem("staleRevision");
+      const hasUnseenReport = page.some(({ createdAt }) => createdAt > newestSeenAt);
+      if (hasUnseenReport) throw new Problem("staleRevision");
       const isLastPage = page.length < DOCUMENTS_PER_COMMIT;
 
       const outcome = isLastPage ? { result: await decide(tx, supervisor, target) } : undefined;

@@ -1,6 +1,7 @@
 import type { Account } from "@mashta/domain";
 import type { Transaction } from "firebase-admin/firestore";
 import { decisions, type Decision } from "../collections";
+import { requireRevision } from "../revisions";
 import { ownerIdOf, type StoredTarget } from "./targets";
 
 type Subject = StoredTarget | { userId: string };
@@ -21,6 +22,12 @@ export function recordDecision(
     supervisorId: supervisor.id,
     createdAt: Date.now(),
   });
+}
+
+/** Refuses a decision that arrives after a later one, such as a stalled Hide after an Unhide. */
+export async function requireDecisionCount(tx: Transaction, targetId: string, named: number) {
+  const earlier = await tx.get(decisions.where("targetId", "==", targetId).count());
+  requireRevision(earlier.data().count, named);
 }
 
 function idsOf(subject: Subject) {

@@ -5,13 +5,14 @@ import { changeCamp } from "../camps/campStore";
 import { camps, decisions, heldPhones, reviews, suspensions, users } from "../collections";
 import { everyDocument, readAll, readOne, transact } from "../database";
 import { changeReview } from "../reviews/reviewStore";
-import { recordDecision } from "./decisionLog";
+import { recordDecision, requireDecisionCount } from "./decisionLog";
 
 // The account and its camps change in one transaction. Its reviews may be too many for that, so
 // they follow one by one, and the suspension's state says whether they all have.
 
-export async function suspendAccount(uid: string, { userId, reason }: CallData<"suspendAccount">) {
-  await transact((tx) => startSuspending(tx, uid, userId, reason));
+export async function suspendAccount(uid: string, decision: CallData<"suspendAccount">) {
+  const { userId } = decision;
+  await transact((tx) => startSuspending(tx, uid, decision));
   await updateReviewsBy(userId);
   await transact(async (tx) => {
     const { state } = (await readOne(tx, suspensions.doc(userId))) ?? {};
@@ -20,8 +21,9 @@ export async function suspendAccount(uid: string, { userId, reason }: CallData<"
   return null;
 }
 
-export async function liftSuspension(uid: string, { userId }: CallData<"liftSuspension">) {
-  await transact((tx) => startLifting(tx, uid, userId));
+export async function liftSuspension(uid: string, decision: CallData<"liftSuspension">) {
+  const { userId } = decision;
+  await transact((tx) => startLifting(tx, uid, decision));
   await updateReviewsBy(userId);
   await transact(async (tx) => {
     const { state } = (await readOne(tx, suspensions.doc(userId))) ?? {};
@@ -62,12 +64,17 @@ export function hiddenIfSuspended(account: Pick<Account, "suspended"> | undefine
     : { hiddenBy: null, hiddenReason: null };
 }
 
-async function startSuspending(tx: Transaction, uid: string, userId: string, reason: string) {
+async function startSuspending(
+  tx: Transaction,
+  uid: string,
+  { userId, reason, decisionCount }: CallData<"suspendAccount">,
+) {
   const supervisor = await readImpartialSupervisor(tx, uid, userId);
   const account = await readOne(tx, users.doc(userId));
   if (!account) throw new Problem("accountGone");
   if (account.role === "supervisor") throw new Problem("supervisorNotSuspendable");
   if (account.suspended) return;
+  await requireDecisionCount(tx, userId, decisionCount);
   const ownCamps = await readAll(tx, camps.where("ownerId", "==", userId));
 
   const suspended = { reason };
@@ -90,10 +97,15 @@ async function startSuspending(tx: Transaction, uid: string, userId: string, rea
   recordDecision(tx, supervisor, { userId }, "suspend", reason);
 }
 
-async function startLifting(tx: Transaction, uid: string, userId: string) {
+async function startLifting(
+  tx: Transaction,
+  uid: string,
+  { userId, decisionCount }: CallData<"liftSuspension">,
+) {
   const supervisor = await readImpartialSupervisor(tx, uid, userId);
   const suspension = await readOne(tx, suspensions.doc(userId));
   if (!suspension || suspension.state === "lifting") return;
+  await requireDecisionCount(tx, userId, decisionCount);
   const account = await readOne(tx, users.doc(userId));
   const ownCamps = await readAll(tx, camps.where("ownerId", "==", userId));
 

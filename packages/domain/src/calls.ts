@@ -24,12 +24,14 @@ const oneCampPhoto = oneCamp.extend({ photoId: idSchema });
 const oneAlbumPhoto = z.strictObject({ photoId: idSchema });
 /** The revision that a save was made from. It is 0 for what has never been saved. */
 const revision = z.int().min(0);
+/** How many decisions about its subject there were when a supervisor made this one. */
+const decisionCount = z.int().min(0);
 const edge = z.int().min(1).max(LIMITS.photoLongEdge);
 const photoIds = z.array(idSchema).max(LIMITS.photosPerCamp);
 /** What `MediaStore.put` returned. Without it, the photo keeps its reserved key. */
 const storageKey = storageKeySchema.optional();
 
-/** A reply is not hidden but removed, with `deleteReply`. */
+/** A reply is not hidden but removed, with `removeReply`. */
 const hideable = targetRefSchema.extend({
   targetKind: targetRefSchema.shape.targetKind.exclude(["reply"]),
 });
@@ -85,8 +87,9 @@ export const CALLS = {
   deleteAlbumPhoto: { input: oneAlbumPhoto, output: z.null() },
 
   reportTarget: { input: targetRefSchema.extend({ reason: reasonField }), output: z.null() },
-  hideTarget: { input: hideable.extend({ reason: reasonField }), output: z.null() },
-  unhideTarget: { input: hideable, output: z.null() },
+  hideTarget: { input: hideable.extend({ reason: reasonField, decisionCount }), output: z.null() },
+  unhideTarget: { input: hideable.extend({ decisionCount }), output: z.null() },
+  removeReply: { input: oneReview.extend({ revision }), output: reviewSchema },
   /** `newestSeenAt` is the `createdAt` of the newest report that the supervisor has read. */
   dismissReports: {
     input: targetRefSchema.extend({ newestSeenAt: z.number() }),
@@ -94,8 +97,11 @@ export const CALLS = {
   },
   /** `revision` is the one that the supervisor looked at. */
   approveCamp: { input: oneCamp.extend({ revision }), output: z.null() },
-  suspendAccount: { input: oneUser.extend({ reason: reasonField }), output: z.null() },
-  liftSuspension: { input: oneUser, output: z.null() },
+  suspendAccount: {
+    input: oneUser.extend({ reason: reasonField, decisionCount }),
+    output: z.null(),
+  },
+  liftSuspension: { input: oneUser.extend({ decisionCount }), output: z.null() },
   /** Leaves out the accounts that have been deleted. */
   describeAccounts: {
     input: z.strictObject({ userIds: z.array(idSchema).max(50) }),

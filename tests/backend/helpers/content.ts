@@ -44,7 +44,7 @@ export function idsOf(photo: { id: string; campId: string }) {
   return { campId: photo.campId, photoId: photo.id };
 }
 
-/** What `reportTarget` and `hideTarget` take. */
+/** What `reportTarget` takes. */
 export function complaintAbout(target: Target, reason = "Abusive") {
   return { ...targetRefOf(target), reason };
 }
@@ -103,9 +103,9 @@ export async function replyTo(owner: Person, { id }: Pick<Review, "id">, reply =
   return owner.direct.saveReply({ reviewId: id, revision, reply });
 }
 
-export async function deleteReplyTo(caller: Person, { id }: Pick<Review, "id">) {
+export async function deleteReplyTo(owner: Person, { id }: Pick<Review, "id">) {
   const revision = (await stored(`reviews/${id}`))?.replyRevision ?? 0;
-  return caller.direct.deleteReply({ reviewId: id, revision });
+  return owner.direct.deleteReply({ reviewId: id, revision });
 }
 
 export function pendingPhoto(owner: Person, camp: Camp) {

@@ -11,6 +11,7 @@ import {
   reviewBy,
   uploadedPhoto,
 } from "./content";
+import { hide, suspend } from "./decisions";
 import { camper, guest, manager, supervisor } from "./people";
 
 export type World = Awaited<ReturnType<typeof buildWorld>>;
@@ -29,7 +30,6 @@ export async function buildWorld() {
     otherSupervisor: await supervisor(),
   };
   const { author, owner, otherManager } = people;
-  const hide = (item) => people.supervisor.direct.hideTarget(complaintAbout(item));
 
   async function campWithPhotoAndReview() {
     const camp = await publishedCamp(owner);
@@ -45,10 +45,10 @@ export async function buildWorld() {
   await owner.direct.saveCamp(editOf(draft.camp, NAME_ONLY));
 
   const hiddenReview = await reviewBy(author, await publishedCamp(owner));
-  await hide(hiddenReview);
+  await hide(people.supervisor, hiddenReview);
 
   const hidden = await campWithPhotoAndReview();
-  await hide(hidden.camp);
+  await hide(people.supervisor, hidden.camp);
   const waiting = { camp: await publishedCamp(owner) };
 
   // A tombstone of each kind.
@@ -60,7 +60,7 @@ export async function buildWorld() {
     camp: await publishedCamp(people.suspended, { phone: "0559999999" }),
     review: await reviewBy(people.suspended, published.camp),
   };
-  await people.supervisor.direct.suspendAccount({ userId: people.suspended.uid, reason: "Fraud" });
+  await suspend(people.supervisor, people.suspended);
 
   return {
     people,

@@ -1,5 +1,6 @@
 import {
   documentId,
+  getCount,
   getDoc,
   getDocs,
   limit,
@@ -34,6 +35,10 @@ export function readAll<Item>(documents: Query, schema: z.ZodType<Item>) {
     const { docs } = await getDocs(documents);
     return docs.map((snapshot) => schema.parse(snapshot.data()));
   });
+}
+
+export function readCount(documents: Query) {
+  return request("read", async () => (await getCount(documents)).data().count);
 }
 
 /** Newest first. */

@@ -6,15 +6,15 @@ import {
   type CallInput,
   type Camp,
   type Report,
+  type Review,
   type Target,
   type TargetRef,
 } from "@mashta/domain";
-import { collection, getCount, orderBy, query, where } from "firebase/firestore/lite";
+import { collection, orderBy, query, where } from "firebase/firestore/lite";
 import chunk from "lodash/chunk";
 import type { FirebaseHandles } from "../services/firebase";
-import { request } from "../services/network";
 import { call } from "./call";
-import { readAll, readPage, type Cursor, type Page } from "./documents";
+import { readAll, readCount, readPage, type Cursor, type Page } from "./documents";
 
 const ACCOUNTS_PER_CALL = 50;
 
@@ -57,9 +57,8 @@ function documentsIn({ db }: FirebaseHandles, queue: Queue) {
   return query(collection(db, path), ...conditions);
 }
 
-export async function countQueue(firebase: FirebaseHandles, queue: Queue) {
-  const snapshot = await request("read", () => getCount(documentsIn(firebase, queue)));
-  return snapshot.data().count;
+export function countQueue(firebase: FirebaseHandles, queue: Queue) {
+  return readCount(documentsIn(firebase, queue));
 }
 
 export async function fetchQueue(
@@ -110,14 +109,25 @@ export function reportTarget(firebase: FirebaseHandles, target: TargetRef, reaso
 }
 
 /** A reply is removed rather than hidden. */
-export type HideableRef = CallInput<"unhideTarget">;
+export type HideableRef = Pick<CallInput<"hideTarget">, "targetKind" | "targetId">;
 
-export function hideTarget(firebase: FirebaseHandles, target: HideableRef, reason: string) {
-  return call(firebase, "hideTarget", { ...target, reason });
+/** A decision names this count, so that the server can refuse it if it arrives after a later one. */
+export function countDecisions({ db }: FirebaseHandles, targetId: string) {
+  return readCount(query(collection(db, "decisions"), where("targetId", "==", targetId)));
 }
 
-export function unhideTarget(firebase: FirebaseHandles, target: HideableRef) {
-  return call(firebase, "unhideTarget", target);
+export async function hideTarget(firebase: FirebaseHandles, target: HideableRef, reason: string) {
+  const decisionCount = await countDecisions(firebase, target.targetId);
+  return call(firebase, "hideTarget", { ...target, reason, decisionCount });
+}
+
+export async function unhideTarget(firebase: FirebaseHandles, target: HideableRef) {
+  const decisionCount = await countDecisions(firebase, target.targetId);
+  return call(firebase, "unhideTarget", { ...target, decisionCount });
+}
+
+export function removeReply(firebase: FirebaseHandles, review: Review) {
+  return call(firebase, "removeReply", { reviewId: review.id, revision: review.replyRevision });
 }
 
 /** The server refuses this if there is a newer report than those in `seen`. */
@@ -130,10 +140,12 @@ export function approveCamp(firebase: FirebaseHandles, { id, revision }: Camp) {
   return call(firebase, "approveCamp", { campId: id, revision });
 }
 
-export function suspendAccount(firebase: FirebaseHandles, userId: string, reason: string) {
-  return call(firebase, "suspendAccount", { userId, reason });
+export async function suspendAccount(firebase: FirebaseHandles, userId: string, reason: string) {
+  const decisionCount = await countDecisions(firebase, userId);
+  return call(firebase, "suspendAccount", { userId, reason, decisionCount });
 }
 
-export function liftSuspension(firebase: FirebaseHandles, userId: string) {
-  return call(firebase, "liftSuspension", { userId });
+export async function liftSuspension(firebase: FirebaseHandles, userId: string) {
+  const decisionCount = await countDecisions(firebase, userId);
+  return call(firebase, "liftSuspension", { userId, decisionCount });
 }

@@ -1,10 +1,13 @@
-import { problemOf, type Review } from "@mashta/domain";
+import { isCampIdOf, Problem, type Review } from "@mashta/domain";
 import { queryOptions, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import * as moderationApi from "../api/moderationApi";
 import * as reviewsApi from "../api/reviewsApi";
+import { settleWrite } from "../api/settleWrite";
 import { replaceQuery } from "../cache/patchQuery";
 import { keys, PRIVATE } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { useServices } from "../context/appContexts";
+import { useUid } from "./useSession";
 
 /** A review as it was after this phone's last write to its reply. It is never fetched. */
 function repliedReviewQuery(reviewId: string) {
@@ -24,6 +27,7 @@ export function useLatestReview(listed: Review): Review {
 export function useReplyActions(review: Review) {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
+  const uid = useUid();
 
   function show(latest: Review) {
     replaceQuery(queryClient, repliedReviewQuery(review.id).queryKey, latest);
@@ -31,20 +35,20 @@ export function useReplyActions(review: Review) {
     void queryClient.invalidateQueries({ queryKey: keys.moderation });
   }
 
-  /** The revision is also stale after a write that arrived but whose response was lost. */
-  async function settle(write: Promise<Review>, wantedReply: string | null) {
-    try {
-      show(await write);
-    } catch (error) {
-      if (problemOf(error) !== "staleRevision") throw error;
-      const latest = await reviewsApi.fetchReview(firebase, review.id);
-      if (latest) show(latest);
-      if (latest?.reply !== wantedReply) throw error;
-    }
+  async function settle(write: Promise<Review | null>, reply: string | null) {
+    const { latest, hasSucceeded } = await settleWrite(
+      write,
+      () => reviewsApi.fetchReview(firebase, review.id),
+      (stored) => stored?.reply === reply,
+    );
+    if (latest) show(latest);
+    if (!hasSucceeded) throw new Problem("staleRevision");
   }
 
+  const isCampOwner = uid !== null && isCampIdOf(uid, review.campId);
+  const deleteReply = isCampOwner ? reviewsApi.deleteReply : moderationApi.removeReply;
   return {
     save: (reply: string) => settle(reviewsApi.saveReply(firebase, review, reply), reply),
-    remove: () => settle(reviewsApi.deleteReply(firebase, review), null),
+    remove: () => settle(deleteReply(firebase, review), null),
   };
 }
