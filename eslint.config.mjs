@@ -12,7 +12,9 @@ const LAYERS = [
   ["screens", "components", "navigation"],
   ["hooks"],
   ["context"],
-  ["cache", "stores", "uploads"],
+  ["uploads"],
+  ["cache"],
+  ["stores"],
   ["api", "device"],
   ["services"],
 ];

@@ -3,12 +3,18 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DirectedRoot } from "./src/components/layout/DirectedRoot";
-import { PhoneCacheContext, ServicesContext, UploaderContext } from "./src/context/appContexts";
+import {
+  PhoneCacheContext,
+  ServicesContext,
+  StoresContext,
+  UploaderContext,
+} from "./src/context/appContexts";
 import { FinderProvider } from "./src/context/FinderContext";
 import { ToastProvider } from "./src/components/feedback/ToastProvider";
 import { useFollowConnection } from "./src/hooks/useConnection";
 import { useKeepDirectoryFresh } from "./src/hooks/useDirectory";
 import { useFollowSignIn } from "./src/hooks/useSession";
+import { useShowBackgroundProblems } from "./src/hooks/useShowBackgroundProblems";
 import { useStartUp } from "./src/hooks/useStartUp";
 import { useDropSavedForms } from "./src/hooks/useUnsavedForms";
 import { useRunUploads } from "./src/hooks/useUploads";
@@ -23,16 +29,18 @@ export function App({ services }: { services: Services }) {
   // The splash screen stays until the first screen can be rendered from the phone's storage.
   if (!started) return null;
 
-  const { cache, uploader } = started;
+  const { stores, cache, uploader } = started;
   return (
     <ServicesContext value={services}>
-      <PhoneCacheContext value={cache}>
-        <UploaderContext value={uploader}>
-          <QueryClientProvider client={cache.queryClient}>
-            <Screens />
-          </QueryClientProvider>
-        </UploaderContext>
-      </PhoneCacheContext>
+      <StoresContext value={stores}>
+        <PhoneCacheContext value={cache}>
+          <UploaderContext value={uploader}>
+            <QueryClientProvider client={cache.queryClient}>
+              <Screens />
+            </QueryClientProvider>
+          </UploaderContext>
+        </PhoneCacheContext>
+      </StoresContext>
     </ServicesContext>
   );
 }
@@ -55,6 +63,7 @@ function Screens() {
 
 /** Work that runs on every screen. It has no children, so its updates re-render nothing else. */
 function BackgroundWork() {
+  useShowBackgroundProblems();
   useFollowSignIn();
   useRunUploads();
   useDropSavedForms();

@@ -1,6 +1,6 @@
 import { Problem } from "@mashta/domain";
 import { waitFor, within } from "@testing-library/react-native";
-import { queuedFileName } from "../../apps/mobile/src/uploads/uploadQueue";
+import { queuedFileName } from "../../apps/mobile/src/stores/uploadQueue";
 import { createFakeMediaStore } from "../../dev/fakes/fakeMediaStore";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";

@@ -67,6 +67,7 @@ export const problemCodeSchema = z.enum([
   "imageTooManyPixels",
   "originalTooLarge",
   "photoFileMissing",
+  "photosOfDeletedCamp",
   "imageCutShort",
   "notAnImage",
 
@@ -76,6 +77,7 @@ export const problemCodeSchema = z.enum([
   "locationDenied",
   "locationUnknown",
   "noAppForLink",
+  "storageFailed",
 
   // The network
   "offline",

@@ -13,7 +13,7 @@ export const en = {
     count_other: "{{count}} photos",
     cover: "Cover",
     states: {
-      held: "After saving",
+      awaitingCamp: "After saving",
       waiting: "Waiting",
       uploading: "Uploading",
       failed: "Failed",
@@ -22,7 +22,7 @@ export const en = {
       notLoaded: "Not loaded",
     },
     stateHints: {
-      held: "This photo uploads once you save the camp.",
+      awaitingCamp: "This photo uploads once you save the camp.",
       waiting: "This photo uploads by itself when there is a signal.",
       uploading: "This photo is uploading.",
       unfinished: "This upload was not finished, and its file is not on this phone.",
@@ -81,7 +81,7 @@ export const ar: InArabic<typeof en> = {
     count_other: "{{count}} صورة",
     cover: "الغلاف",
     states: {
-      held: "بعد الحفظ",
+      awaitingCamp: "بعد الحفظ",
       waiting: "في الانتظار",
       uploading: "جارٍ الرفع",
       failed: "تعذّر الرفع",
@@ -90,7 +90,7 @@ export const ar: InArabic<typeof en> = {
       notLoaded: "لم تُحمّل",
     },
     stateHints: {
-      held: "تُرفع هذه الصورة بعد أن تحفظ المخيم.",
+      awaitingCamp: "تُرفع هذه الصورة بعد أن تحفظ المخيم.",
       waiting: "تُرفع هذه الصورة تلقائيًا عند توفر الشبكة.",
       uploading: "يجري رفع هذه الصورة.",
       unfinished: "لم يكتمل رفع هذه الصورة، وملفها ليس في هذا الجوال.",

@@ -67,6 +67,7 @@ export const en = {
     originalTooLarge:
       "A photo can have {{originalMegapixels}} megapixels and {{originalMegabytes}} MB at most.",
     photoFileMissing: "This photo's file is no longer on the phone. Delete it and add it again.",
+    photosOfDeletedCamp: "Some photos were not uploaded, because their camp has been deleted.",
     imageCutShort: "A photo's file is cut short. Download or take it again.",
     notAnImage: "A file is not a photo that can be opened.",
 
@@ -75,6 +76,8 @@ export const en = {
     locationDenied: "Mashta is not allowed to see where you are. You can allow it in Settings.",
     locationUnknown: "Your location could not be found. Check that location is turned on.",
     noAppForLink: "No app on this phone can open this.",
+    storageFailed:
+      "Could not write to this phone's storage. Free some space, or your latest changes may be lost.",
 
     offline: "Could not connect. Check your signal and try again.",
     timedOut:
@@ -149,6 +152,7 @@ export const ar: InArabic<typeof en> = {
     originalTooLarge:
       "الحد الأقصى للصورة {{originalMegapixels}} ميجابكسل و{{originalMegabytes}} ميجابايت.",
     photoFileMissing: "ملف هذه الصورة لم يعد في الجوال. احذفها وأضفها من جديد.",
+    photosOfDeletedCamp: "لم تُرفع بعض الصور لأن مخيمها حُذف.",
     imageCutShort: "ملف الصورة ناقص. نزّلها أو التقطها من جديد.",
     notAnImage: "الملف ليس صورة يمكن فتحها.",
 
@@ -157,6 +161,7 @@ export const ar: InArabic<typeof en> = {
     locationDenied: "ليس لدى مشتى إذن بمعرفة موقعك. يمكنك السماح به من الإعدادات.",
     locationUnknown: "تعذّر تحديد موقعك. تأكد أن خدمة الموقع مفعّلة.",
     noAppForLink: "لا يوجد في جوالك تطبيق يفتح هذا الرابط.",
+    storageFailed: "تعذّر الحفظ في ذاكرة الجوال. أفرغ بعض المساحة حتى لا تضيع آخر تعديلاتك.",
 
     offline: "تعذّر الاتصال. تأكد من الشبكة وحاول مرة أخرى.",
     timedOut: "لم يصلنا رد، فلا نعرف هل تم طلبك. يمكنك إعادة المحاولة بأمان.",

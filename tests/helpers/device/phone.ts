@@ -8,6 +8,7 @@ function newPhone() {
     /** What the person answers when the app asks for a permission. */
     allows: { location: true, camera: true },
     wasAskedForLocation: false,
+    isDiskFull: false,
     /** The files that the person picks in the library, or takes with the camera. */
     picks: [] as Buffer[],
     /** The link that the app is started with. */

@@ -1,3 +1,5 @@
+import { phone } from "./phone";
+
 /** The phone's AsyncStorage, by key. It outlasts a restart of the app. */
 export const storage = new Map<string, string>();
 
@@ -6,6 +8,7 @@ function openHandle() {
     getAllKeys: async () => [...storage.keys()],
     getItem: async (key: string) => storage.get(key) ?? null,
     async setItem(key: string, value: string) {
+      if (phone.isDiskFull) throw new Error("database or disk is full");
       if (handle === liveHandle) storage.set(key, value);
     },
     async removeItem(key: string) {

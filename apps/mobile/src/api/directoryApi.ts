@@ -1,9 +1,7 @@
-import { directoryIndexSchema, directoryPageSchema, type Card } from "@mashta/domain";
+import { directoryIndexSchema, directoryPageSchema } from "@mashta/domain";
 import { doc } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
 import { readOne } from "./documents";
-
-export type DirectoryPage = { version: string; cards: Card[] };
 
 /** Returns each page's current version, by page id. */
 export async function fetchPageVersions({ db }: FirebaseHandles): Promise<Record<string, string>> {
@@ -11,8 +9,10 @@ export async function fetchPageVersions({ db }: FirebaseHandles): Promise<Record
   return index?.versions ?? {};
 }
 
-export async function fetchPage({ db }: FirebaseHandles, pageId: string): Promise<DirectoryPage> {
+/** Null if the page was removed after the index was read. */
+export async function fetchPage({ db }: FirebaseHandles, pageId: string) {
   const page = await readOne(doc(db, "directory", pageId), directoryPageSchema);
-  const cards = Object.values(page?.cards ?? {}).filter((card) => card !== null);
-  return { version: page?.version ?? "", cards };
+  if (!page) return null;
+  const cards = Object.values(page.cards).filter((card) => card !== null);
+  return { version: page.version, cards };
 }

@@ -1,24 +1,24 @@
-import { createMemoryPhotoFolder } from "../../../../dev/fakes/memoryPhotoFolder";
 import { sampleCamp } from "../../../../packages/domain/testing/samples";
+import { openPhoneData } from "../../../../tests/helpers/phoneData";
 import { cachedCamps, expireCampDetails } from "./campDetails";
-import { openPhoneCache } from "./phoneCache";
 import { keys } from "./queryKeys";
 
-const openCache = () => openPhoneCache({ photoFolder: createMemoryPhotoFolder() });
-const idsAfterRestart = async () =>
-  cachedCamps((await openCache()).queryClient).map(({ campId }) => campId);
+let queryClient, directory;
 
-async function afterOpeningSixtyCamps() {
-  const cache = await openCache();
+beforeEach(async () => {
+  ({ queryClient, directory } = await openPhoneData());
   for (let turn = 1; turn <= 60; turn++) {
     const id = `camp-${turn}`;
-    cache.queryClient.setQueryData(keys.camp(id), sampleCamp({ id }), { updatedAt: turn });
+    queryClient.setQueryData(keys.camp(id), sampleCamp({ id }), { updatedAt: turn });
   }
-  return cache;
+});
+
+async function idsAfterRestart() {
+  return cachedCamps((await openPhoneData()).queryClient).map(({ campId }) => campId);
 }
 
 test("the phone keeps the details of the last 50 camps that were opened", async () => {
-  expireCampDetails(await afterOpeningSixtyCamps());
+  expireCampDetails(queryClient, directory, new Set());
 
   expect(await idsAfterRestart()).toEqual(
     Array.from({ length: 50 }, (_, age) => `camp-${60 - age}`),
@@ -26,10 +26,7 @@ test("the phone keeps the details of the last 50 camps that were opened", async 
 });
 
 test("a saved camp's details stay, however long ago it was opened", async () => {
-  const cache = await afterOpeningSixtyCamps();
-  cache.savedCamps.add(null, { id: "camp-1", name: "The first" });
-
-  expireCampDetails(cache);
+  expireCampDetails(queryClient, directory, new Set(["camp-1"]));
 
   expect(await idsAfterRestart()).toContain("camp-1");
 });

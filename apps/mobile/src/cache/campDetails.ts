@@ -2,8 +2,7 @@ import type { Camp, Card } from "@mashta/domain";
 import { queryOptions, type QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { fetchCamp } from "../api/campsApi";
 import type { FirebaseHandles } from "../services/firebase";
-import { allCards, isComplete } from "./directory";
-import type { PhoneCache } from "./phoneCache";
+import { allCards, isComplete, type Directory } from "./directory";
 import { keys } from "./queryKeys";
 
 /** Besides the saved camps, the phone keeps the details of this many that were opened. */
@@ -37,7 +36,11 @@ export function isOlderThanCard(details: Camp | null | undefined, card: Card): b
 }
 
 /** After a refresh: invalidates outdated details, and drops unlisted and least recent ones. */
-export function expireCampDetails({ queryClient, directory, savedCamps }: PhoneCache) {
+export function expireCampDetails(
+  queryClient: QueryClient,
+  directory: Directory,
+  savedIds: Set<string>,
+) {
   const stored = directory.store.getState();
   const cards = new Map(allCards(stored.pages).map((card) => [card.id, card]));
   const drop = (campId: string) =>
@@ -51,7 +54,6 @@ export function expireCampDetails({ queryClient, directory, savedCamps }: PhoneC
     if (isUnlisted || isOutdated) void queryClient.invalidateQueries(queriesAbout(campId));
   }
 
-  const savedIds = savedCamps.everyonesIds();
   const opened = cachedCamps(queryClient).filter(({ campId }) => !savedIds.has(campId));
   for (const { campId } of opened.slice(RECENT_CAMPS)) drop(campId);
 }

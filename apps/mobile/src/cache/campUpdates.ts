@@ -32,8 +32,7 @@ export function showChangedCamp(cache: PhoneCache, camp: Camp) {
   updateCard(cache, camp.id, camp);
 }
 
-export function showDeletedCamp(cache: PhoneCache, campId: string) {
-  const { uid } = cache.session.getState();
+export function showDeletedCamp(cache: PhoneCache, uid: string | null, campId: string) {
   replaceQuery(cache.queryClient, keys.camp(campId), null);
   patchQuery(cache.queryClient, keys.ownCamps(uid), (camps) => without(camps, campId));
   updateCard(cache, campId, null);

@@ -5,7 +5,7 @@ import { findCard, isComplete, openDirectory } from "./directory";
 const card = sampleCard({ changeCount: 2 });
 
 async function openWithPageOfEarlierRelease() {
-  const page = { fields: "id,name", version: "v1", cards: [card] };
+  const page = { fields: "id,name", version: "v1", isFetched: true, cards: [card] };
   await AsyncStorage.setItem("mashta.directoryPage.0", JSON.stringify(page));
   return (await openDirectory()).store.getState();
 }

@@ -1,25 +1,30 @@
 import { cardSchema, directoryPageOf, type Card } from "@mashta/domain";
 import { z } from "zod";
 import { createStore } from "zustand";
-import type { DirectoryPage } from "../api/directoryApi";
 import { cacheRows } from "./rows";
 
-/** Matches no version on the server, so the next refresh downloads a page marked with it. */
-const OUTDATED = "outdated";
+type Page = {
+  cards: Card[];
+  /** Null when the cards differ from those that the server sent, so they are fetched again. */
+  version: string | null;
+  /** False while it holds only the cards of camps that were opened or saved on this phone. */
+  isFetched: boolean;
+};
 
 const CARD_FIELDS = cardSchema.keyof().options.join();
 
 /** Its cards were checked as they arrived, and checking them again would slow every start. */
 const currentPageSchema = z.object({
   fields: z.literal(CARD_FIELDS),
-  version: z.string(),
+  version: z.string().nullable(),
+  isFetched: z.boolean(),
   cards: z.custom<Card[]>(Array.isArray),
 });
 
 /** Stored by a release whose cards had other fields. It serves until it is fetched again. */
 const earlierPageSchema = z
-  .object({ cards: z.array(cardSchema) })
-  .transform(({ cards }) => ({ fields: CARD_FIELDS, version: OUTDATED, cards }));
+  .object({ cards: z.array(cardSchema), isFetched: z.boolean() })
+  .transform((page) => ({ ...page, fields: CARD_FIELDS, version: null }));
 
 const indexSchema = z.object({
   pageIds: z.array(z.string()),
@@ -29,11 +34,11 @@ const indexSchema = z.object({
 type Index = z.infer<typeof indexSchema>;
 
 /** The index is undefined until the server has been reached once. */
-type DirectoryState = { index: Index | undefined; pages: Record<string, DirectoryPage> };
+type DirectoryState = { index: Index | undefined; pages: Record<string, Page> };
 
 /** Whether the phone has every page. Only then does a missing card mean an unlisted camp. */
 export function isComplete({ index, pages }: DirectoryState): boolean {
-  return index !== undefined && index.pageIds.every((pageId) => pages[pageId]?.version);
+  return index !== undefined && index.pageIds.every((pageId) => pages[pageId]?.isFetched);
 }
 
 export function findCard({ pages }: DirectoryState, campId: string): Card | undefined {
@@ -46,6 +51,12 @@ export function findCard({ pages }: DirectoryState, campId: string): Card | unde
 
 export function allCards(pages: DirectoryState["pages"]): Card[] {
   return Object.values(pages).flatMap((page) => page.cards);
+}
+
+/** The cards of those of these camps that are listed. */
+export function cardsOf({ pages }: DirectoryState, camps: { id: string }[]): Card[] {
+  const ids = new Set(camps.map(({ id }) => id));
+  return allCards(pages).filter(({ id }) => ids.has(id));
 }
 
 export type Directory = Awaited<ReturnType<typeof openDirectory>>;
@@ -62,17 +73,15 @@ export async function openDirectory() {
   }
   const store = createStore<DirectoryState>(() => restored);
 
-  function setPage(pageId: string, page: DirectoryPage) {
+  function setPage(pageId: string, page: Page) {
     store.setState(({ pages }) => ({ pages: { ...pages, [pageId]: page } }));
     return pageRows.write(pageId, { ...page, fields: CARD_FIELDS });
   }
 
   function changeCards(campNumber: number, change: (cards: Card[]) => Card[]) {
     const pageId = String(directoryPageOf(campNumber));
-    const page = store.getState().pages[pageId];
-    // A page that was never fetched has no version, and still counts as missing.
-    const version = page?.version ? OUTDATED : "";
-    void setPage(pageId, { version, cards: change(page?.cards ?? []) });
+    const { cards, isFetched } = store.getState().pages[pageId] ?? { cards: [], isFetched: false };
+    void setPage(pageId, { cards: change(cards), version: null, isFetched });
   }
 
   return {
@@ -99,8 +108,8 @@ export async function openDirectory() {
 
     removeCard(campId: string) {
       const stored = findCard(store.getState(), campId);
-      if (stored)
-        changeCards(stored.campNumber, (cards) => cards.filter((other) => other !== stored));
+      if (!stored) return;
+      changeCards(stored.campNumber, (cards) => cards.filter((other) => other !== stored));
     },
   };
 }

@@ -18,7 +18,9 @@ async function fetchChanges(firebase: FirebaseHandles, directory: Directory) {
   // One page at a time, so that a slow first load shows camps early and can resume.
   for (const pageId of newestFirst) {
     if (pages[pageId]?.version === versions[pageId]) continue;
-    await directory.setPage(pageId, await fetchPage(firebase, pageId));
+    const page = await fetchPage(firebase, pageId);
+    if (page) await directory.setPage(pageId, { ...page, isFetched: true });
+    else await directory.removePage(pageId);
   }
   await directory.setIndex({ pageIds: newestFirst, updatedAt: startedAt });
 }

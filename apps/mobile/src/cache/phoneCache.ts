@@ -1,61 +1,48 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { StoreApi } from "zustand";
 import type { Services } from "../services/services";
-import { openPreferences, type Preferences } from "../stores/preferences";
-import { openSavedCamps, type SavedCamps } from "../stores/savedCamps";
-import { openSeenReviews, type SeenReviews } from "../stores/seenReviews";
-import { openSession, type Session } from "../stores/session";
-import { openUnsavedForms, type UnsavedForms } from "../stores/unsavedForms";
-import { openUnsavedReviews, type UnsavedReviews } from "../stores/unsavedReviews";
-import { openUploadQueue, type UploadQueue } from "../uploads/uploadQueue";
+import type { Stores } from "../stores/stores";
 import { expireCampDetails } from "./campDetails";
-import { openDirectory, type Directory } from "./directory";
+import { cardsOf, openDirectory, type Directory } from "./directory";
 import { createDirectoryRefresher, type DirectoryRefresher } from "./directoryRefresh";
-import { prefetchSavedCamps } from "./prefetchSavedCamps";
+import { prefetchCamp } from "./prefetchCamp";
+import { removePrivateQueries } from "./privateQueries";
 import { createQueryClient } from "./queryClient";
+import { keys } from "./queryKeys";
 import { persistQueries } from "./queryPersistence";
-import { upgradeSavedCamps } from "./upgradeSavedCamps";
 
-/** All that the phone stores. Each part has its own rows, so damage to one spares the rest. */
+/** The phone's copies of what is on the server. Whatever is lost from them is fetched again. */
 export type PhoneCache = {
   directory: Directory;
   refresher: DirectoryRefresher;
   queryClient: QueryClient;
-  preferences: StoreApi<Preferences>;
-  session: StoreApi<Session>;
-  savedCamps: SavedCamps;
-  uploadQueue: UploadQueue;
-  unsavedForms: UnsavedForms;
-  unsavedReviews: UnsavedReviews;
-  seenReviews: SeenReviews;
 };
 
-export async function openPhoneCache(services: Services): Promise<PhoneCache> {
-  const { firebase, photoFolder } = services;
+export async function openPhoneCache(
+  services: Services,
+  { savedCamps, session }: Stores,
+): Promise<PhoneCache> {
   const queryClient = createQueryClient();
-  const [directory, session] = await Promise.all([
-    openDirectory(),
-    openSession(),
-    persistQueries(queryClient),
-  ]);
+  const [directory] = await Promise.all([openDirectory(), persistQueries(queryClient)]);
+  const refresher = createDirectoryRefresher(services.firebase, directory, afterRefresh);
 
-  const cache: PhoneCache = {
-    directory,
-    refresher: createDirectoryRefresher(firebase, directory, () => {
-      expireCampDetails(cache);
-      prefetchSavedCamps(services, cache);
-    }),
-    queryClient,
-    session,
-    preferences: await openPreferences(),
-    savedCamps: await openSavedCamps((stored) => ({
-      uid: session.getState().workOwner,
-      camps: upgradeSavedCamps(stored, queryClient, photoFolder),
-    })),
-    uploadQueue: await openUploadQueue(photoFolder),
-    unsavedForms: await openUnsavedForms(),
-    unsavedReviews: await openUnsavedReviews(),
-    seenReviews: await openSeenReviews(),
-  };
-  return cache;
+  function afterRefresh() {
+    expireCampDetails(queryClient, directory, savedCamps.everyonesIds());
+    const savedCards = cardsOf(directory.store.getState(), savedCamps.of(session.getState().uid));
+    savedCamps.updateNames(savedCards);
+    for (const card of savedCards) prefetchCamp(services, queryClient, card);
+  }
+
+  session.subscribe((now, before) => {
+    if (now.uid !== before.uid) removePrivateQueries(queryClient);
+    // A deleted account's camps and reviews have gone from the server with it.
+    if (now.endedBy === "deletion") {
+      queryClient.removeQueries({ type: "inactive" });
+      void refresher.refresh();
+    }
+  });
+
+  for (const { camp, fetchedAt } of savedCamps.version1Camps) {
+    if (camp) queryClient.setQueryData(keys.camp(camp.id), camp, { updatedAt: fetchedAt });
+  }
+  return { directory, refresher, queryClient };
 }

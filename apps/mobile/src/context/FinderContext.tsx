@@ -1,6 +1,6 @@
 import { NO_FILTERS, type Filters, type SortOrder, type Spot } from "@mashta/domain";
 import { useEffect, useMemo, useReducer, type PropsWithChildren } from "react";
-import { usePhoneCache } from "./appContexts";
+import { useStores } from "./appContexts";
 import { createRequiredContext } from "./requiredContext";
 
 type Wanted = { search: string; filters: Filters; sort: SortOrder; origin: Spot | null };
@@ -18,7 +18,7 @@ const withChanges = (wanted: Wanted, changes: Partial<Wanted>) => ({ ...wanted, 
 
 /** What the person is looking for, shared by the list and the map. Only the city is persisted. */
 export function FinderProvider({ children }: PropsWithChildren) {
-  const { preferences, session } = usePhoneCache();
+  const { preferences, session } = useStores();
   const [wanted, change] = useReducer(withChanges, {
     ...EVERYTHING,
     filters: { ...NO_FILTERS, city: preferences.getState().city },

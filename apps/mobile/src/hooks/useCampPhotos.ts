@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import * as photosApi from "../api/photosApi";
 import { keys } from "../cache/queryKeys";
-import { usePhoneCache, useServices, useUploader } from "../context/appContexts";
+import { usePhoneCache, useServices, useStores, useUploader } from "../context/appContexts";
 import { campTiles, isNotLoaded, movedTiles, type PhotoTile } from "../uploads/photoTiles";
 import { showChangedPhotos } from "../uploads/photoUpdates";
 import { useOwnCamps } from "./useOwnCamps";
@@ -17,6 +17,7 @@ const takesPosition = (tile: PhotoTile) => tile.state !== "failed" || tile.stora
 export function useCampPhotos(campId: string) {
   const { firebase } = useServices();
   const cache = usePhoneCache();
+  const { uploadQueue } = useStores();
   const uploader = useUploader();
   const camp = useOwnCamps().data?.find(({ id }) => id === campId);
   const queued = useQueuedTiles(campId);
@@ -37,7 +38,7 @@ export function useCampPhotos(campId: string) {
 
   async function move(photoId: string, index: number) {
     const moved = movedTiles(tiles, photoId, index);
-    if (!camp) return cache.uploadQueue.reorder(idsOf(moved));
+    if (!camp) return uploadQueue.reorder(idsOf(moved));
 
     // The server can order only the photos that it knows of.
     await uploader.reserveAll(campId);

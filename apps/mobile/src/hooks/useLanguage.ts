@@ -1,6 +1,6 @@
 import type { Language } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
-import { usePhoneCache } from "../context/appContexts";
+import { useStores } from "../context/appContexts";
 
 export function useLanguage() {
   const { i18n } = useTranslation();
@@ -11,7 +11,7 @@ export function useLanguage() {
 
 export function useChangeLanguage() {
   const { i18n } = useTranslation();
-  const { preferences } = usePhoneCache();
+  const { preferences } = useStores();
   return (language: Language) => {
     preferences.setState({ language });
     void i18n.changeLanguage(language);

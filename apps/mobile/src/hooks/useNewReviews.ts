@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { fetchReviewsAfter } from "../api/ownCampsApi";
 import { PRIVATE } from "../cache/queryKeys";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { useStores, useServices } from "../context/appContexts";
 import { useAccount } from "./useAccount";
 import { useOwnCamps } from "./useOwnCamps";
 import { useUid } from "./useSession";
@@ -14,7 +14,7 @@ const NEW_REVIEWS_KEY = [PRIVATE, "newReviews"];
 /** Counts the reviews of these camps that their owner has neither seen nor replied to. */
 export function useNewReviewCountOf(camps: Camp[]): number {
   const { firebase } = useServices();
-  const { byAccount } = useStore(usePhoneCache().seenReviews.store);
+  const { byAccount } = useStore(useStores().seenReviews.store);
 
   function newReviewsQuery(camp: Camp) {
     const seenUntil = byAccount[camp.ownerId]?.[camp.id] ?? 0;
@@ -51,7 +51,7 @@ export function useMarkReviewsSeen(
   { id: campId, ownerId }: Pick<Camp, "id" | "ownerId">,
   reviews: Review[] = [],
 ) {
-  const { seenReviews } = usePhoneCache();
+  const { seenReviews } = useStores();
   const isOwner = useUid() === ownerId;
   const newest = Math.max(0, ...reviews.map((review) => review.createdAt));
 

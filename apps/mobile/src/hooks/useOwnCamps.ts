@@ -14,7 +14,7 @@ import * as ownCampsApi from "../api/ownCampsApi";
 import { settleWrite } from "../api/settleWrite";
 import { showChangedCamp, showDeletedCamp } from "../cache/campUpdates";
 import { keys } from "../cache/queryKeys";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { usePhoneCache, useServices, useStores } from "../context/appContexts";
 import { useUid } from "./useSession";
 
 const newestFirst = (camps: Camp[]) => [...camps].sort((a, b) => b.campNumber - a.campNumber);
@@ -38,6 +38,8 @@ export function newCampId(uid: string): string {
 export function useCampActions() {
   const { firebase } = useServices();
   const cache = usePhoneCache();
+  const { uploadQueue, unsavedForms } = useStores();
+  const uid = useUid();
 
   async function readAgain(campId: string) {
     const camp = await fetchCamp(firebase, campId);
@@ -52,7 +54,7 @@ export function useCampActions() {
       if (!hasSucceeded) throw new Problem("staleRevision");
       return latest;
     } catch (error) {
-      if (problemOf(error) === "campGone") showDeletedCamp(cache, campId);
+      if (problemOf(error) === "campGone") showDeletedCamp(cache, uid, campId);
       throw error;
     }
   }
@@ -85,9 +87,9 @@ export function useCampActions() {
         const latest = await fetchCamp(firebase, campId);
         if (latest) await ownCampsApi.deleteCamp(firebase, campId, latest.revision);
       }
-      showDeletedCamp(cache, campId);
-      cache.uploadQueue.dropCamp(campId);
-      cache.unsavedForms.drop(campId);
+      showDeletedCamp(cache, uid, campId);
+      uploadQueue.dropCamp(campId);
+      unsavedForms.drop(campId);
     },
   };
 }

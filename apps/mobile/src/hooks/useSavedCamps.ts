@@ -2,9 +2,10 @@ import { cardOf, LIMITS, type Card } from "@mashta/domain";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { prefetchSavedCamps } from "../cache/prefetchSavedCamps";
+import { findCard } from "../cache/directory";
+import { prefetchCamp } from "../cache/prefetchCamp";
 import { keys } from "../cache/queryKeys";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { usePhoneCache, useServices, useStores } from "../context/appContexts";
 import { useToast } from "../context/ToastContext";
 import type { SavedCamp } from "../stores/savedCamps";
 import { useCards, useIsDirectoryComplete } from "./useDirectory";
@@ -14,9 +15,9 @@ export function useHeart(camp: SavedCamp) {
   const { t } = useTranslation();
   const toast = useToast();
   const services = useServices();
-  const cache = usePhoneCache();
+  const { directory, queryClient } = usePhoneCache();
+  const { savedCamps } = useStores();
   const uid = useUid();
-  const { savedCamps } = cache;
   const isSaved = useStore(savedCamps.store, () =>
     savedCamps.of(uid).some(({ id }) => id === camp.id),
   );
@@ -26,7 +27,8 @@ export function useHeart(camp: SavedCamp) {
       return toast(t("problems.tooManySaved"), "error");
     }
     savedCamps.add(uid, camp);
-    prefetchSavedCamps(services, cache);
+    const card = findCard(directory.store.getState(), camp.id);
+    if (card) prefetchCamp(services, queryClient, card);
   }
 
   return { isSaved, toggle: isSaved ? () => savedCamps.remove(uid, camp.id) : save };
@@ -36,7 +38,8 @@ export function useHeart(camp: SavedCamp) {
 export type ShortlistEntry = SavedCamp & { card: Card | undefined; isUnlisted: boolean };
 
 export function useShortlist(): ShortlistEntry[] {
-  const { savedCamps, queryClient } = usePhoneCache();
+  const { queryClient } = usePhoneCache();
+  const { savedCamps } = useStores();
   const uid = useUid();
   const saved = useStore(savedCamps.store, () => savedCamps.of(uid));
   const cards = useCards();

@@ -10,58 +10,60 @@ import { useStore } from "zustand";
 import * as accountsApi from "../api/accountsApi";
 import * as authApi from "../api/authApi";
 import { register } from "../api/registration";
-import { endSession, startSession } from "../cache/accountSwitch";
 import { replaceQuery } from "../cache/patchQuery";
-import type { PhoneCache } from "../cache/phoneCache";
 import { keys } from "../cache/queryKeys";
-import { usePhoneCache, useServices } from "../context/appContexts";
+import { usePhoneCache, useServices, useStores } from "../context/appContexts";
 import type { FirebaseHandles } from "../services/firebase";
+import { endSession, startSession } from "../stores/accountSwitch";
+import type { Stores } from "../stores/stores";
 
 /** The signed-in user's id, or null for a guest. */
 export function useUid(): string | null {
-  return useStore(usePhoneCache().session, (session) => session.uid);
+  return useStore(useStores().session, (session) => session.uid);
 }
 
 /** What ended the last session, until the person has chosen again on Welcome. */
 export function useSessionEndedBy() {
-  return useStore(usePhoneCache().session, (session) => session.endedBy);
+  return useStore(useStores().session, (session) => session.endedBy);
 }
 
 /** For a sign-in that Auth has and the session lacks: starts the session, or signs out again. */
 async function settleSignIn(
   firebase: FirebaseHandles,
-  cache: PhoneCache,
+  stores: Stores,
   { isWanted }: { isWanted: boolean },
 ) {
   const user = authApi.currentUser(firebase);
-  if (!user || user.uid === cache.session.getState().uid) return;
-  if (isWanted) startSession(cache, user.uid);
+  if (!user || user.uid === stores.session.getState().uid) return;
+  if (isWanted) startSession(stores, user.uid);
   else await authApi.signOut(firebase);
 }
 
 /** Ends a stored sign-in that has no session, and the session when Auth ends its sign-in. */
 export function useFollowSignIn() {
   const { firebase } = useServices();
-  const cache = usePhoneCache();
+  const { queryClient } = usePhoneCache();
+  const stores = useStores();
 
   useEffect(() => {
     // On a bad signal Auth takes up to a minute to sign out, and the app may be killed first.
     void authApi
       .waitForStoredSignIn(firebase)
-      .then(() => settleSignIn(firebase, cache, { isWanted: false }));
+      .then(() => settleSignIn(firebase, stores, { isWanted: false }));
 
     return authApi.watchSignOut(firebase, () => {
-      const { uid } = cache.session.getState();
+      const { uid } = stores.session.getState();
       if (uid === null) return;
-      const hasNoAccount = cache.queryClient.getQueryData(keys.account(uid)) === null;
-      endSession(cache, hasNoAccount ? "deletion" : "expiry");
+      const hasNoAccount = queryClient.getQueryData(keys.account(uid)) === null;
+      endSession(stores, hasNoAccount ? "deletion" : "expiry");
     });
-  }, [firebase, cache]);
+  }, [firebase, queryClient, stores]);
 }
 
 export function useSessionActions() {
   const { firebase } = useServices();
-  const cache = usePhoneCache();
+  const { queryClient } = usePhoneCache();
+  const stores = useStores();
 
   async function confirmDeletion(password: string) {
     try {
@@ -77,23 +79,23 @@ export function useSessionActions() {
   return {
     signIn: async (credentials: Credentials, signal: AbortSignal) => {
       const uid = await authApi.signIn(firebase, credentials, signal);
-      startSession(cache, uid);
-      cache.savedCamps.moveFromGuestTo(uid);
+      startSession(stores, uid);
+      stores.savedCamps.moveFromGuestTo(uid);
     },
 
     register: async (registration: Registration, signal: AbortSignal) => {
       // A registration that was cut halfway signs in too, and its account is finished later.
       const account = await register(firebase, registration, signal).finally(() =>
-        settleSignIn(firebase, cache, { isWanted: !signal.aborted }),
+        settleSignIn(firebase, stores, { isWanted: !signal.aborted }),
       );
-      if (cache.session.getState().uid !== account.id) throw new Problem("signInRequired");
-      cache.savedCamps.moveFromGuestTo(account.id);
-      replaceQuery(cache.queryClient, keys.account(account.id), account);
+      if (stores.session.getState().uid !== account.id) throw new Problem("signInRequired");
+      stores.savedCamps.moveFromGuestTo(account.id);
+      replaceQuery(queryClient, keys.account(account.id), account);
       return account;
     },
 
     signOut: async () => {
-      endSession(cache, "signOut");
+      endSession(stores, "signOut");
       await authApi.signOut(firebase);
     },
 
@@ -103,7 +105,7 @@ export function useSessionActions() {
     deleteAccount: async (password: string) => {
       await confirmDeletion(password);
       await accountsApi.deleteAccount(firebase);
-      endSession(cache, "deletion");
+      endSession(stores, "deletion");
       await authApi.signOut(firebase);
     },
   };

@@ -5,10 +5,11 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 import { openPhoneCache } from "../cache/phoneCache";
-import { createUploader } from "../uploads/uploader";
 import { startI18n } from "../i18n/startI18n";
 import type { Services } from "../services/services";
+import { openStores } from "../stores/stores";
 import { fonts } from "../theme";
+import { createUploader } from "../uploads/uploader";
 
 const FONT_FILES = {
   [fonts.regular]: IBMPlexSansArabic_400Regular,
@@ -18,12 +19,10 @@ const FONT_FILES = {
 };
 
 async function startUp(services: Services) {
-  const cache = await openPhoneCache(services);
-  await startI18n(cache.preferences.getState().language);
-  return {
-    cache,
-    uploader: createUploader(services, cache),
-  };
+  const stores = await openStores(services.photoFolder);
+  const cache = await openPhoneCache(services, stores);
+  await startI18n(stores.preferences.getState().language);
+  return { stores, cache, uploader: createUploader(services, cache, stores) };
 }
 
 /** Loads what the first screen needs, all of it from the phone. Null until that is done. */

@@ -2,13 +2,13 @@ import type { Camp } from "@mashta/domain";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { usePhoneCache } from "../context/appContexts";
+import { useStores } from "../context/appContexts";
 import { typedFormOf } from "../stores/typedCampForm";
 import { isOutcomeUnknown, unsavedFields, type UnsavedForm } from "../stores/unsavedForms";
 import { useOwnCamps } from "./useOwnCamps";
 
 export function useUnsavedForm(campId: string): UnsavedForm | undefined {
-  return useStore(usePhoneCache().unsavedForms.store, ({ forms }) =>
+  return useStore(useStores().unsavedForms.store, ({ forms }) =>
     forms.find((unsaved) => unsaved.campId === campId),
   );
 }
@@ -16,7 +16,7 @@ export function useUnsavedForm(campId: string): UnsavedForm | undefined {
 /** The ids of the camps that have an unsaved form, last edited first. */
 export function useUnsavedCampIds(): string[] {
   return useStore(
-    usePhoneCache().unsavedForms.store,
+    useStores().unsavedForms.store,
     useShallow(({ forms }) => forms.map((unsaved) => unsaved.campId)),
   );
 }
@@ -27,7 +27,7 @@ function isSavedIn(camp: Camp, unsaved: UnsavedForm): boolean {
 
 /** Drops each form whose save got no response, once its camp shows that the save landed. */
 export function useDropSavedForms() {
-  const { unsavedForms } = usePhoneCache();
+  const { unsavedForms } = useStores();
   const wasAnySent = useStore(unsavedForms.store, ({ forms }) =>
     forms.some((unsaved) => unsaved.sentRevision !== undefined),
   );

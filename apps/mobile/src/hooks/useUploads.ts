@@ -2,9 +2,9 @@ import type { Camp } from "@mashta/domain";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { usePhoneCache, useUploader } from "../context/appContexts";
+import { useStores, useUploader } from "../context/appContexts";
 import type { PhotoTile } from "../uploads/photoTiles";
-import { isHeld, type QueuedPhoto } from "../uploads/uploadQueue";
+import { awaitsCamp, type QueuedPhoto } from "../stores/uploadQueue";
 import { useOwnCamps } from "./useOwnCamps";
 import { useRetryWhile } from "./useRetryWhile";
 import { useUid } from "./useSession";
@@ -17,7 +17,7 @@ function useOwnCampsFor(photos: QueuedPhoto[]) {
 /** Runs the upload queue whenever it or the owner's camps change, and retries what is left. */
 export function useRunUploads() {
   const uploader = useUploader();
-  const photos = useStore(usePhoneCache().uploadQueue.store, (queue) => queue.photos);
+  const photos = useStore(useStores().uploadQueue.store, (queue) => queue.photos);
   const ownCamps = useOwnCampsFor(photos);
   const hasWork = useUid() !== null && photos.length > 0;
 
@@ -30,7 +30,7 @@ export function useRunUploads() {
 /** The queued photos of one camp, or of the general album when `campId` is null. */
 function useQueuedPhotos(campId: string | null): QueuedPhoto[] {
   return useStore(
-    usePhoneCache().uploadQueue.store,
+    useStores().uploadQueue.store,
     useShallow(({ photos }) => photos.filter((photo) => photo.campId === campId)),
   );
 }
@@ -42,19 +42,22 @@ export function useQueuedTiles(campId: string | null): PhotoTile[] {
 
   function stateOf(photo: QueuedPhoto): PhotoTile["state"] {
     if (photo.state === "failed") return "failed";
-    if (isHeld(photo, ownCamps)) return "held";
+    if (awaitsCamp(photo, ownCamps)) return "awaitingCamp";
     return photo.id === sendingId ? "uploading" : "waiting";
   }
   return photos.map((photo) => ({ ...photo, state: stateOf(photo) }));
 }
 
 /** The photos that wait on the phone for a new camp's first save. */
-export function useHeldPhotos(campId: string) {
-  const { uploadQueue } = usePhoneCache();
+export function usePhotosAwaitingCamp(campId: string) {
+  const { uploadQueue } = useStores();
   const photos = useQueuedPhotos(campId);
   const ownCamps = useOwnCampsFor(photos);
-  const held = photos.filter((photo) => isHeld(photo, ownCamps));
-  return { count: held.length, discard: () => held.forEach(({ id }) => uploadQueue.drop(id)) };
+  const awaiting = photos.filter((photo) => awaitsCamp(photo, ownCamps));
+  return {
+    count: awaiting.length,
+    discard: () => awaiting.forEach(({ id }) => uploadQueue.drop(id)),
+  };
 }
 
 /** How many of a camp's photos are uploaded. Null when none is left in the queue. */

@@ -2,7 +2,7 @@ import { NavigationContainer, type LinkingOptions } from "@react-navigation/nati
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { usePhoneCache } from "../context/appContexts";
+import { useStores } from "../context/appContexts";
 import { SheetProvider } from "../components/sheets/SheetProvider";
 import { useLanguage } from "../hooks/useLanguage";
 import { AlbumAdminScreen } from "../screens/album/AlbumAdminScreen";
@@ -59,7 +59,7 @@ function aroundEachScreen({
 
 export function AppStack({ onReady }: { onReady: () => void }) {
   const { direction } = useLanguage();
-  const { preferences, session } = usePhoneCache();
+  const { preferences, session } = useStores();
   const hasChosen = preferences.getState().isPastWelcome || session.getState().uid !== null;
 
   return (

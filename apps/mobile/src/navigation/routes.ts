@@ -6,7 +6,7 @@ export type PhotoDestination = {
   /** Null for the general album. */
   campId: string | null;
   /** True for a camp that has not been saved yet. */
-  isHeld: boolean;
+  awaitsCamp: boolean;
 };
 
 /** What the map picker hands back to the editor. */

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { usePhoneCache } from "../context/appContexts";
+import { useStores } from "../context/appContexts";
 import { only } from "./routes";
 
 /** Moves on from Welcome, Sign in or Register. */
 export function useEnterApp({ returnsBack } = { returnsBack: false }) {
   const navigation = useNavigation();
-  const { preferences, session } = usePhoneCache();
+  const { preferences, session } = useStores();
   const [ownerBefore] = useState(session.getState().workOwner);
 
   return () => {

@@ -1,5 +1,5 @@
 import { File, Paths } from "expo-file-system";
-import { openUploadQueue, queuedFileName } from "../uploads/uploadQueue";
+import { openUploadQueue, queuedFileName } from "../stores/uploadQueue";
 import { createDocumentPhotoFolder } from "./documentPhotoFolder";
 
 // Under Jest, expo-file-system runs on its own in-memory mock of the native module.

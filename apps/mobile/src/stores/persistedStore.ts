@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { logUnexpected } from "../services/log";
+import { reportBackgroundProblem } from "./backgroundProblems";
 
 type Format<State> = {
   key: string;
@@ -23,7 +24,7 @@ export async function openPersistedStore<State>(format: Format<State>): Promise<
       storage: createJSONStorage(() => ({
         getItem,
         removeItem,
-        setItem: (key, json) => setItem(key, json).catch(logUnexpected),
+        setItem: (key, json) => setItem(key, json).catch(reportFailedWrite),
       })),
       migrate: format.migrate ?? refuseOtherVersion,
       merge: (stored) => format.schema.parse(stored ?? format.empty),
@@ -34,6 +35,11 @@ export async function openPersistedStore<State>(format: Format<State>): Promise<
   await store.persist.rehydrate();
   if (!store.persist.hasHydrated()) await setAside(format.key).catch(logUnexpected);
   return store;
+}
+
+function reportFailedWrite(error: unknown) {
+  logUnexpected(error);
+  reportBackgroundProblem("storageFailed");
 }
 
 /** Without a `migrate`, zustand would open such a row as empty and report success. */

@@ -1,7 +1,9 @@
+import { campSchema } from "@mashta/domain";
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
 import uniqBy from "lodash/uniqBy";
 import { z } from "zod";
+import type { PhotoFolder } from "../services/photoFolder";
 import { openPersistedStore } from "./persistedStore";
 
 /** The name is the one last seen, for when the camp is not listed. */
@@ -12,21 +14,34 @@ export type SavedCamp = z.infer<typeof savedCampSchema>;
 const GUEST = "guest";
 const NONE: SavedCamp[] = [];
 
-type UpgradeVersion1 = (stored: unknown) => { uid: string | null; camps: SavedCamp[] };
+/** Version 1 had one list per phone. It stored each camp in full, and its cover as a file. */
+const version1CampSchema = z.object({
+  card: savedCampSchema,
+  camp: campSchema.nullable().catch(null),
+  fetchedAt: z.number(),
+  keptCoverKey: z.string().nullable(),
+});
 
 export type SavedCamps = Awaited<ReturnType<typeof openSavedCamps>>;
 
 /** The camps with a heart, newest first, per account. A null uid is the guest. */
-export async function openSavedCamps(upgradeVersion1: UpgradeVersion1) {
+export async function openSavedCamps(workOwner: string | null, photoFolder: PhotoFolder) {
+  let version1Camps: z.infer<typeof version1CampSchema>[] = [];
+
+  function migrateVersion1(stored: unknown) {
+    version1Camps = z.object({ camps: z.array(version1CampSchema) }).parse(stored).camps;
+    for (const { keptCoverKey } of version1Camps) {
+      if (keptCoverKey) photoFolder.remove(`cover-${keptCoverKey}.webp`);
+    }
+    return { byAccount: { [workOwner ?? GUEST]: version1Camps.map(({ card }) => card) } };
+  }
+
   const store = await openPersistedStore({
     key: "mashta.savedCamps",
     version: 2,
     schema: z.object({ byAccount: z.record(z.string(), z.array(savedCampSchema)) }),
     empty: { byAccount: {} },
-    migrate(stored) {
-      const { uid, camps } = upgradeVersion1(stored);
-      return { byAccount: { [uid ?? GUEST]: camps } };
-    },
+    migrate: migrateVersion1,
   });
   const of = (uid: string | null) => store.getState().byAccount[uid ?? GUEST] ?? NONE;
 
@@ -38,6 +53,8 @@ export async function openSavedCamps(upgradeVersion1: UpgradeVersion1) {
   return {
     store,
     of,
+    /** These move to the cache, so that an upgrade with no signal keeps their phone numbers. */
+    version1Camps,
     add: (uid: string | null, { id, name }: SavedCamp) =>
       set(uid, uniqBy([{ id, name }, ...of(uid)], "id")),
     remove: (uid: string | null, campId: string) =>
@@ -45,7 +62,7 @@ export async function openSavedCamps(upgradeVersion1: UpgradeVersion1) {
         uid,
         of(uid).filter(({ id }) => id !== campId),
       ),
-    clear: (uid: string) => set(uid, []),
+    dropAccount: (uid: string) => set(uid, []),
 
     everyonesIds(): Set<string> {
       const camps = Object.values(store.getState().byAccount).flat();

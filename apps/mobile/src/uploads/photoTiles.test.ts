@@ -11,7 +11,7 @@ const tile = (id, state = "uploaded", storageKey = null) => ({
 
 test.each([
   ["the first uploaded photo", ["failed", "waiting", "uploaded"], 2],
-  ["the first that will upload, while none has", ["unfinished", "held", "held"], 1],
+  ["the first that will upload, while none has", ["unfinished", "awaitingCamp", "awaitingCamp"], 1],
   ["none, when all have failed", ["failed"], undefined],
 ])("the cover is %s", (_, states, coverId) => {
   expect(coverOf(states.map((state, id) => tile(id, state)))?.id).toBe(coverId);

@@ -3,7 +3,7 @@ import differenceBy from "lodash/differenceBy";
 import sortBy from "lodash/sortBy";
 
 type TileState =
-  | "held"
+  | "awaitingCamp"
   | "waiting"
   | "uploading"
   | "failed"

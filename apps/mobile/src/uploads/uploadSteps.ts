@@ -4,8 +4,8 @@ import { pagesWith, pagesWithout, patchQuery, without } from "../cache/patchQuer
 import type { PhoneCache } from "../cache/phoneCache";
 import { keys } from "../cache/queryKeys";
 import type { FirebaseHandles } from "../services/firebase";
+import type { QueuedPhoto, UploadQueue } from "../stores/uploadQueue";
 import { showChangedPhotos } from "./photoUpdates";
-import type { QueuedPhoto } from "./uploadQueue";
 
 /** The calls around one photo's upload. Each is safe to repeat, and shows its response at once. */
 type UploadSteps = {
@@ -16,15 +16,17 @@ type UploadSteps = {
   delete(photoId: string): Promise<void>;
 };
 
-function campSteps(firebase: FirebaseHandles, cache: PhoneCache, campId: string): UploadSteps {
-  const { queryClient, uploadQueue } = cache;
+type Dependencies = { firebase: FirebaseHandles; cache: PhoneCache; queue: UploadQueue };
+
+function campSteps({ firebase, cache, queue }: Dependencies, campId: string): UploadSteps {
+  const { queryClient } = cache;
 
   return {
     async reserve({ id, width, height }) {
       const input = { campId, photoId: id, width, height };
       const reserved = await photosApi.reserveCampPhoto(firebase, input);
       // The owner may have deleted the photo while the response was on its way.
-      if (uploadQueue.find(id)) {
+      if (queue.find(id)) {
         patchQuery(queryClient, keys.campPhotos(campId), (all) => [...without(all, id), reserved]);
       }
       return reserved.storageKey;
@@ -39,7 +41,7 @@ function campSteps(firebase: FirebaseHandles, cache: PhoneCache, campId: string)
       showChangedPhotos(cache, response);
       // An earlier attempt may have succeeded without the phone hearing of it.
       const stored = response.photos.find(({ id }) => id === photoId);
-      if (stored?.uploadState === "uploaded") uploadQueue.drop(photoId);
+      if (stored?.uploadState === "uploaded") queue.drop(photoId);
     },
     async delete(photoId) {
       showChangedPhotos(cache, await photosApi.deleteCampPhoto(firebase, campId, photoId));
@@ -47,8 +49,8 @@ function campSteps(firebase: FirebaseHandles, cache: PhoneCache, campId: string)
   };
 }
 
-function albumSteps(firebase: FirebaseHandles, cache: PhoneCache): UploadSteps {
-  const { queryClient, uploadQueue } = cache;
+function albumSteps({ firebase, cache, queue }: Dependencies): UploadSteps {
+  const { queryClient } = cache;
 
   return {
     async reserve(photo) {
@@ -58,7 +60,7 @@ function albumSteps(firebase: FirebaseHandles, cache: PhoneCache): UploadSteps {
     async markUploaded({ id, caption }, storageKey) {
       const added = await albumApi.addAlbumPhoto(firebase, { photoId: id, caption, storageKey });
       // The supervisor may have deleted the photo while the response was on its way.
-      if (uploadQueue.find(id)) {
+      if (queue.find(id)) {
         patchQuery(queryClient, keys.album, (pages) => pagesWith(pages, added));
       }
     },
@@ -70,6 +72,6 @@ function albumSteps(firebase: FirebaseHandles, cache: PhoneCache): UploadSteps {
 }
 
 /** A null `campId` is the general album. */
-export function uploadSteps(firebase: FirebaseHandles, cache: PhoneCache, campId: string | null) {
-  return campId === null ? albumSteps(firebase, cache) : campSteps(firebase, cache, campId);
+export function uploadSteps(dependencies: Dependencies, campId: string | null) {
+  return campId === null ? albumSteps(dependencies) : campSteps(dependencies, campId);
 }

@@ -6,8 +6,10 @@ import type { PhoneCache } from "../cache/phoneCache";
 import { keys } from "../cache/queryKeys";
 import { logUnexpected } from "../services/log";
 import type { Services } from "../services/services";
+import { reportBackgroundProblem } from "../stores/backgroundProblems";
+import type { Stores } from "../stores/stores";
+import { awaitsCamp, queuedFileName, type QueuedPhoto } from "../stores/uploadQueue";
 import type { PhotoTile } from "./photoTiles";
-import { isHeld, queuedFileName, type QueuedPhoto } from "./uploadQueue";
 import { uploadSteps } from "./uploadSteps";
 
 /** After one of these a photo stays pending, and the next run tries it again. */
@@ -16,10 +18,13 @@ const TEMPORARY_PROBLEMS: ProblemCode[] = ["offline", "timedOut", "signInRequire
 export type Uploader = ReturnType<typeof createUploader>;
 
 /** Sends the upload queue to the server, one photo at a time. */
-export function createUploader({ firebase, mediaStore, photoFolder }: Services, cache: PhoneCache) {
-  const queue = cache.uploadQueue;
+export function createUploader(
+  { firebase, mediaStore, photoFolder }: Services,
+  cache: PhoneCache,
+  { uploadQueue: queue, session }: Stores,
+) {
   const progress = createStore<{ sendingId: string | null }>(() => ({ sendingId: null }));
-  const stepsFor = (campId: string | null) => uploadSteps(firebase, cache, campId);
+  const stepsFor = (campId: string | null) => uploadSteps({ firebase, cache, queue }, campId);
   let isRunning = false;
 
   async function reserve(photo: QueuedPhoto) {
@@ -39,7 +44,11 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   async function handleFailure({ id, campId, storageKey }: QueuedPhoto, error: unknown) {
     logUnexpected(error);
     const problem = problemOf(error);
-    if (problem === "campGone" && campId) return queue.dropCamp(campId);
+    if (problem === "campGone" && campId) {
+      // A deletion on this phone has emptied the queue already, and needs no explanation.
+      if (queue.find(id)) reportBackgroundProblem("photosOfDeletedCamp");
+      return queue.dropCamp(campId);
+    }
     if (problem === "photoGone") return queue.drop(id);
 
     queue.update(id, { state: "failed", problem });
@@ -48,8 +57,8 @@ export function createUploader({ firebase, mediaStore, photoFolder }: Services, 
   }
 
   function pendingPhotos() {
-    const ownCamps = cache.queryClient.getQueryData(keys.ownCamps(cache.session.getState().uid));
-    return queue.all().filter((photo) => photo.state !== "failed" && !isHeld(photo, ownCamps));
+    const ownCamps = cache.queryClient.getQueryData(keys.ownCamps(session.getState().uid));
+    return queue.all().filter((photo) => photo.state !== "failed" && !awaitsCamp(photo, ownCamps));
   }
 
   const unreservedPhotos = () => pendingPhotos().filter((photo) => !photo.storageKey);

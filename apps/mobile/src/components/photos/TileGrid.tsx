@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isUploaded, type PhotoTile } from "../../uploads/photoTiles";
-import { queuedFileName } from "../../uploads/uploadQueue";
+import { queuedFileName } from "../../stores/uploadQueue";
 import { useServices } from "../../context/appContexts";
 import { joinFacts } from "@mashta/texts";
 import { colors, corners, spacing } from "../../theme";
@@ -13,7 +13,7 @@ import { Touchable } from "../controls/Touchable";
 import { useRoom } from "../layout/useRoom";
 
 const STATE_TONES = {
-  held: "overPhoto",
+  awaitingCamp: "overPhoto",
   waiting: "warning",
   uploading: "overPhoto",
   failed: "error",

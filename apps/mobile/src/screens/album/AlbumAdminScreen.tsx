@@ -16,7 +16,7 @@ import { useQueuedTiles } from "../../hooks/useUploads";
 import { ALBUM_TILE_HEIGHT, AlbumTile } from "./AlbumTile";
 
 /** The album has no limit, but takes no more photos at a time than a camp does. */
-const GENERAL_ALBUM = { campId: null, isHeld: false, room: LIMITS.photosPerCamp };
+const GENERAL_ALBUM = { campId: null, awaitsCamp: false, room: LIMITS.photosPerCamp };
 
 export function AlbumAdminScreen() {
   const { t } = useTranslation();

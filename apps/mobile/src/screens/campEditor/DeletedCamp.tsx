@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
-import { usePhoneCache } from "../../context/appContexts";
+import { useStores } from "../../context/appContexts";
 import { newCampId } from "../../hooks/useOwnCamps";
 import { useUid } from "../../hooks/useSession";
 import type { ScreenProps } from "../../navigation/routes";
 import type { EditorForm } from "./useCampForm";
 
-/** Takes the editor's place when its camp was deleted elsewhere. Unsent work can be reused. */
+/** Takes the editor's place when its camp was deleted elsewhere. Unsaved work can be reused. */
 export function DeletedCamp({ campId, form }: { campId: string; form: EditorForm }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<"CampEditor">["navigation"]>();
-  const { unsavedForms, uploadQueue } = usePhoneCache();
+  const { unsavedForms, uploadQueue } = useStores();
   const uid = useUid() ?? "";
 
   function reuseDetails() {

@@ -36,7 +36,7 @@ export const PhotosSection = memo(function PhotosSection({ campId }: { campId: s
         isPrivate={camp?.status !== "published"}
         onPress={(tile) => sheet.open(<CampPhotoSheet campId={campId} photoId={tile.id} />)}
       />
-      <AddPhotos campId={campId} isHeld={!camp} room={LIMITS.photosPerCamp - tiles.length} />
+      <AddPhotos campId={campId} awaitsCamp={!camp} room={LIMITS.photosPerCamp - tiles.length} />
     </Panel>
   );
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { usePhoneCache } from "../../context/appContexts";
+import { useStores } from "../../context/appContexts";
 import { newCampId, useOwnCamps } from "../../hooks/useOwnCamps";
 import { useUid } from "../../hooks/useSession";
 import type { Routes } from "../../navigation/routes";
@@ -9,7 +9,7 @@ export type EditedCamp = ReturnType<typeof useEditedCamp>;
 
 /** Which camp the editor is for, and what the phone knows to be saved of it. */
 export function useEditedCamp(params: Routes["CampEditor"]) {
-  const { unsavedForms } = usePhoneCache();
+  const { unsavedForms } = useStores();
   const uid = useUid() ?? "";
   const ownCamps = useOwnCamps().data;
 

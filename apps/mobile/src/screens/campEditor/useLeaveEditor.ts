@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useCampActions } from "../../hooks/useOwnCamps";
-import { useHeldPhotos } from "../../hooks/useUploads";
+import { usePhotosAwaitingCamp } from "../../hooks/useUploads";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import type { EditedCamp } from "./useEditedCamp";
 import type { Saving } from "./useSaveCamp";
@@ -10,7 +10,7 @@ import type { UnsavedWork } from "./useUnsavedWork";
 export function useLeaveEditor({ campId, isNew }: EditedCamp, work: UnsavedWork, saving: Saving) {
   const { t } = useTranslation();
   const actions = useCampActions();
-  const heldPhotos = useHeldPhotos(campId);
+  const unsavedPhotos = usePhotosAwaitingCamp(campId);
   const { isCampGone } = saving;
   const camp = isNew ? "newCamp" : "savedCamp";
   const changes = work.mayStillLand ? "unknown" : "unsaved";
@@ -18,7 +18,7 @@ export function useLeaveEditor({ campId, isNew }: EditedCamp, work: UnsavedWork,
   async function discard() {
     // The server refuses to save a deleted camp, so it cannot appear later without its photos.
     if (isNew && work.mayStillLand && !isCampGone) await actions.delete(campId, 0);
-    if (isNew || isCampGone) heldPhotos.discard();
+    if (isNew || isCampGone) unsavedPhotos.discard();
     work.drop();
   }
 

@@ -1,9 +1,9 @@
 import { differingFields, type CampField } from "@mashta/domain";
 import isEqual from "lodash/isEqual";
 import { useEffect, useEffectEvent } from "react";
-import { usePhoneCache } from "../../context/appContexts";
+import { useStores } from "../../context/appContexts";
 import { useUnsavedForm } from "../../hooks/useUnsavedForms";
-import { useHeldPhotos } from "../../hooks/useUploads";
+import { usePhotosAwaitingCamp } from "../../hooks/useUploads";
 import type { TypedForm } from "../../stores/typedCampForm";
 import { isOutcomeUnknown, unsavedFields, type UnsavedForm } from "../../stores/unsavedForms";
 import type { EditedCamp } from "./useEditedCamp";
@@ -18,8 +18,8 @@ export type UnsavedWork = ReturnType<typeof useUnsavedWork>;
  * refusal takes it back. A confirmed save or Discard drops all three.
  */
 export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedCamp) {
-  const { unsavedForms } = usePhoneCache();
-  const heldPhotos = useHeldPhotos(campId);
+  const { unsavedForms } = useStores();
+  const unsavedPhotos = usePhotosAwaitingCamp(campId);
   const untouched: UnsavedForm = { campId, isNew, changes: {}, original: base };
   const stored = useUnsavedForm(campId);
   const unsaved = stored ?? untouched;
@@ -28,8 +28,8 @@ export function useUnsavedWork({ campId, camp, isNew, isDeleted, base }: EditedC
 
   const fields = unsavedFields(unsaved, base);
   const mayStillLand = isOutcomeUnknown(unsaved, camp);
-  const hasHeldPhotos = (isNew || isDeleted) && heldPhotos.count > 0;
-  const exists = fields.length > 0 || mayStillLand || hasHeldPhotos;
+  const hasUnsavedPhotos = (isNew || isDeleted) && unsavedPhotos.count > 0;
+  const exists = fields.length > 0 || mayStillLand || hasUnsavedPhotos;
 
   // A form is stored for as long as there is something to lose, even if that is only photos.
   const persist = useEffectEvent(() => unsavedForms.put(latest()));

@@ -1,11 +1,11 @@
 import { WHOLE_PHOTO, type CropFrame } from "@mashta/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
-import { usePhoneCache, useServices } from "../../context/appContexts";
+import { useStores, useServices } from "../../context/appContexts";
 import type { PickedPhoto } from "../../device/pickPhotos";
 import { cropForUpload } from "../../device/preparePhoto";
 import type { Routes } from "../../navigation/routes";
-import type { NewPhoto } from "../../uploads/uploadQueue";
+import type { NewPhoto } from "../../stores/uploadQueue";
 
 /** A picked photo with what its owner chose for it. */
 export type FramedPhoto = PickedPhoto & { id: string; frame: CropFrame; caption: string };
@@ -14,9 +14,9 @@ function unframed(photo: PickedPhoto): FramedPhoto {
   return { ...photo, id: randomUUID(), frame: WHOLE_PHOTO, caption: "" };
 }
 
-export function useFramedPhotos({ picked, campId, isHeld }: Routes["Crop"]) {
+export function useFramedPhotos({ picked, campId, awaitsCamp }: Routes["Crop"]) {
   const { photoFolder } = useServices();
-  const { uploadQueue } = usePhoneCache();
+  const { uploadQueue } = useStores();
   const [photos, setPhotos] = useState(() => picked.map(unframed));
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function useFramedPhotos({ picked, campId, isHeld }: Routes["Crop"]) {
   }
 
   async function queueAll() {
-    const state = isHeld ? "held" : "pending";
+    const state = awaitsCamp ? "held" : "pending";
     const cropped: NewPhoto[] = [];
     for (const { id, caption, frame, ...photo } of photos) {
       cropped.push({ ...(await cropForUpload(photo, frame)), id, campId, caption, state });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { FailureNotice } from "../../components/feedback/FailureNotice";
 import { Menu, MenuRow } from "../../components/controls/Menu";
-import { usePhoneCache } from "../../context/appContexts";
+import { useStores } from "../../context/appContexts";
 import { useSheet } from "../../context/SheetContext";
 import { useSessionActions } from "../../hooks/useSession";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
@@ -12,7 +12,7 @@ import { DeleteAccountSheet } from "./DeleteAccountSheet";
 export function LeavingMenu() {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { uploadQueue, unsavedForms, unsavedReviews } = usePhoneCache();
+  const { uploadQueue, unsavedForms, unsavedReviews } = useStores();
   const signingOut = useMutation({ mutationFn: useSessionActions().signOut });
 
   function signOut() {

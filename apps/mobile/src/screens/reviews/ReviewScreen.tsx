@@ -20,8 +20,8 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
   const { campId, campName } = route.params;
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { draft, problems, saving, submit, leave } = useReviewForm(campId);
-  const { saved, form } = draft;
+  const { edited, problems, saving, submit, leave } = useReviewForm(campId);
+  const { saved, form } = edited;
 
   const confirmDeleting = (review: Review) =>
     sheet.open(
@@ -30,7 +30,7 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
         title={t("reviews.deleteQuestion")}
         hint={t("reviews.deleteHint")}
         confirmLabel={t("common.delete")}
-        action={() => draft.remove(review)}
+        action={() => edited.remove(review)}
         doneMessage={t("reviews.deleted")}
         onDone={leave}
       />,
@@ -52,7 +52,7 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
           campName={campName}
           value={form.stars}
           problem={problems.stars}
-          onChange={(stars) => draft.change({ stars })}
+          onChange={(stars) => edited.change({ stars })}
         />
         <Panel>
           <TextField
@@ -62,7 +62,7 @@ export function ReviewScreen({ route }: ScreenProps<"Review">) {
             limit={LIMITS.commentMax}
             value={form.comment}
             problem={problems.comment}
-            onChangeText={(comment) => draft.change({ comment })}
+            onChangeText={(comment) => edited.change({ comment })}
           />
         </Panel>
         {saved && (

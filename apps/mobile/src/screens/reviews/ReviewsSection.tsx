@@ -8,7 +8,7 @@ import { Caption, Heading, Text } from "../../components/controls/Text";
 import { Notice } from "../../components/feedback/Notice";
 import { NotLoaded } from "../../components/feedback/NotLoaded";
 import { Divider, Wrap } from "../../components/layout/containers";
-import { useReviewDraft } from "../../hooks/useReviewDraft";
+import { useEditedReview } from "../../hooks/useEditedReview";
 import { useNewestReviews } from "../../hooks/useReviews";
 import { useUid } from "../../hooks/useSession";
 import { hasRatingBars, RatingBars } from "./RatingBars";
@@ -54,7 +54,7 @@ export function ReviewsSection({ camp }: { camp: KnownCamp }) {
 function UnfinishedReviewNotice({ camp }: { camp: KnownCamp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useReviewDraft(camp.id).isUnfinished) return null;
+  if (!useEditedReview(camp.id).isUnfinished) return null;
 
   const resume = () => navigation.navigate("Review", { campId: camp.id, campName: camp.name });
   return (

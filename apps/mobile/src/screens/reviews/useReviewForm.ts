@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToast } from "../../context/ToastContext";
 import { matchesForm } from "../../hooks/useOwnReview";
-import { useReviewDraft } from "../../hooks/useReviewDraft";
+import { useEditedReview } from "../../hooks/useEditedReview";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 
 function problemIn(form: ReviewForm, field: keyof ReviewForm) {
@@ -16,32 +16,32 @@ function problemIn(form: ReviewForm, field: keyof ReviewForm) {
 export function useReviewForm(campId: string) {
   const { t } = useTranslation();
   const toast = useToast();
-  const draft = useReviewDraft(campId);
+  const edited = useEditedReview(campId);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const mutation = useMutation({
-    mutationFn: draft.save,
-    onMutate: () => ({ form: draft.form, revision: draft.saved?.revision ?? 0 }),
+    mutationFn: edited.save,
+    onMutate: () => ({ form: edited.form, revision: edited.saved?.revision ?? 0 }),
   });
   const failure = mutation.error && problemOf(mutation.error);
   const failedSave = mutation.isError ? mutation.context : undefined;
   // A review that merely matches proves nothing while an earlier save can still replace it.
   const hasArrived =
     failedSave !== undefined &&
-    (draft.saved?.revision ?? 0) > failedSave.revision &&
-    matchesForm(draft.saved, failedSave.form);
+    (edited.saved?.revision ?? 0) > failedSave.revision &&
+    matchesForm(edited.saved, failedSave.form);
 
   const leave = useLeaveGuard({
-    hasChanges: draft.isUnfinished,
+    hasChanges: edited.isUnfinished,
     isSaving: mutation.isPending,
-    hint: t(draft.mayStillLand ? "leaving.unknownHint" : "reviews.keepHint"),
+    hint: t(edited.mayStillLand ? "leaving.unknownHint" : "reviews.keepHint"),
     canKeep: true,
-    onDiscard: draft.discard,
+    onDiscard: edited.discard,
   });
 
   function submit() {
     setIsSubmitted(true);
-    if (!reviewFormSchema.safeParse(draft.form).success) return;
+    if (!reviewFormSchema.safeParse(edited.form).success) return;
     mutation.mutate(undefined, {
       onSuccess() {
         toast(t("reviews.saved"));
@@ -51,18 +51,18 @@ export function useReviewForm(campId: string) {
   }
 
   return {
-    draft,
+    edited,
     submit,
     leave,
     problems: {
-      stars: isSubmitted ? problemIn(draft.form, "stars") : undefined,
-      comment: problemIn(draft.form, "comment"),
+      stars: isSubmitted ? problemIn(edited.form, "stars") : undefined,
+      comment: problemIn(edited.form, "comment"),
     },
     saving: {
       isPending: mutation.isPending,
       error: hasArrived ? null : mutation.error,
-      hasArrivedLate: hasArrived && !draft.isUnfinished,
-      hasConflict: draft.isOvertaken || failure === "reviewExists" || failure === "staleRevision",
+      hasArrivedLate: hasArrived && !edited.isUnfinished,
+      hasConflict: edited.isOvertaken || failure === "reviewExists" || failure === "staleRevision",
     },
   };
 }

@@ -1,8 +1,9 @@
-import { problemCodeSchema } from "@mashta/domain";
+import { Problem, problemCodeSchema } from "@mashta/domain";
 import sortBy from "lodash/sortBy";
 import { z } from "zod";
+import { logUnexpected } from "../services/log";
 import type { PhotoFolder } from "../services/photoFolder";
-import { openPersistedStore } from "../stores/persistedStore";
+import { openPersistedStore } from "./persistedStore";
 
 const queuedPhotoSchema = z.object({
   id: z.string(),
@@ -11,7 +12,7 @@ const queuedPhotoSchema = z.object({
   caption: z.string(),
   width: z.int(),
   height: z.int(),
-  /** A photo starts as "held" if it is picked before its camp's first save. See `isHeld`. */
+  /** "held" marks a photo that was picked before its camp's first save. See `awaitsCamp`. */
   state: z.enum(["held", "pending", "failed"]),
   /** True from the first request on, since a request can arrive even if its response is lost. */
   mayBeOnServer: z.boolean(),
@@ -26,8 +27,8 @@ const UNSENT = { mayBeOnServer: false, storageKey: null, problem: null };
 /** `uri` is a temporary file, which the queue moves to the photo folder. */
 export type NewPhoto = Omit<QueuedPhoto, keyof typeof UNSENT> & { uri: string };
 
-/** A new camp's photo is held only until the phone learns that the camp exists. */
-export function isHeld(photo: QueuedPhoto, ownCamps: { id: string }[] = []): boolean {
+/** A new camp's photo waits only until the phone learns that the camp exists. */
+export function awaitsCamp(photo: QueuedPhoto, ownCamps: { id: string }[] = []): boolean {
   return photo.state === "held" && !ownCamps.some((camp) => camp.id === photo.campId);
 }
 
@@ -51,10 +52,14 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
     store.setState({ photos });
   }
 
+  function removeFiles(photos: { id: string }[]) {
+    for (const { id } of photos) photoFolder.remove(queuedFileName(id));
+  }
+
   function dropWhere(matches: (photo: QueuedPhoto) => boolean) {
     const dropped = all().filter(matches);
     store.setState({ photos: all().filter((photo) => !matches(photo)) });
-    for (const photo of dropped) photoFolder.remove(queuedFileName(photo.id));
+    removeFiles(dropped);
   }
 
   return {
@@ -64,9 +69,14 @@ export async function openUploadQueue(photoFolder: PhotoFolder) {
     find: (photoId: string) => all().find((photo) => photo.id === photoId),
     /** Queues all of the photos, or none if a file cannot be copied. */
     async add(photos: NewPhoto[]) {
-      for (const { id, uri } of photos) {
-        await photoFolder.add(queuedFileName(id), uri);
-        photoFolder.removeTemporary(uri);
+      try {
+        for (const { id, uri } of photos) await photoFolder.add(queuedFileName(id), uri);
+      } catch (cause) {
+        removeFiles(photos);
+        logUnexpected(cause);
+        throw new Problem("storageFailed", { cause });
+      } finally {
+        for (const { uri } of photos) photoFolder.removeTemporary(uri);
       }
       const added = photos.map(({ uri, ...photo }) => ({ ...photo, ...UNSENT }));
       store.setState({ photos: [...all(), ...added] });

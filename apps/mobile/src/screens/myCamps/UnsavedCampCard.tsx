@@ -5,7 +5,7 @@ import { Caption, Text } from "../../components/controls/Text";
 import { useUnsavedForm } from "../../hooks/useUnsavedForms";
 
 /** A camp's form that is on this phone, while the server has shown no such camp. */
-export function UnsentCampCard({ campId, onPress }: { campId: string; onPress: () => void }) {
+export function UnsavedCampCard({ campId, onPress }: { campId: string; onPress: () => void }) {
   const { t } = useTranslation();
   const unsaved = useUnsavedForm(campId);
   const name = cleanLine(unsaved?.changes.name ?? unsaved?.original?.name ?? "");
