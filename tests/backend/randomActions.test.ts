@@ -134,4 +134,4 @@ test("any sequence of actions keeps the database consistent after every step", a
 
   await fc.assert(staysConsistent, { seed: 1, numRuns: 4, endOnFailure: true });
   expect(accepted).toEqual(new Set(Object.keys(ACTIONS)));
-}, 120_000);
+});
