@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { colors } from "../../apps/mobile/src/theme";
 import { fillIn, tap } from "../helpers/actions";
+import { holdRequest } from "../helpers/interruptions";
 import {
   openAs,
   openCamp,
@@ -96,11 +97,14 @@ describe("a new camp", () => {
 
   test("a second tap on Save draft makes no second camp", async () => {
     const save = screen.getByRole("button", { name: "Save draft" });
+    // The emulator can fail one of two simultaneous writes to a camp, so these land in turn.
+    const firstSave = holdRequest("saveCamp");
 
     fireEvent.press(save);
     fireEvent.press(save);
 
     await see("Saved as a draft");
+    await firstSave.release();
     await see("My camps");
     expect(await storedIn("camps")).toMatchObject([{ campNumber: 1 }]);
   });

@@ -38,6 +38,12 @@ async function writeReview(comment: string) {
   await fillIn(COMMENT, comment);
 }
 
+async function editReview(comment: string) {
+  await tap("Write review");
+  await see("Edit review");
+  await fillIn(COMMENT, comment);
+}
+
 /** Taps a button whose call stalls until the app has given up on it. Returns the held request. */
 async function stallOn(button: string, callName: string) {
   const request = holdRequest(callName);
@@ -198,7 +204,7 @@ describe("with no signal", () => {
     await reviewBy(author, camp, { comment: "First thoughts" });
     await openCampAs(author);
     await see("First thoughts");
-    await writeReview("Second thoughts");
+    await editReview("Second thoughts");
     dropRequests(READS_OF_REVIEWS);
 
     await tap("Save");
@@ -226,7 +232,7 @@ describe("a review's requests out of order", () => {
     await reviewBy(author, camp);
     await openCampAs(author);
     await see("Quiet");
-    await writeReview("Noisy");
+    await editReview("Noisy");
     const stalled = await stallOn("Save", "saveReview");
     await tap("Delete review");
     await tap("Delete");

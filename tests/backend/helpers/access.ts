@@ -28,6 +28,10 @@ export async function isAllowed(request: Promise<unknown>) {
 
 /** The names of the people whose request the rules allow. */
 export async function whoIsAllowed({ people }: World, request: (person) => Promise<unknown>) {
-  const allowed = await Promise.all(EVERYBODY.map((name) => isAllowed(request(people[name]))));
-  return EVERYBODY.filter((_, index) => allowed[index]);
+  const allowed = [];
+  // In turn, because the emulator can fail one of several simultaneous writes to a document.
+  for (const name of EVERYBODY) {
+    if (await isAllowed(request(people[name]))) allowed.push(name);
+  }
+  return allowed;
 }
