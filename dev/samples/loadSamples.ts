@@ -53,8 +53,9 @@ export async function loadSamples(address: EmulatorAddress): Promise<void> {
   const [camps, reviewers] = await Promise.all([
     pMap(SAMPLE_CAMPS.toReversed(), addOwnedCamp, IN_TURN),
     pMap(REVIEWERS, clientOf, IN_TURN),
-    addGeneralAlbum(supervisor),
   ]);
+  // After the camps, because this writes the supervisor's account, which hiding a camp reads.
+  await addGeneralAlbum(supervisor);
   // One after the other, because the emulator can fail one of two simultaneous writes to a camp.
   for (const camp of camps) {
     await addReviews(camp, reviewers);

@@ -62,6 +62,7 @@ async function manageSavedPhotos(phone: Phone) {
 
 async function viewACampsPhotos(phone: Phone) {
   await phone.fillIn(t("list.search"), MANAGERS_CAMPS.popular);
+  await phone.see(t("list.count", { count: 1 }));
   await phone.tapText(MANAGERS_CAMPS.popular);
   await phone.tap(photoLabel(1, 5));
   await phone.shoot("camp-photo");
