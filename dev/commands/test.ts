@@ -11,7 +11,7 @@ const BYTES_PER_WORKER = 4 * 2 ** 30;
 runCommand(async () => {
   const workers = Math.min(
     availableParallelism(),
-    Math.ceil(totalmem() / BYTES_PER_WORKER),
+    Math.max(1, Math.round(totalmem() / BYTES_PER_WORKER)),
     MAX_WORKERS,
   );
   // Tests clear the database, so each of Jest's workers needs emulators of its own.
