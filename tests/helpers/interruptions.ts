@@ -1,4 +1,5 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { DEADLINE_MS } from "@mashta/domain";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { STATUS_CODES } from "node:http";
 import { interceptors, type Interceptor } from "./device/network";
 
@@ -72,4 +73,29 @@ export function skipSeconds(seconds: number) {
 /** Moves the date forward while the app is closed. */
 export function skipDays(days: number) {
   jest.setSystemTime(Date.now() + days * 24 * 60 * 60_000);
+}
+
+/** Moves the clock forward until the app has given up on the calls that are under way. */
+export function passCallDeadline() {
+  return skipSeconds(DEADLINE_MS.call / 1000 + 1);
+}
+
+export const OUTCOME_UNKNOWN = /cannot tell whether this went through/;
+
+/** The action's call stalls until the app says that it has given up. `release` lets it land late. */
+export async function stall(call: string, action: () => Promise<void>) {
+  const request = holdRequest(call);
+  await action();
+  await request.untilHeld();
+  await passCallDeadline();
+  await screen.findAllByText(OUTCOME_UNKNOWN);
+  return request;
+}
+
+/** The action's call reaches the server, and the app gives up waiting for the response. */
+export async function loseResponse(call: string, action: () => Promise<void>) {
+  const response = holdResponse(call);
+  await action();
+  await response.untilArrived();
+  await passCallDeadline();
 }

@@ -6,7 +6,7 @@ import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { leaveAndReturn } from "../helpers/device/appState";
 import { connectClient, PASSWORD } from "../helpers/emulators";
-import { dropRequests, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { dropRequests, holdResponse, loseResponse, skipSeconds } from "../helpers/interruptions";
 import { openAs, openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, storedIn, suspend } from "../helpers/world";
 
@@ -50,22 +50,15 @@ describe("registering", () => {
   });
 
   test("Retry enters the app after a registration whose response was lost", async () => {
-    await registerAndLoseResponse();
+    await loseResponse("createAccount", () => submitRegistration("new@example.test"));
 
     await tap("Retry");
 
     await see("No camps yet");
   });
 
-  async function registerAndLoseResponse() {
-    const request = holdResponse("createAccount");
-    await submitRegistration("new@example.test");
-    await request.untilArrived();
-    await skipSeconds(31);
-  }
-
   test("Retry saves a name and role that were changed after the first try", async () => {
-    await registerAndLoseResponse();
+    await loseResponse("createAccount", () => submitRegistration("new@example.test"));
 
     await fillIn("Name", "Another name");
     await tap("Camp manager", "radio");
@@ -78,7 +71,7 @@ describe("registering", () => {
   });
 
   test("Retry saves a password that was changed after the first try", async () => {
-    await registerAndLoseResponse();
+    await loseResponse("createAccount", () => submitRegistration("new@example.test"));
 
     await fillIn("Password", "another password");
     await tap("Retry");
@@ -94,7 +87,7 @@ describe("registering", () => {
 
   test("a manager who chooses camper before Retry is told that they are a manager", async () => {
     await tap("Camp manager", "radio");
-    await registerAndLoseResponse();
+    await loseResponse("createAccount", () => submitRegistration("new@example.test"));
 
     await tap("Camper", "radio");
     await tap("Retry");

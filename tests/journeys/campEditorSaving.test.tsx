@@ -7,7 +7,14 @@ import { fillIn, tap } from "../helpers/actions";
 import { setSignal } from "../helpers/device/network";
 import { storage } from "../helpers/device/storage";
 import { PASSWORD } from "../helpers/emulators";
-import { holdRequest, holdResponse, skipSeconds } from "../helpers/interruptions";
+import {
+  holdRequest,
+  holdResponse,
+  loseResponse,
+  OUTCOME_UNKNOWN,
+  skipSeconds,
+  stall,
+} from "../helpers/interruptions";
 import { addPhotos } from "../helpers/photoSteps";
 import {
   openAs,
@@ -20,29 +27,11 @@ import {
 } from "../helpers/steps";
 import { deleteCamp, editCamp, manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
 
-const NO_RESPONSE = /cannot tell whether this went through/;
-
 let owner, app;
 
 beforeEach(async () => {
   owner = await manager();
 });
-
-/** The save has not reached the server. It lands when the returned request is released. */
-async function saveAndStall() {
-  const request = holdRequest("saveCamp");
-  await saveCampForm();
-  await request.untilHeld();
-  await skipSeconds(45);
-  await see(NO_RESPONSE);
-  return request;
-}
-
-async function saveAndLoseResponse() {
-  const response = holdResponse("saveCamp");
-  await saveCampForm();
-  await response.untilArrived();
-}
 
 /** As Auth does when it finds its token revoked. The app's client is the last one made. */
 function endSignIn() {
@@ -60,7 +49,7 @@ describe("a saved camp", () => {
 
   test("a stalled save that lands late does not undo the corrected one", async () => {
     await fillIn("Phone", "0551111111");
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     await fillIn("Phone", "0552222222");
     await tap("Retry");
     await see("Your camp is published");
@@ -72,7 +61,7 @@ describe("a saved camp", () => {
 
   test("when the stalled save lands first, the correction stays in the form to save", async () => {
     await fillIn("Phone", "0551111111");
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     await fillIn("Phone", "0552222222");
     const retry = holdRequest("saveCamp");
     await tap("Retry");
@@ -88,7 +77,7 @@ describe("a saved camp", () => {
 
   test("a field that is typed back after a stalled save still counts as touched", async () => {
     await fillIn("Phone", "0551111111");
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     await fillIn("Phone", "0500000001");
     const retry = holdRequest("saveCamp");
     await tap("Retry");
@@ -102,7 +91,7 @@ describe("a saved camp", () => {
 
   test("Retry succeeds when the stalled save has already stored the same details", async () => {
     await fillIn("Price (SAR)", "٤٢٥");
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     const retry = holdRequest("saveCamp");
     await tap("Retry");
 
@@ -128,7 +117,7 @@ describe("a saved camp", () => {
 
   test("going back after a save with no response says that it may still go through", async () => {
     await fillIn("Description", "Calm");
-    await saveAndStall();
+    await stall("saveCamp", saveCampForm);
 
     await tap("Back");
 
@@ -179,11 +168,8 @@ describe("a saved camp", () => {
   });
 
   test("a stalled deletion that lands late does not destroy a later save", async () => {
-    const deletion = holdRequest("deleteCamp");
     await tap("Delete camp");
-    await tap("Delete");
-    await deletion.untilHeld();
-    await skipSeconds(45);
+    const deletion = await stall("deleteCamp", () => tap("Delete"));
     await tap("Cancel");
     await fillIn("Description", "Calm");
     await tap("Save");
@@ -290,17 +276,15 @@ describe("a new camp", () => {
   });
 
   test("after a lost response, the editor learns that the camp exists", async () => {
-    await saveAndLoseResponse();
-
-    await skipSeconds(31);
+    await loseResponse("saveCamp", saveCampForm);
 
     await see("Draft · No. 1");
     await see("Saved as a draft");
-    await seeNo(NO_RESPONSE);
+    await seeNo(OUTCOME_UNKNOWN);
   });
 
   test("Discard after a stalled save keeps the camp from appearing later", async () => {
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     await tap("Back");
     await see(/We cannot tell whether this camp was saved/);
     await tap("Discard");
@@ -313,7 +297,7 @@ describe("a new camp", () => {
 
   test("when Discard cannot reach the server, a camp that lands still gets its photo", async () => {
     await addAPhoto();
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     await setSignal("offline");
     await tap("Back");
     await tap("Discard");
@@ -329,7 +313,7 @@ describe("a new camp", () => {
   });
 
   test("Discard deletes a camp whose stalled save has landed unnoticed", async () => {
-    const stalled = await saveAndStall();
+    const stalled = await stall("saveCamp", saveCampForm);
     const deletion = holdRequest("deleteCamp");
     await tap("Back");
     await tap("Discard");
@@ -343,12 +327,9 @@ describe("a new camp", () => {
 
   test("after a Discard that lands late, the details and photo can become a new camp", async () => {
     await addAPhoto();
-    await saveAndStall();
-    const deletion = holdRequest("deleteCamp");
+    await stall("saveCamp", saveCampForm);
     await tap("Back");
-    await tap("Discard");
-    await deletion.untilHeld();
-    await skipSeconds(45);
+    const deletion = await stall("deleteCamp", () => tap("Discard"));
     await tap("Keep editing");
     await deletion.release();
 
@@ -402,7 +383,9 @@ describe("a new camp", () => {
   });
 
   test("killed after its save landed, it is listed as saved", async () => {
-    await saveAndLoseResponse();
+    const response = holdResponse("saveCamp");
+    await tap("Save draft");
+    await response.untilArrived();
 
     await app.restart();
 

@@ -5,7 +5,7 @@ import { leaveAndReturn } from "../helpers/device/appState";
 import { setSignal } from "../helpers/device/network";
 import { storage } from "../helpers/device/storage";
 import { PASSWORD } from "../helpers/emulators";
-import { dropRequests, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { dropRequests, loseResponse, OUTCOME_UNKNOWN } from "../helpers/interruptions";
 import { openAs, see, seeNo, startNewCamp, valueOf } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, storedIn } from "../helpers/world";
 
@@ -71,7 +71,7 @@ describe("deleting an account", () => {
 
     await deleteAccount();
 
-    await see(/cannot tell whether this went through/);
+    await see(OUTCOME_UNKNOWN);
     await app.restart();
     await tap("Remove Sidra Camp from saved");
     expect(storage.get("mashta.unsavedForms")).toContain("Half typed");
@@ -79,11 +79,8 @@ describe("deleting an account", () => {
 
   test("a lost response leads to Welcome, which says that the account is deleted", async () => {
     await openAs(await camper());
-    const request = holdResponse("deleteAccount");
-    await deleteAccount();
-    await request.untilArrived();
 
-    await skipSeconds(31);
+    await loseResponse("deleteAccount", deleteAccount);
 
     await see("Your account is deleted.");
   });

@@ -4,7 +4,7 @@ import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, signIn, tap } from "../helpers/actions";
 import { leaveAndReturn } from "../helpers/device/appState";
 import { phone } from "../helpers/device/phone";
-import { holdRequest, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { holdRequest, loseResponse, skipSeconds } from "../helpers/interruptions";
 import { addPhotos } from "../helpers/photoSteps";
 import { openAs, openEditor, see, seeNo, valueOf } from "../helpers/steps";
 import {
@@ -180,10 +180,7 @@ describe("pausing", () => {
   test("after a lost response, Retry finds that the camp is paused", async () => {
     await openMyCamps();
     await choose("Pause listing");
-    const response = holdResponse("setCampPaused");
-    await tap("Pause listing");
-    await response.untilArrived();
-    await skipSeconds(31);
+    await loseResponse("setCampPaused", () => tap("Pause listing"));
 
     await tap("Retry");
 

@@ -9,9 +9,12 @@ import { storage } from "../helpers/device/storage";
 import {
   holdRequest,
   holdResponse,
+  OUTCOME_UNKNOWN,
+  passCallDeadline,
   respondWithStatus,
   skipDays,
   skipSeconds,
+  stall,
 } from "../helpers/interruptions";
 import {
   openAs,
@@ -230,10 +233,7 @@ describe("writes", () => {
     await tap("Profile");
     await tap("Change name");
     await fillIn("Name", "First try");
-    const firstTry = holdRequest("First try");
-    await tap("Save");
-    await firstTry.untilHeld();
-    await skipSeconds(45);
+    const firstTry = await stall("First try", () => tap("Save"));
     await fillIn("Name", "Second try");
     await tap("Retry");
     await see("Your name is changed");
@@ -265,9 +265,9 @@ describe("writes", () => {
     await tap("Save");
     await write.untilHeld();
     fireEvent.press(screen.getByLabelText("Close"));
-    await skipSeconds(31);
+    await passCallDeadline();
 
-    await see(/cannot tell whether this went through/);
+    await see(OUTCOME_UNKNOWN);
     expect(await valueOf("Name")).toBe("A new name");
   });
 });

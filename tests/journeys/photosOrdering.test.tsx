@@ -2,7 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import { reorderCampPhotos } from "../../apps/mobile/src/api/photosApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
-import { holdRequest, holdResponse, skipSeconds } from "../helpers/interruptions";
+import { holdResponse, loseResponse, stall } from "../helpers/interruptions";
 import {
   addPhotos,
   fillWithPhotos,
@@ -71,11 +71,8 @@ describe("a saved camp", () => {
   test("keeps a later move when an earlier one arrives after it", async () => {
     const [a, b, c] = await fillWithPhotos(owner, camp, 3);
     await openEditorAs(owner);
-    const stalled = holdRequest("reorderCampPhotos");
     await tap("Photo 3 of 3 · Uploaded");
-    await tap("Make it the cover");
-    await stalled.untilHeld();
-    await skipSeconds(45);
+    const stalled = await stall("reorderCampPhotos", () => tap("Make it the cover"));
     await tap("Move to position 2");
     await untilSheetCloses();
 
@@ -151,10 +148,7 @@ describe("a new camp", () => {
   });
 
   test("can get a new cover after the response to its first save was lost", async () => {
-    const lost = holdResponse("saveCamp");
-    await saveCampForm();
-    await lost.untilArrived();
-    await skipSeconds(45);
+    await loseResponse("saveCamp", saveCampForm);
 
     await tap("Photo 2 of 2 · Uploaded");
     await tap("Make it the cover");

@@ -6,15 +6,16 @@ import {
   countRequests,
   dropRequests,
   holdRequest,
-  holdResponse,
+  loseResponse,
+  OUTCOME_UNKNOWN,
   respondWithStatus,
   skipSeconds,
+  stall,
 } from "../helpers/interruptions";
 import { openAs, openCamp, see, seeNo, valueOf } from "../helpers/steps";
 import { camper, manager, publishedCamp, replyTo, reviewBy, storedIn } from "../helpers/world";
 
 const COMMENT = "Comment (optional)";
-const OUTCOME_UNKNOWN = /cannot tell whether this went through/;
 const MAY_STILL_LAND = /it may still go through/;
 /** In every query of the reviews collection. */
 const READS_OF_REVIEWS = '"collectionId":"reviews"';
@@ -44,23 +45,6 @@ async function editReview(comment: string) {
   await fillIn(COMMENT, comment);
 }
 
-/** Taps a button whose call stalls until the app has given up on it. Returns the held request. */
-async function stallOn(button: string, callName: string) {
-  const request = holdRequest(callName);
-  await tap(button);
-  await request.untilHeld();
-  await skipSeconds(31);
-  await see(OUTCOME_UNKNOWN);
-  return request;
-}
-
-async function saveAndLoseResponse(callName: string) {
-  const request = holdResponse(callName);
-  await tap("Save");
-  await request.untilArrived();
-  await skipSeconds(31);
-}
-
 describe("leaving the screen", () => {
   test("Back waits while the review is being saved", async () => {
     await openCampAs(author);
@@ -80,7 +64,7 @@ describe("leaving the screen", () => {
   test("after a save with no response, Back says that it may still go through", async () => {
     await openCampAs(author);
     await writeReview("Slow out here");
-    await stallOn("Save", "saveReview");
+    await stall("saveReview", () => tap("Save"));
     await setSignal("offline");
     await tap("Retry");
     await see(/^Could not connect/);
@@ -111,7 +95,7 @@ describe("leaving the screen", () => {
     await tap("Write review");
     await see("Edit review");
     await tap("1 star", "radio");
-    await stallOn("Save", "saveReview");
+    await stall("saveReview", () => tap("Save"));
 
     await tap("4 stars", "radio");
     await setSignal("offline");
@@ -218,7 +202,7 @@ describe("a review's requests out of order", () => {
   test("a stalled save does not undo the correction that followed it", async () => {
     await openCampAs(author);
     await writeReview("Dirty");
-    const stalled = await stallOn("Save", "saveReview");
+    const stalled = await stall("saveReview", () => tap("Save"));
     await fillIn(COMMENT, "Clean");
     await tap("Retry");
     await see("Clean");
@@ -233,7 +217,7 @@ describe("a review's requests out of order", () => {
     await openCampAs(author);
     await see("Quiet");
     await editReview("Noisy");
-    const stalled = await stallOn("Save", "saveReview");
+    const stalled = await stall("saveReview", () => tap("Save"));
     await tap("Delete review");
     await tap("Delete");
     await see("No reviews yet");
@@ -248,7 +232,7 @@ describe("a review's requests out of order", () => {
     await openCampAs(author);
     await tap("Write review");
     await tap("Delete review");
-    const stalled = await stallOn("Delete", "deleteReview");
+    const stalled = await stall("deleteReview", () => tap("Delete"));
     await tap("Cancel");
     await fillIn(COMMENT, "Worth keeping");
     await tap("Save");
@@ -263,7 +247,7 @@ describe("a review's requests out of order", () => {
     await openCampAs(author);
     await writeReview("  Clean\u200F and  quiet ");
     const reads = dropRequests(READS_OF_REVIEWS);
-    await saveAndLoseResponse("saveReview");
+    await loseResponse("saveReview", () => tap("Save"));
     await see(OUTCOME_UNKNOWN);
     reads.stop();
 
@@ -277,7 +261,7 @@ describe("a review's requests out of order", () => {
     await openCampAs(author);
     await writeReview("Clean");
 
-    await saveAndLoseResponse("saveReview");
+    await loseResponse("saveReview", () => tap("Save"));
 
     await see("Your review is saved");
     await seeNo(OUTCOME_UNKNOWN);
@@ -341,7 +325,7 @@ describe("a reply's requests out of order", () => {
   test("a stalled reply does not undo the correction that followed it", async () => {
     await openCampAs(owner);
     await writeReply("Go away");
-    const stalled = await stallOn("Save", "saveReply");
+    const stalled = await stall("saveReply", () => tap("Save"));
     await fillIn("Your reply", "Come again");
     await tap("Retry");
     await see("Come again");
@@ -356,7 +340,7 @@ describe("a reply's requests out of order", () => {
     await openCampAs(owner);
     await see("Come again");
     await writeReply("Go away");
-    const stalled = await stallOn("Save", "saveReply");
+    const stalled = await stall("saveReply", () => tap("Save"));
     await fillIn("Your reply", "Come again");
     await tap("Retry");
     await see("Your reply is saved");
@@ -371,7 +355,7 @@ describe("a reply's requests out of order", () => {
     await openCampAs(owner);
     await tap("Options for the review by A camper");
     await tap("Delete reply");
-    const stalled = await stallOn("Delete", "deleteReply");
+    const stalled = await stall("deleteReply", () => tap("Delete"));
     await tap("Cancel");
     await writeReply("Come again");
     await tap("Save");
@@ -385,7 +369,7 @@ describe("a reply's requests out of order", () => {
   test("Retry succeeds when the reply arrived and only its response was lost", async () => {
     await openCampAs(owner);
     await writeReply("Come again ");
-    await saveAndLoseResponse("saveReply");
+    await loseResponse("saveReply", () => tap("Save"));
 
     await tap("Retry");
 
