@@ -1,14 +1,13 @@
 import { tap } from "../helpers/actions";
 import { fillWithPhotos } from "../helpers/photoSteps";
-import { deletePhoto, openAs, openEditor, see } from "../helpers/steps";
+import { deletePhoto, openEditorAs, see } from "../helpers/steps";
 import { manager, publishedCamp, storedIn } from "../helpers/world";
 
 test("check 11, photo limit and delete: a 21st is refused, and a delete leaves 19", async () => {
   const owner = await manager();
   const camp = await publishedCamp(owner);
   await fillWithPhotos(owner, camp, 20);
-  await openAs(owner);
-  await openEditor();
+  await openEditorAs(owner);
   await see("20 / 20");
 
   await tap("Library");

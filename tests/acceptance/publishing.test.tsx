@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { fillIn, tap } from "../helpers/actions";
-import { openAs, openCamp, openEditor, see, startNewCamp, tapMapCentre } from "../helpers/steps";
+import {
+  openAs,
+  openCamp,
+  openEditorAs,
+  see,
+  signOut,
+  startNewCamp,
+  tapMapCentre,
+} from "../helpers/steps";
 import { draftCamp, manager, storedIn } from "../helpers/world";
 
 test("check 3, draft camp: a name alone is saved as a numbered draft that a guest does not see", async () => {
@@ -13,8 +21,7 @@ test("check 3, draft camp: a name alone is saved as a numbered draft that a gues
   await see("Saved as a draft");
   expect(await storedIn("camps")).toMatchObject([{ status: "draft", campNumber: 1 }]);
   await tap("Back");
-  await tap("Profile");
-  await tap("Sign out");
+  await signOut();
   await tap("Continue as guest");
   await see("No camps yet");
 });
@@ -22,8 +29,7 @@ test("check 3, draft camp: a name alone is saved as a numbered draft that a gues
 test("check 4, publish camp: price, phone, city and a pin publish the draft", async () => {
   const owner = await manager();
   await draftCamp(owner);
-  await openAs(owner);
-  await openEditor();
+  await openEditorAs(owner);
 
   await fillIn("Price (SAR)", "350");
   await fillIn("Phone", "0551234567");

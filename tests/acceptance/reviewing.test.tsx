@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { tap } from "../helpers/actions";
-import { openAs, openAsGuest, openCamp, see, seeNo, valueOf } from "../helpers/steps";
+import { openAsGuest, openCamp, openCampAs, see, seeNo, valueOf } from "../helpers/steps";
 import { camper, manager, publishedCamp, reviewBy } from "../helpers/world";
 
 async function giveStars(stars: number) {
@@ -11,8 +11,7 @@ async function giveStars(stars: number) {
 
 test("check 6, review and rating: four stars show 4.0 (1), and an edit to two shows 2.0 (1)", async () => {
   await publishedCamp(await manager());
-  await openAs(await camper());
-  await openCamp();
+  await openCampAs(await camper());
 
   await giveStars(4);
   await see("4.0 (1)");
@@ -24,8 +23,7 @@ test("check 6, review and rating: four stars show 4.0 (1), and an edit to two sh
 test("check 7, duplicate review: Write review opens the existing one for editing", async () => {
   const author = await camper();
   await reviewBy(author, await publishedCamp(await manager()), { stars: 2, comment: "Windy" });
-  await openAs(author);
-  await openCamp();
+  await openCampAs(author);
 
   await tap("Write review");
 

@@ -7,18 +7,11 @@ import { tap } from "./actions";
 import { phone } from "./device/phone";
 import { storage } from "./device/storage";
 import { emulatorAddress } from "./emulators";
-import { openAs, openEditor } from "./steps";
 import { overwrite, photoOf, storedIn } from "./world";
 
 /** The store that ships, signed in as this person. */
 export function realMediaStore({ auth }) {
   return createHttpMediaStore({ baseUrl: functionUrl(emulatorAddress(), "media"), auth });
-}
-
-export async function openEditorAs(owner, handedIn = {}) {
-  const app = await openAs(owner, handedIn);
-  await openEditor();
-  return app;
 }
 
 /** From the library to the crop screen. */

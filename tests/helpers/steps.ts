@@ -16,15 +16,34 @@ export async function openAs(person: Person, handedIn?: HandedIn) {
   return openApp(handedIn);
 }
 
+/** From the list to Welcome, for a person with no unsent work. */
+export async function signOut() {
+  await tap("Profile");
+  await tap("Sign out");
+  await see("Continue as guest");
+}
+
 /** From the list or the saved camps, to a camp whose details have loaded. */
 export async function openCamp(name = "Sidra Camp") {
   await tap(new RegExp(`^${name}`));
   await see(/Updated by the owner/);
 }
 
+export async function openCampAs(person: Person) {
+  const app = await openAs(person);
+  await openCamp();
+  return app;
+}
+
 export async function openEditor(name = "Sidra Camp") {
   await tap("My camps");
   await tap(new RegExp(`^${name}`));
+}
+
+export async function openEditorAs(owner: Person, handedIn?: HandedIn) {
+  const app = await openAs(owner, handedIn);
+  await openEditor();
+  return app;
 }
 
 export async function startNewCamp() {

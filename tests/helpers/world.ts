@@ -87,6 +87,14 @@ export function publishedCamp(owner: Person, fields: Partial<CampForm> = {}) {
   });
 }
 
+/** Old Camp is number 1, on page 0 of the directory. New Camp is number 201, on page 1. */
+export async function campsOnTwoPages(owner: Person, oldCampFields: Partial<CampForm> = {}) {
+  const oldCamp = await publishedCamp(owner, { name: "Old Camp", ...oldCampFields });
+  await overwrite("counters/campNumber", { value: 200 });
+  const newCamp = await publishedCamp(owner, { name: "New Camp" });
+  return { oldCamp, newCamp };
+}
+
 /** Saves from the camp as it is stored now, as its owner would on another phone. */
 export async function editCamp(owner: Person, { id }: Pick<Camp, "id">, fields: Partial<CampForm>) {
   const camp = campSchema.parse(await stored(`camps/${id}`));

@@ -5,7 +5,9 @@ import { holdRequest } from "../helpers/interruptions";
 import {
   openAs,
   openCamp,
+  openCampAs,
   openEditor,
+  openEditorAs,
   saveCampForm,
   see,
   seeNo,
@@ -141,8 +143,7 @@ describe("a published camp", () => {
   });
 
   async function openItsEditor() {
-    await openAs(owner);
-    await openEditor();
+    await openEditorAs(owner);
     await see("Edit camp");
   }
 
@@ -171,8 +172,7 @@ describe("a published camp", () => {
   });
 
   test("an edit shows in the list and on the camp without a refresh", async () => {
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
     await tap("Back");
     await openEditor();
 
@@ -238,8 +238,7 @@ describe("while a supervisor has hidden another of the owner's camps", () => {
 
   async function completeADraft() {
     await draftCamp(owner, { priceSar: "350", city: "Riyadh", location: { lat: 25, lng: 46 } });
-    await openAs(owner);
-    await openEditor();
+    await openEditorAs(owner);
     await fillIn("Phone", "0551234567");
   }
 

@@ -6,7 +6,7 @@ import { phone } from "../helpers/device/phone";
 import { holdRequest, skipSeconds } from "../helpers/interruptions";
 import {
   openAs,
-  openEditor,
+  openEditorAs,
   saveCampForm,
   see,
   seeNo,
@@ -108,8 +108,7 @@ describe("a new camp's pin", () => {
 test("moving a saved camp's pin offers the new city and address", async () => {
   const owner = await manager();
   await publishedCamp(owner, { addressText: "43 كم من الرياض" });
-  await openAs(owner);
-  await openEditor();
+  await openEditorAs(owner);
   await pasteLocation("21.54, 39.17");
   await see(/كم من جدة/);
   await tap("Confirm location");

@@ -19,6 +19,7 @@ import { addPhotos } from "../helpers/photoSteps";
 import {
   openAs,
   openEditor,
+  openEditorAs,
   saveCampForm,
   see,
   seeNo,
@@ -43,8 +44,7 @@ describe("a saved camp", () => {
 
   beforeEach(async () => {
     camp = await publishedCamp(owner, { phone: "0500000001" });
-    app = await openAs(owner);
-    await openEditor();
+    app = await openEditorAs(owner);
   });
 
   test("a stalled save that lands late does not undo the corrected one", async () => {
@@ -235,8 +235,7 @@ test("Discard after changing the cover says that photo changes have already appl
   const camp = await publishedCamp(owner);
   await photoOf(owner, camp);
   const second = await photoOf(owner, camp);
-  await openAs(owner);
-  await openEditor();
+  await openEditorAs(owner);
   await fillIn("Description", "Calm");
   await tap(/^Photo 2 of 2/);
   await tap("Make it the cover");

@@ -15,16 +15,13 @@ import {
   see,
   seeNo,
 } from "../helpers/steps";
-import { deleteCamp, editCamp, manager, overwrite, publishedCamp } from "../helpers/world";
+import { campsOnTwoPages, deleteCamp, editCamp, manager, overwrite } from "../helpers/world";
 
 let owner, oldCamp, newCamp;
 
-// Camp 1 is on page 0 of the directory, and camp 201 on page 1.
 beforeEach(async () => {
   owner = await manager();
-  oldCamp = await publishedCamp(owner, { name: "Old Camp" });
-  await overwrite("counters/campNumber", { value: 200 });
-  newCamp = await publishedCamp(owner, { name: "New Camp" });
+  ({ oldCamp, newCamp } = await campsOnTwoPages(owner));
 });
 
 async function openWithWholeList() {

@@ -3,8 +3,8 @@ import { t } from "i18next";
 import { fillIn, signIn, tap } from "../helpers/actions";
 import { phone } from "../helpers/device/phone";
 import { dropRequests, holdResponse } from "../helpers/interruptions";
-import { openAs, openAsGuest, see, seeInOrder, seeNo, valueOf } from "../helpers/steps";
-import { camper, manager, overwrite, publishedCamp } from "../helpers/world";
+import { openAs, openAsGuest, see, seeInOrder, seeNo, signOut, valueOf } from "../helpers/steps";
+import { camper, campsOnTwoPages, manager, publishedCamp } from "../helpers/world";
 
 const SEARCH = "Search by camp name, place or number";
 const CAMP_NAMES = /^\w+ Camp$/;
@@ -219,8 +219,7 @@ test("after a sign-out, the next person sees nothing of what the last one looked
   await fillIn(SEARCH, "dear");
   await see("1 camp");
 
-  await tap("Profile");
-  await tap("Sign out");
+  await signOut();
   await tap("Continue as guest");
 
   await seeInOrder(CAMP_NAMES, NEWEST_FIRST);
@@ -232,10 +231,7 @@ describe("before the last page of camps is in", () => {
   const LAST_PAGE = "/directory/0";
 
   beforeEach(async () => {
-    const owner = await manager();
-    await publishedCamp(owner, { name: "Old Camp", facilities: ["twoSections"] });
-    await overwrite("counters/campNumber", { value: 200 });
-    await publishedCamp(owner, { name: "New Camp" });
+    await campsOnTwoPages(await manager(), { facilities: ["twoSections"] });
   });
 
   test.each(["list", "map"])("an empty %s says that camps are still loading", async (view) => {

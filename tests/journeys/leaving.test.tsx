@@ -6,7 +6,7 @@ import { setSignal } from "../helpers/device/network";
 import { storage } from "../helpers/device/storage";
 import { PASSWORD } from "../helpers/emulators";
 import { dropRequests, loseResponse, OUTCOME_UNKNOWN } from "../helpers/interruptions";
-import { openAs, see, seeNo, startNewCamp, valueOf } from "../helpers/steps";
+import { openAs, see, seeNo, signOut, startNewCamp, valueOf } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, storedIn } from "../helpers/world";
 
 async function deleteAccount(password = PASSWORD) {
@@ -14,12 +14,6 @@ async function deleteAccount(password = PASSWORD) {
   await tap("Delete account");
   await fillIn("Password", password);
   await tap("Delete my account");
-}
-
-async function signOut() {
-  await tap("Profile");
-  await tap("Sign out");
-  await see("Continue as guest");
 }
 
 describe("deleting an account", () => {

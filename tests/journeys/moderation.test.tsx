@@ -6,15 +6,15 @@ import { deleteReview, saveReview } from "../../apps/mobile/src/api/reviewsApi";
 import { colors } from "../../apps/mobile/src/theme";
 import { fillIn, tap } from "../helpers/actions";
 import { countRequests } from "../helpers/interruptions";
-import { openAs, openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
+import { openAs, openAsGuest, openCamp, openCampAs, see, seeNo } from "../helpers/steps";
 import {
   camper,
   hide,
   manager,
   overwrite,
   publishedCamp,
-  report,
   replyTo,
+  report,
   reviewBy,
   storedIn,
   supervisor,
@@ -50,8 +50,7 @@ describe("reporting", () => {
   });
 
   test.each(["Fraud", "Duplicate"])("a camper reports a camp as %s", async (reason) => {
-    await openAs(author);
-    await openCamp();
+    await openCampAs(author);
 
     await tap("Report this camp");
     await tap(reason);
@@ -64,8 +63,7 @@ describe("reporting", () => {
   test("a review can be reported again after the first report was dismissed", async () => {
     await reportTarget(owner, targetRefOf(review), "Rude");
     await dismissReports(await supervisor(), targetRefOf(review), await storedIn("reports"));
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
 
     await tap("Options for the review by An author");
     await tap("Report this review");
@@ -78,8 +76,7 @@ describe("reporting", () => {
 
   test("an author reports the owner's reply, and not their own review", async () => {
     await replyTo(owner, review, "Liar");
-    await openAs(author);
-    await openCamp();
+    await openCampAs(author);
 
     await tap("Options for the review by An author");
     await tap("Report the owner's reply");
@@ -226,8 +223,7 @@ describe("deciding", () => {
   });
 
   test("a supervisor hides a camp from its own page", async () => {
-    await openAs(await supervisor());
-    await openCamp();
+    await openCampAs(await supervisor());
 
     await tap("Moderate this camp");
     await tap("Hide");
@@ -286,8 +282,7 @@ describe("a supervisor who owns the camp", () => {
   });
 
   test("can report a review on its page, but not hide it", async () => {
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
 
     await tap("Options for the review by An author");
 

@@ -1,7 +1,7 @@
 import { call } from "../../apps/mobile/src/api/call";
 import { suspendAccount } from "../../apps/mobile/src/api/moderationApi";
 import { tap } from "../helpers/actions";
-import { openAs, openAsGuest, openCamp, see, seeInOrder, seeNo } from "../helpers/steps";
+import { openAs, openAsGuest, openCampAs, see, seeInOrder, seeNo } from "../helpers/steps";
 import {
   camper,
   editCamp,
@@ -106,8 +106,7 @@ describe("suspending", () => {
   }
 
   test("suspending an owner from their camp's page takes it off the list", async () => {
-    await openAs(moderator);
-    await openCamp();
+    await openCampAs(moderator);
     await tap("Moderate this camp");
     await see("Owner: A manager");
 

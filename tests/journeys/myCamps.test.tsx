@@ -6,7 +6,7 @@ import { leaveAndReturn } from "../helpers/device/appState";
 import { phone } from "../helpers/device/phone";
 import { holdRequest, loseResponse, skipSeconds } from "../helpers/interruptions";
 import { addPhotos } from "../helpers/photoSteps";
-import { openAs, openEditor, see, seeNo, valueOf } from "../helpers/steps";
+import { openAs, openEditorAs, see, seeNo, signOut, valueOf } from "../helpers/steps";
 import {
   camper,
   draftCamp,
@@ -54,8 +54,7 @@ describe("a card", () => {
 
   test("it shows how many photos are uploaded, until all of them are", async () => {
     await photoOf(owner, camp);
-    await openAs(owner);
-    await openEditor();
+    await openEditorAs(owner);
     const upload = holdRequest("reserveCampPhoto");
     await addPhotos(await plainPhoto(), await plainPhoto());
     await see("Edit camp");
@@ -273,8 +272,7 @@ describe("new reviews", () => {
     await openMyCamps();
     await readNewReview();
     await tap("Back");
-    await tap("Profile");
-    await tap("Sign out");
+    await signOut();
     await reviewBy(await camper(), camp);
 
     await signIn(owner);

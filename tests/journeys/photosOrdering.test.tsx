@@ -6,12 +6,19 @@ import { holdResponse, loseResponse, stall } from "../helpers/interruptions";
 import {
   addPhotos,
   fillWithPhotos,
-  openEditorAs,
   queuedPhotos,
   seeTile,
   storedPhotos,
 } from "../helpers/photoSteps";
-import { deletePhoto, openAs, saveCampForm, see, seeNo, startNewCamp } from "../helpers/steps";
+import {
+  deletePhoto,
+  openAs,
+  openEditorAs,
+  saveCampForm,
+  see,
+  seeNo,
+  startNewCamp,
+} from "../helpers/steps";
 import { manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
 
 const untilSheetCloses = () => seeNo("Delete photo");

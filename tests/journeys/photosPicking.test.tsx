@@ -16,14 +16,13 @@ import { SETTINGS_LINK } from "../helpers/device/system";
 import {
   addPhotos,
   fillWithPhotos,
-  openEditorAs,
   pickPhotos,
   queuedPhotos,
   realMediaStore,
   seeTile,
   storedPhotos,
 } from "../helpers/photoSteps";
-import { deletePhoto, see, seeNo } from "../helpers/steps";
+import { deletePhoto, openEditorAs, see, seeNo } from "../helpers/steps";
 import { manager, publishedCamp } from "../helpers/world";
 
 let owner, camp;

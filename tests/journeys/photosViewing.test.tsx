@@ -8,13 +8,12 @@ import {
   addPhotos,
   fillWithPhotos,
   imagesOf,
-  openEditorAs,
   realMediaStore,
   seeTile,
   storedPhotos,
   swipeToPhoto,
 } from "../helpers/photoSteps";
-import { openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
+import { openAsGuest, openCamp, openEditorAs, see, seeNo } from "../helpers/steps";
 import {
   albumPhotoBy,
   draftCamp,

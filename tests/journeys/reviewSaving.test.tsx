@@ -12,7 +12,7 @@ import {
   skipSeconds,
   stall,
 } from "../helpers/interruptions";
-import { openAs, openCamp, see, seeNo, valueOf } from "../helpers/steps";
+import { openAs, openCampAs, see, seeNo, valueOf } from "../helpers/steps";
 import { camper, manager, publishedCamp, replyTo, reviewBy, storedIn } from "../helpers/world";
 
 const COMMENT = "Comment (optional)";
@@ -26,12 +26,6 @@ beforeEach(async () => {
   [owner, author] = await Promise.all([manager(), camper()]);
   camp = await publishedCamp(owner);
 });
-
-async function openCampAs(person) {
-  const app = await openAs(person);
-  await openCamp();
-  return app;
-}
 
 async function writeReview(comment: string) {
   await tap("Write review");

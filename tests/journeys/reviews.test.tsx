@@ -5,7 +5,15 @@ import { blockUser } from "../../apps/mobile/src/api/accountsApi";
 import { fillIn, tap } from "../helpers/actions";
 import { phone } from "../helpers/device/phone";
 import { countRequests } from "../helpers/interruptions";
-import { openAs, openAsGuest, openCamp, see, seeInOrder, seeNo } from "../helpers/steps";
+import {
+  openAs,
+  openAsGuest,
+  openCamp,
+  openCampAs,
+  see,
+  seeInOrder,
+  seeNo,
+} from "../helpers/steps";
 import {
   camper,
   manager,
@@ -56,8 +64,7 @@ function scrollUntilSeen(text: string) {
 
 describe("writing a review", () => {
   test("a review needs stars", async () => {
-    await openAs(await camper());
-    await openCamp();
+    await openCampAs(await camper());
     await tap("Write review");
 
     await tap("Save");
@@ -68,8 +75,7 @@ describe("writing a review", () => {
 
   test("a new review comes first", async () => {
     await reviewBy(await camper(), camp, { comment: "Older visit" });
-    await openAs(await camper());
-    await openCamp();
+    await openCampAs(await camper());
 
     await tap("Write review");
     await tap("4 stars", "radio");
@@ -82,8 +88,7 @@ describe("writing a review", () => {
   test("deleting a camp's only review brings — back to its card", async () => {
     const author = await camper();
     await reviewBy(author, camp);
-    await openAs(author);
-    await openCamp();
+    await openCampAs(author);
     await tap("Write review");
 
     await tap("Delete review");
@@ -95,8 +100,7 @@ describe("writing a review", () => {
   });
 
   test("a comment gets a counter only as it nears its limit", async () => {
-    await openAs(await camper());
-    await openCamp();
+    await openCampAs(await camper());
     await tap("Write review");
 
     await fillIn("Comment (optional)", "ر".repeat(700));
@@ -227,8 +231,7 @@ describe("reading reviews", () => {
 describe("replies", () => {
   test("on All reviews, an owner replies from the button under a review", async () => {
     await storeReviews(4);
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
     await tap("All reviews");
 
     await fireEventAsync.press((await screen.findAllByRole("button", { name: "Reply" }))[3]);
@@ -240,8 +243,7 @@ describe("replies", () => {
 
   test("an owner deletes their reply", async () => {
     await replyTo(owner, await reviewBy(await camper(), camp), "Come again");
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
 
     await tap("Options for the review by A camper");
     await tap("Delete reply");
@@ -260,8 +262,7 @@ describe("blocking", () => {
   });
 
   test("when a camp's only reviewer is blocked, its page says why no review shows", async () => {
-    await openAs(await camper());
-    await openCamp();
+    await openCampAs(await camper());
 
     await tap("Options for the review by A grumbler");
     await tap("Block this reviewer");
@@ -288,8 +289,7 @@ describe("blocking", () => {
   });
 
   test("an owner is not offered to block a reviewer of their own camp", async () => {
-    await openAs(owner);
-    await openCamp();
+    await openCampAs(owner);
 
     await tap("Options for the review by A grumbler");
 
