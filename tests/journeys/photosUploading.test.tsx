@@ -14,13 +14,20 @@ import {
 import {
   addPhotos,
   fillWithPhotos,
-  openEditorAs,
   queuedPhotos,
   realMediaStore,
   seeTile,
   storedPhotos,
 } from "../helpers/photoSteps";
-import { deletePhoto, openAs, saveCampForm, see, seeNo, startNewCamp } from "../helpers/steps";
+import {
+  deletePhoto,
+  openAs,
+  openEditorAs,
+  saveCampForm,
+  see,
+  seeNo,
+  startNewCamp,
+} from "../helpers/steps";
 import { deleteCamp, manager, publishedCamp, storedIn, unfinishedPhotoOf } from "../helpers/world";
 
 let owner, camp;
@@ -211,6 +218,7 @@ describe("a failed upload", () => {
     ["reserveCampPhoto", 500],
   ])("after %s responds with %i is a server error that Retry gets past", async (path, status) => {
     await openEditorAs(owner, { mediaStore: realMediaStore(owner) });
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     const outage = respondWithStatus(path, status);
     await addPhotos(await plainPhoto());
     await tap("Photo 1 of 1 · Failed");

@@ -71,6 +71,7 @@ describe("leaving the screen", () => {
   test("a save that met a server error is still in doubt after a restart", async () => {
     const app = await openCampAs(author);
     await writeReview("Slow out here");
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     respondWithStatus("saveReview", 500);
     await tap("Save");
     await see(/^The server had a problem/);
