@@ -1,7 +1,7 @@
 import { DEADLINE_MS } from "@mashta/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { STATUS_CODES } from "node:http";
-import { interceptors, type Interceptor } from "./device/network";
+import { interceptors, setSignal, type Interceptor } from "./device/network";
 
 // Each helper takes a text to look for in a request's address or body, such as "saveCamp".
 
@@ -98,4 +98,15 @@ export async function loseResponse(call: string, action: () => Promise<void>) {
   await action();
   await response.untilArrived();
   await passCallDeadline();
+}
+
+/**
+ * Brings the signal back, and fails unless such a request starts within a second on the phone's
+ * clock. Waiting for its result would prove nothing, since the app also retries on timers.
+ */
+export async function reconnectAndExpectRequest(text: string) {
+  const requests = countRequests(text);
+  await setSignal("online");
+  await skipSeconds(1);
+  expect(requests.count).toBeGreaterThan(0);
 }

@@ -6,7 +6,7 @@ import { openApp } from "../helpers/app";
 import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { linkingModule } from "../helpers/device/system";
-import { skipSeconds } from "../helpers/interruptions";
+import { reconnectAndExpectRequest, skipSeconds } from "../helpers/interruptions";
 import { openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
 import { manager, publishedCamp, setCampPaused } from "../helpers/world";
 
@@ -182,7 +182,7 @@ describe("a camp that was never opened before", () => {
     await openWithSignal("offline");
     await see(/have not loaded yet/);
 
-    await setSignal("online");
+    await reconnectAndExpectRequest("/camps/");
 
     await see("By the dunes");
     await seeNo(/have not loaded yet/);

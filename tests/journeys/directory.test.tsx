@@ -5,7 +5,13 @@ import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import { clearEmulators } from "../helpers/emulators";
-import { countRequests, dropRequests, holdResponse, skipSeconds } from "../helpers/interruptions";
+import {
+  countRequests,
+  dropRequests,
+  holdResponse,
+  reconnectAndExpectRequest,
+  skipSeconds,
+} from "../helpers/interruptions";
 import {
   openAs,
   openAsGuest,
@@ -40,7 +46,7 @@ describe("refreshing", () => {
     });
     await see("Old Camp");
 
-    await setSignal("online");
+    await reconnectAndExpectRequest("directoryIndex");
 
     await see(/SAR 900/);
     await seeNo("Old Camp");

@@ -11,6 +11,7 @@ import {
   holdResponse,
   OUTCOME_UNKNOWN,
   passCallDeadline,
+  reconnectAndExpectRequest,
   respondWithStatus,
   skipDays,
   skipSeconds,
@@ -182,10 +183,10 @@ describe("the banner", () => {
   test("a list that never loaded loads when the signal is back", async () => {
     await setSignal("offline");
     await openAsGuest();
-
     await see("You are offline");
 
-    await setSignal("online");
+    await reconnectAndExpectRequest("directoryIndex");
+
     await see("Sidra Camp");
   });
 });

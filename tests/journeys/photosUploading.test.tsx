@@ -8,6 +8,7 @@ import { setSignal } from "../helpers/device/network";
 import {
   holdRequest,
   holdResponse,
+  reconnectAndExpectRequest,
   respondWithStatus,
   skipSeconds,
 } from "../helpers/interruptions";
@@ -44,7 +45,7 @@ describe("the queue", () => {
     await addPhotos(await plainPhoto());
     await seeTile("Photo 1 of 1 · Waiting");
 
-    await setSignal("online");
+    await reconnectAndExpectRequest("reserveCampPhoto");
 
     await seeTile("Photo 1 of 1 · Uploaded");
   });
