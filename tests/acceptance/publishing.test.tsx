@@ -1,18 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { fillIn, tap } from "../helpers/actions";
-import {
-  openAs,
-  openCamp,
-  openEditorAs,
-  see,
-  signOut,
-  startNewCamp,
-  tapMapCentre,
-} from "../helpers/steps";
+import { storage } from "../helpers/device/storage";
+import { openAs, openCamp, openEditorAs, see, startNewCamp, tapMapCentre } from "../helpers/steps";
 import { draftCamp, manager, storedIn } from "../helpers/world";
 
 test("check 3, draft camp: a name alone is saved as a numbered draft that a guest does not see", async () => {
-  await openAs(await manager());
+  const app = await openAs(await manager());
   await startNewCamp();
 
   await fillIn("Camp name", "Sidra Camp");
@@ -20,8 +13,8 @@ test("check 3, draft camp: a name alone is saved as a numbered draft that a gues
 
   await see("Saved as a draft");
   expect(await storedIn("camps")).toMatchObject([{ status: "draft", campNumber: 1 }]);
-  await tap("Back");
-  await signOut();
+  expect(JSON.stringify(await storedIn("directory"))).not.toContain("Sidra Camp");
+  await app.restart(() => storage.clear());
   await tap("Continue as guest");
   await see("No camps yet");
 });

@@ -95,6 +95,10 @@ describe("the package that build makes for a deploy", () => {
     expect(`nodejs${packages[""].engines.node}`).toBe(firebaseJson.functions.runtime);
   });
 
+  test("has a checksum for every package but itself", () => {
+    expect(Object.keys(packages).filter((name) => !packages[name].integrity)).toEqual([""]);
+  });
+
   test("is locked to the very files that the project installs", () => {
     const checksums = (locked) => Object.values(locked).map(({ integrity }) => integrity);
 

@@ -254,7 +254,7 @@ test("a function starts without loading the texts or the template library", () =
     jest.doMock(name, () => loaded.push(name));
   }
 
-  jest.isolateModules(() => jest.requireActual("../../backend/src/pages/pages"));
+  jest.isolateModules(() => jest.requireActual("../../backend/src"));
 
   expect(loaded).toEqual([]);
 });

@@ -302,6 +302,7 @@ describe("a review's requests out of order", () => {
     await tap("Save");
 
     await see("A second visit");
+    expect(tombstoneReads.count).toBe(1);
   });
 });
 

@@ -6,8 +6,9 @@ import { leaveAndReturn } from "../helpers/device/appState";
 import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
+import { realMediaStore } from "../helpers/photoSteps";
 import { openAs, openAsGuest, see, seeNo, valueOf } from "../helpers/steps";
-import { editCamp, manager, photoOf, publishedCamp } from "../helpers/world";
+import { camper, editCamp, manager, photoOf, publishedCamp } from "../helpers/world";
 
 let owner, camp;
 
@@ -50,11 +51,14 @@ test("a camp saved with no signal gets its details when the signal is back", asy
 
 test("saving a camp puts its cover in the disk cache", async () => {
   const { storageKey } = await photoOf(owner, camp);
-  const app = await openAsGuest();
+  const person = await camper();
+  // The fake store's address would be the same for any key and size.
+  const mediaStore = realMediaStore(person);
+  await openAs(person, { mediaStore });
 
   await tap("Save Sidra Camp");
 
-  expect(Image.prefetch).toHaveBeenCalledWith(app.mediaStore.urlFor(storageKey, "small"), "disk");
+  expect(Image.prefetch).toHaveBeenCalledWith(mediaStore.urlFor(storageKey, "small"), "disk");
 });
 
 describe("a saved camp that is unpublished", () => {

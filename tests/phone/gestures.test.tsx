@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { tap } from "../helpers/actions";
-import { dropRequests, holdRequest, skipSeconds } from "../helpers/interruptions";
+import { dropRequests, holdRequest } from "../helpers/interruptions";
 import { openAs, openAsGuest, openCamp, see, startNewCamp } from "../helpers/steps";
 import { camper, manager, publishedCamp, reviewBy } from "../helpers/world";
 
@@ -41,8 +41,8 @@ describe("pulling down", () => {
     dropRequests("/documents");
 
     await pullDown();
-    await skipSeconds(10);
 
+    await see("Offline");
     await untilSpinnerStops();
   });
 
