@@ -102,11 +102,16 @@ describe.each([
     await overwrite(`users/${user.uid}`, { [`today.${kind}`]: max - 1 });
   });
 
-  test(`are limited to ${max}, not counting repeats`, async () => {
+  test(`are limited to ${max}`, async () => {
+    await add(user, await newCamps());
+
+    expect(await outcomeOf(add(user, await newCamps()))).toBe(problem);
+  });
+
+  test("can be repeated at the limit", async () => {
     const last = await newCamps();
     await add(user, last);
 
-    expect(await outcomeOf(add(user, await newCamps()))).toBe(problem);
     expect(await outcomeOf(add(user, last))).toBe("accepted");
   });
 

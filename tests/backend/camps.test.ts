@@ -251,10 +251,15 @@ describe("deleting a camp", () => {
       expect(await storedCamp(camp)).toMatchObject({ deleting: true, status: "draft" });
     });
 
-    test("has closed the camp to edits, reviews and uploads", async () => {
-      expect(await outcomeOf(owner.saveCamp(editOf(camp, COMPLETE)))).toBe("campGone");
-      expect(await outcomeOf(reviewBy(await camper(), camp))).toBe("campGone");
-      expect(await outcomeOf(pendingPhoto(owner, camp))).toBe("campGone");
+    test.each([
+      ["edits", () => owner.saveCamp(editOf(camp, COMPLETE))],
+      ["reviews", async () => reviewBy(await camper(), camp)],
+      ["new photos", () => pendingPhoto(owner, camp)],
+    ])("has closed the camp to %s", async (_, send) => {
+      expect(await outcomeOf(send())).toBe("campGone");
+    });
+
+    test("has closed the camp to the upload of a photo that was reserved earlier", async () => {
       expect((await upload(owner, photo.storageKey, await plainPhoto())).outcome).toBe("photoGone");
     });
 

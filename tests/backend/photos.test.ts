@@ -192,13 +192,23 @@ describe("a camp's photo", () => {
     expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp, "late")))).toBe("photoGone");
   });
 
-  test("is refused as the 21st, until another is deleted", async () => {
-    const photo = await pendingPhoto(owner, camp);
-    await addCopies(`camps/${camp.id}/photos`, 19, (index) => ({ ...photo, id: `copy${index}` }));
+  describe("when the camp has 20", () => {
+    let photo;
 
-    expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("tooManyPhotos");
-    await owner.deleteCampPhoto(idsOf(photo));
-    expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("accepted");
+    beforeEach(async () => {
+      photo = await pendingPhoto(owner, camp);
+      await addCopies(`camps/${camp.id}/photos`, 19, (index) => ({ ...photo, id: `copy${index}` }));
+    });
+
+    test("is refused", async () => {
+      expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("tooManyPhotos");
+    });
+
+    test("is accepted once another is deleted", async () => {
+      await owner.deleteCampPhoto(idsOf(photo));
+
+      expect(await outcomeOf(owner.reserveCampPhoto(newPhoto(camp)))).toBe("accepted");
+    });
   });
 });
 

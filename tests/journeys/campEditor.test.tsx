@@ -196,17 +196,24 @@ describe("a published camp", () => {
     await see("Add camp");
   });
 
-  test("clearing a required field warns, and then takes the camp off the list", async () => {
-    await openItsEditor();
+  describe("saving it with a required field cleared", () => {
+    beforeEach(async () => {
+      await openItsEditor();
+      await fillIn("Phone", "");
+      await tap("Save draft");
+    });
 
-    await fillIn("Phone", "");
-    await tap("Save draft");
-    await see("Without a phone it becomes a draft that only you can see.");
-    await tap("Save as draft");
+    test("warns that it becomes a draft", async () => {
+      await see("Without a phone it becomes a draft that only you can see.");
+    });
 
-    await see("Needs a phone");
-    await tap("Back");
-    await see("No camps yet");
+    test("takes it off the list once the owner agrees", async () => {
+      await tap("Save as draft");
+
+      await see("Needs a phone");
+      await tap("Back");
+      await see("No camps yet");
+    });
   });
 
   test("viewing it as a visitor with unsaved changes says that they are not shown", async () => {
@@ -257,13 +264,20 @@ describe("while a supervisor has hidden another of the owner's camps", () => {
     await see("Saved. Waiting for review by a supervisor.");
   });
 
-  test("a waiting camp says so in My camps and in the editor", async () => {
+  test("a waiting camp says so in My camps", async () => {
     await publishedCamp(owner);
     await openAs(owner);
 
     await tap("My camps");
+
     await see("Waiting for review");
-    await tap(/^Sidra Camp/);
+  });
+
+  test("a waiting camp says so in the editor", async () => {
+    await publishedCamp(owner);
+
+    await openEditorAs(owner);
+
     await see("Waiting for review · No. 2");
   });
 });

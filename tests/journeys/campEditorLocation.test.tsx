@@ -183,16 +183,23 @@ describe("a short link", () => {
     expect(requested).toEqual([]);
   });
 
-  test("with no response it fails after 15 seconds, and can be tried again", async () => {
-    const request = holdRequest("/pin");
-    await pasteLocation("https://maps.app.goo.gl/pin");
-    await request.untilHeld();
+  describe("that gets no response for 15 seconds", () => {
+    beforeEach(async () => {
+      const request = holdRequest("/pin");
+      await pasteLocation("https://maps.app.goo.gl/pin");
+      await request.untilHeld();
+      await skipSeconds(15);
+    });
 
-    await skipSeconds(15);
+    test("the picker says that it could not connect", async () => {
+      await see(/Could not connect/);
+    });
 
-    await see(/Could not connect/);
-    await tap("Show on map");
-    await see("25.57000, 47.17000");
+    test("it can be tried again", async () => {
+      await tap("Show on map");
+
+      await see("25.57000, 47.17000");
+    });
   });
 
   test("a late response does not move a pin that was placed by hand meanwhile", async () => {

@@ -74,13 +74,21 @@ describe("a guest among three camps", () => {
     expect(await screen.findByRole("radio", { name: "Riyadh" })).toHaveTextContent(/1 camp$/);
   });
 
-  test("has the chosen city again after a restart, but not the order", async () => {
+  test("has the chosen city again after a restart", async () => {
     await choose("City", "Riyadh");
-    await choose("Sort by", "Nearest");
 
     await app.restart();
 
     await seeInOrder(CAMP_NAMES, ["Dear Camp", "Near Camp"]);
+  });
+
+  test("has the newest camps first again after a restart", async () => {
+    await choose("Sort by", "Nearest");
+    await see("9.9 km");
+
+    await app.restart();
+
+    await seeInOrder(CAMP_NAMES, NEWEST_FIRST);
   });
 
   test("sees the chosen day's price on a card, with its days", async () => {
@@ -177,8 +185,16 @@ describe("a guest among three camps", () => {
   describe("on the map", () => {
     beforeEach(() => tap("Map"));
 
-    test("splits a cluster, and opens a pin's card with the days of its price", async () => {
+    test("splits a cluster into its pins", async () => {
       await tap("2 camps");
+
+      expect(await screen.findByRole("button", { name: "Near Camp" })).toBeOnTheScreen();
+      expect(screen.getByRole("button", { name: "Dear Camp" })).toBeOnTheScreen();
+    });
+
+    test("opens a pin's card with the days of its price", async () => {
+      await tap("2 camps");
+
       await tap("Near Camp");
 
       const card = await screen.findByRole("button", { name: /No\. 1 · Riyadh/ });

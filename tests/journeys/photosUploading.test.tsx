@@ -140,21 +140,28 @@ describe("the queue", () => {
     expect(app.photoFolder.open(queuedFileName(id))).toBeNull();
   });
 
-  test("signing out says how many photos would be lost, and asks first", async () => {
-    await openEditorAs(owner);
-    await setSignal("offline");
-    await addPhotos(await plainPhoto(), await plainPhoto());
-    await seeNo("Crop");
-    await tap("Back");
-    await tap("Back");
-    await tap("Profile");
+  describe("signing out with two photos waiting", () => {
+    beforeEach(async () => {
+      await openEditorAs(owner);
+      await setSignal("offline");
+      await addPhotos(await plainPhoto(), await plainPhoto());
+      await seeNo("Crop");
+      await tap("Back");
+      await tap("Back");
+      await tap("Profile");
+      await tap("Sign out");
+    });
 
-    await tap("Sign out");
-    await see("2 photos have not uploaded yet, and would be lost.");
-    await tap("Sign out anyway");
+    test("asks first, and says how many would be lost", async () => {
+      await see("2 photos have not uploaded yet, and would be lost.");
+    });
 
-    await see("Continue as guest");
-    expect(queuedPhotos()).toEqual([]);
+    test("empties the queue once the owner agrees", async () => {
+      await tap("Sign out anyway");
+
+      await see("Continue as guest");
+      expect(queuedPhotos()).toEqual([]);
+    });
   });
 
   test("deleting a photo whose reservation got no response frees its place", async () => {
