@@ -47,6 +47,7 @@ describe("a new camp's pin", () => {
   });
 
   test("when no address is found, the pin is kept", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     await pasteLocation("20.5, 51.5");
     await see(/No address found/);
     await tap("Confirm location");
@@ -55,6 +56,7 @@ describe("a new camp's pin", () => {
   });
 
   test("a pin in Dubai suggests no city", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     await pasteLocation("25.2048, 55.2708");
     await tap("Confirm location");
 
