@@ -52,3 +52,7 @@ test.each(["حوطه", "HOTAT"])("%s finds the places with it in their name", (q
 test("a blank query gives every place", () => {
   expect(placesMatching(" ")).toEqual(PLACES);
 });
+
+test("a region's name finds its towns when no town has that name", () => {
+  expect(placesMatching("القصيم").map(({ en }) => en)).toContain("Unaizah");
+});

@@ -32,7 +32,13 @@ export function allNamesOf(place: Place): string[] {
   return [place.ar, place.en, ...(OTHER_NAMES[place.en] ?? [])];
 }
 
-const SPELLINGS = PLACES.map((place) => ({ place, keys: allNamesOf(place).map(spellingKey) }));
+const SPELLINGS = PLACES.map((place) => ({
+  place,
+  keys: allNamesOf(place).map(spellingKey),
+  regionKeys: [place.regionAr, place.regionAr.replace("المنطقة", ""), place.regionEn].map(
+    spellingKey,
+  ),
+}));
 const PLACE_BY_ARABIC_NAME = new Map(PLACES.map((place) => [place.ar, place]));
 
 /** Undefined for a city that its owner typed and the list lacks. */
@@ -50,11 +56,24 @@ export function cityName(stored: string, language: Language): string {
   return placeOf(stored)?.[language] ?? stored;
 }
 
-/** The places with `query` in their Arabic or English name. A blank query gives them all. */
+/** A city's name means the towns around it too. Failing that, a region's means all of its towns. */
+export function placesMeantBy(text: string): Place[] {
+  const city = placeOf(storedCity(text));
+  if (city) return PLACES.filter((place) => distanceKm(city, place) <= LIMITS.cityRadiusKm);
+
+  const wanted = spellingKey(text);
+  return SPELLINGS.filter(({ regionKeys }) => regionKeys.includes(wanted)).map(
+    ({ place }) => place,
+  );
+}
+
+/** The places with `query` in their name, or else in their region's. A blank one gives them all. */
 export function placesMatching(query: string): Place[] {
   const wanted = spellingKey(query);
-  const matches = SPELLINGS.filter(({ keys }) => keys.some((key) => key.includes(wanted)));
-  return matches.map(({ place }) => place);
+  const hasWanted = (key: string) => key.includes(wanted);
+  const byName = SPELLINGS.filter(({ keys }) => keys.some(hasWanted));
+  const byRegion = SPELLINGS.filter(({ regionKeys }) => regionKeys.some(hasWanted));
+  return (byName.length > 0 ? byName : byRegion).map(({ place }) => place);
 }
 
 export function nearestPlace(spot: Spot, places = PLACES): Place {

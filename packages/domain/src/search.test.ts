@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { anyText, forAll } from "../testing/properties";
 import { namesOf, sampleCard } from "../testing/samples";
-import { PLACES } from "./places";
+import { FACILITY_KEYS, facilityName } from "./facilities";
+import { placeOf, PLACES } from "./places";
 import { SEARCH_TEXT_MAX, searchCamps, searchTextOf } from "./search";
 import { characterCount } from "./text";
 
@@ -79,6 +80,12 @@ describe("a looser match", () => {
     sampleCard({ name: "مخيم نسيم", city: "حائل", addressText: "النفود، على طريق جبة، كيلو 40" }),
     sampleCard({ name: "ليالي الخزامى", city: "العلا", addressText: "بين الجبل والوادي" }),
     sampleCard({ name: "Rawda Camp", city: "مكة المكرمة", addressText: "Al Husainiyah road" }),
+    sampleCard({
+      name: "ظلال الغضا",
+      city: "خميس مشيط",
+      addressText: "المتنزه",
+      facilities: ["twoSections", "families"],
+    }),
     sampleCard({ name: "مخيم علي", city: "روضة خريم", addressText: "شعيب الأرطا، خلف المدرسة" }),
   ];
 
@@ -87,6 +94,11 @@ describe("a looser match", () => {
     ["the city in English", "HA'IL", "مخيم نسيم"],
     ["the city's everyday name", "mecca", "Rawda Camp"],
     ["a city that the owner typed", "خريم", "مخيم علي"],
+    ["a city within 80 km", "مخيمات أبها", "ظلال الغضا"],
+    ["a city within 80 km, after ب", "مخيم بأبها", "ظلال الغضا"],
+    ["the region", "مخيمات عسير", "ظلال الغضا"],
+    ["a facility", "مخيم قسمين", "ظلال الغضا"],
+    ["a facility's everyday name", "مخيمات للعوائل", "ظلال الغضا"],
     ["the address", "النفود", "مخيم نسيم"],
     ["the start of a word in the address", "النف", "مخيم نسيم"],
     ["a word after an attached و", "الوادي", "ليالي الخزامى"],
@@ -104,6 +116,10 @@ describe("a looser match", () => {
     ["an added Al", "Al-Rawda", "Rawda Camp"],
     ["a missing Al", "husainiyah", "Rawda Camp"],
     ["Arabic fillers", "مخيمات للإيجار في مكة", "Rawda Camp"],
+    ["everyday fillers", "ابي افضل كشتة في بر حائل", "مخيم نسيم"],
+    ["ض for ظ", "ضلال", "ظلال الغضا"],
+    ["ظ for ض", "الغظا", "ظلال الغضا"],
+    ["منتزه for متنزه", "منتزه", "ظلال الغضا"],
     ["English fillers", "camps near Hail", "مخيم نسيم"],
     ["على", "مخيم على الجبل", "ليالي الخزامى"],
     ["a final ا for ى", "الخزاما", "ليالي الخزامى"],
@@ -127,6 +143,12 @@ describe("a looser match", () => {
     expect(namesOf(searchCamps(camps, query))).toEqual([name]);
   });
 
+  test("does not take Riyadh for the whole of its region", () => {
+    const farSouth = sampleCard({ city: "وادي الدواسر", lat: 20.5, lng: 44.8 });
+
+    expect(searchCamps([farSouth], "الرياض")).toEqual([]);
+  });
+
   test("takes every camp while only fillers have been typed", () => {
     expect(searchCamps(camps, "مخيمات في")).toEqual(camps);
   });
@@ -148,6 +170,31 @@ describe("a looser match", () => {
       searchCamps([sampleCard({ city: place.ar })], place[language]).length === 0;
 
     expect(PLACES.filter(isMissed)).toEqual([]);
+  });
+
+  test.each(["حفر الباطن", "Hafar Al Batin"])("finds a camp in a town near %s", (query) => {
+    expect(searchCamps([sampleCard({ city: "القيصومة" })], query)).toHaveLength(1);
+  });
+
+  test.each(["regionAr", "regionEn"])("finds a camp in any listed city by its %s", (region) => {
+    const isMissed = (place) =>
+      searchCamps([sampleCard({ city: place.ar })], place[region]).length === 0;
+    const inRegionsWithOwnName = PLACES.filter((place) => !placeOf(place.regionAr));
+
+    expect(inRegionsWithOwnName.filter(isMissed)).toEqual([]);
+  });
+
+  test.each(["ar", "en"])("finds a camp by any built-in facility's name in %s", (language) => {
+    const isMissed = (key) =>
+      searchCamps([sampleCard({ facilities: [key] })], facilityName(key, language)).length === 0;
+
+    expect(FACILITY_KEYS.filter(isMissed)).toEqual([]);
+  });
+
+  test("does not take east of Dammam for the whole Eastern Province", () => {
+    const inTheWest = sampleCard({ city: "الدمام", addressText: "غرب الدمام" });
+
+    expect(searchCamps([inTheWest], "شرق الدمام")).toEqual([]);
   });
 
   test("finds any camp by its name and its whole address", () => {

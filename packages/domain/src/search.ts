@@ -3,6 +3,7 @@ import type { Card } from "./card";
 import { LIMITS } from "./limits";
 import { normalizeName } from "./normalizeName";
 import { allNamesOf, PLACES } from "./places";
+import { phrasesIn } from "./searchPhrases";
 import { keywordsOf, spellingTest, withoutArticle } from "./searchWords";
 import { cleanLine, withoutMarks } from "./text";
 
@@ -48,7 +49,12 @@ function keywordTest(keyword: string): CardTest {
 }
 
 function everyKeywordTest(keywords: string[]): CardTest {
-  const tests = [...new Set(keywords)].map(keywordTest);
+  const phrases = phrasesIn(keywords);
+  const tests = [...new Set(keywords)].map((keyword): CardTest => {
+    const hasKeyword = keywordTest(keyword);
+    const phrase = phrases.find(({ words }) => words.includes(keyword));
+    return phrase ? (card) => hasKeyword(card) || phrase.fits(card) : hasKeyword;
+  });
   return (card) => tests.every((test) => test(card));
 }
 
@@ -65,7 +71,7 @@ function campByNumber(cards: Card[], keywords: string[]): Card | undefined {
 
 /**
  * First the camps with every typed word in their name, and the camp with the typed number. Then
- * those that match loosely by name, city or address. Each group keeps the order of `cards`.
+ * those that match loosely by name, place or facility. Each group keeps the order of `cards`.
  */
 export function searchCamps(cards: Card[], query: string): Card[] {
   const typed = cleanLine(query);

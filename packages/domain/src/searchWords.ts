@@ -11,8 +11,9 @@ const ALI = "علي";
 
 /** Words that say nothing about which camp is meant. */
 const FILLERS = new Set([
-  ..."مخيم مخيمات ايجار في ب من قرب قريب قريبه عند حول".split(" "),
-  ..."camp camps campsite campsites camping for rent in at on of near the al".split(" "),
+  ..."مخيم مخيما مخيمات كشته ايجار افضل ابي ابغي ابغا".split(" "),
+  ..."في ب من قرب قريب قريبه عند حول حي بر منطقه".split(" "),
+  ..."camp camps campsite campsites camping best for rent in at on of near the al".split(" "),
 ]);
 
 export function withoutArticle(word: string): string {
@@ -30,6 +31,17 @@ export function keywordsOf(text: string): string[] {
 function withOtherEnding(stem: string): string {
   const other = stem.replace(/[اي]$/, (last) => (last === "ا" ? "ي" : "ا"));
   return other === ALI ? stem : other;
+}
+
+/** ظ and ض sound alike in Saudi speech, and "park" is written both متنزه and منتزه. */
+const SOUND_ALIKES = [
+  ["ظ", "ض"],
+  ["منتزه", "متنزه"],
+] as const;
+
+function spellingsOf(stem: string): string[] {
+  const others = SOUND_ALIKES.flatMap(([a, b]) => [stem.replace(a, b), stem.replace(b, a)]);
+  return [...new Set([stem, ...others])];
 }
 
 type TextTest = (normalizedText: string) => boolean;
@@ -51,7 +63,7 @@ export function spellingTest(keyword: string): TextTest {
     return (text) => text.includes(keyword) && text.split(" ").includes(keyword);
   }
   const stem = withoutArticle(keyword);
-  const tests = [wordTest(stem)];
+  const tests = spellingsOf(stem).map((spelling) => wordTest(spelling));
   if (stem === keyword && ATTACHED_IN.test(stem)) tests.push(wordTest(stem.slice(1)));
   const other = withOtherEnding(stem);
   if (other !== stem && keyword !== ALI) tests.push(wordTest(other, "(?: |$)"));
