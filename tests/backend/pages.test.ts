@@ -133,12 +133,19 @@ describe("a published camp's page", () => {
     ]);
   });
 
-  test.each(["en/camp/1/", "EN/Camp/1", "en/camp/١", "en/camp/1?utm_source=snapchat"])(
-    "opens at %s too",
-    async (path) => {
-      expect((await visit(path)).visibleText).toContain("مخيم الأمل No. 1");
-    },
-  );
+  test.each([
+    "en/camp/1/",
+    "en/camp/1.",
+    "EN/Camp/1",
+    "en/camp/١",
+    "en/camp/1?utm_source=snapchat",
+  ])("opens at %s too", async (path) => {
+    expect((await visit(path)).visibleText).toContain("مخيم الأمل No. 1");
+  });
+
+  test("opens in Arabic when its link names no language", async () => {
+    expect((await visit("camp/1")).visibleText).toContain("مخيم الأمل رقم 1");
+  });
 
   test("costs one document read", async () => {
     const queries = jest.spyOn(Query.prototype, "get");

@@ -43,10 +43,15 @@ export async function handlePageRequest(
     .send(renderPage(context, route, page));
 }
 
-/** Links are retyped from Snapchat pictures, so capitals and Arabic digits are accepted. */
+/** Links get retyped, with capitals, Arabic digits, no language or a full stop at the end. */
 function parsePath(path: string) {
-  const [first, ...rest] = latinDigits(unescape(path)).toLowerCase().split("/").filter(Boolean);
-  return { language: languageSchema.catch("ar").parse(first), route: rest.join("/") };
+  const typed = latinDigits(unescape(path)).toLowerCase();
+  const parts = typed
+    .replace(/[.,،!)]$/, "")
+    .split("/")
+    .filter(Boolean);
+  const language = languageSchema.safeParse(parts[0]).data;
+  return { language: language ?? "ar", route: parts.slice(language ? 1 : 0).join("/") };
 }
 
 async function pageAt(route: string, context: PageContext): Promise<Page> {

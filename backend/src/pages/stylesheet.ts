@@ -83,5 +83,6 @@ footer a { color: var(--secondary); text-decoration: underline; }
 
 .empty { justify-items: center; gap: 8px; padding: 64px 24px; text-align: center; }
 .empty .icon-tile { width: 72px; height: 72px; }
+.empty .button { margin-top: 16px; padding-inline: 32px; }
 .empty svg { width: 36px; height: 36px; }
 `;

@@ -20,6 +20,7 @@ const NOT_LISTED_TEMPLATE = `
   <span class="icon-tile">{{> pinIcon}}</span>
   <h1>{{title}}</h1>
   <p class="quiet">{{description}}</p>
+  <a class="button" href="mashta://">{{openInApp}}</a>
 </article>`;
 
 export function termsPage({ t }: PageContext): Page {
@@ -45,7 +46,8 @@ export function accountDeletionPage({ t, contactEmail }: PageContext): Page {
 /** The same for a draft, hidden, deleted or unknown camp, so that it reveals nothing about any. */
 export function notListedPage({ t }: PageContext): Page {
   const texts = { title: t("camp.gone"), description: t("camp.goneHint") };
-  return { status: 404, ...texts, template: NOT_LISTED_TEMPLATE, view: texts };
+  const view = { ...texts, openInApp: t("web.openInApp") };
+  return { status: 404, ...texts, template: NOT_LISTED_TEMPLATE, view };
 }
 
 function sectionsPage(heading: string, sections: Section[]): Page {

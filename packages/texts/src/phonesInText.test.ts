@@ -3,6 +3,8 @@ import fc from "fast-check";
 import { leftToRight } from "./format";
 import { withPhonesInOrder } from "./phonesInText";
 
+const asOnePiece = (phone: string) => leftToRight(phone.replaceAll(" ", "\u00A0"));
+
 test.each([
   "055 123 4567",
   "055-123-4567",
@@ -16,8 +18,8 @@ test.each([
   "00966 55 123 4567",
   "011 234 5678",
   "9200 12345",
-])("%s reads from left to right inside Arabic text", (phone) => {
-  expect(withPhonesInOrder(`للحجز ${phone} واتساب`)).toBe(`للحجز ${leftToRight(phone)} واتساب`);
+])("%s reads from left to right, on one line, inside Arabic text", (phone) => {
+  expect(withPhonesInOrder(`للحجز ${phone} واتساب`)).toBe(`للحجز ${asOnePiece(phone)} واتساب`);
 });
 
 test("a mobile number is found wherever its spaces are, in either kind of digits", () => {
@@ -25,18 +27,18 @@ test("a mobile number is found wherever its spaces are, in either kind of digits
   const rest = fc.string({ unit: spacedDigit, minLength: 8, maxLength: 8 });
   forAll(fc.tuple(rest, fc.boolean()), ([lastDigits, isArabic]) => {
     const phone = isArabic ? inArabicDigits(`05${lastDigits}`) : `05${lastDigits}`;
-    expect(withPhonesInOrder(`جوال ${phone}.`)).toBe(`جوال ${leftToRight(phone)}.`);
+    expect(withPhonesInOrder(`جوال ${phone}.`)).toBe(`جوال ${asOnePiece(phone)}.`);
   });
 });
 
 test("two numbers in a row stay two numbers", () => {
   expect(withPhonesInOrder("055 123 4567 - 056 765 4321")).toBe(
-    `${leftToRight("055 123 4567")} - ${leftToRight("056 765 4321")}`,
+    `${asOnePiece("055 123 4567")} - ${asOnePiece("056 765 4321")}`,
   );
 });
 
 test("a count after a phone number stays with its own word", () => {
-  expect(withPhonesInOrder("055 123 4567 24 ساعة")).toBe(`${leftToRight("055 123 4567")} 24 ساعة`);
+  expect(withPhonesInOrder("055 123 4567 24 ساعة")).toBe(`${asOnePiece("055 123 4567")} 24 ساعة`);
 });
 
 test.each(["السعر 1000 - 1500 ريال", "الأسعار 300 400 500 600", "من 01-12-2026 إلى 15-03-2027"])(
@@ -47,7 +49,7 @@ test.each(["السعر 1000 - 1500 ريال", "الأسعار 300 400 500 600", 
 );
 
 test("no visible character of any text changes", () => {
-  const visible = (text: string) => text.replace(/[\u2066\u2069]/g, "");
+  const visible = (text: string) => text.replace(/[\u2066\u2069]/g, "").replaceAll("\u00A0", " ");
   forAll(anyText, (text) => {
     const withPhone = `${text} 055 123 4567 ${text}`;
     expect(visible(withPhonesInOrder(withPhone))).toBe(visible(withPhone));

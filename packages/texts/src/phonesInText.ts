@@ -18,7 +18,8 @@ const PHONE = new RegExp(
 /**
  * For showing what users wrote. Arabic text lays groups of digits out from right to left, so
  * "055 123 4567" would read "4567 123 055". Other numbers, such as "300 - 500", are left alone.
+ * No-break spaces keep the number on one line.
  */
 export function withPhonesInOrder(text: string): string {
-  return text.replace(PHONE, leftToRight);
+  return text.replace(PHONE, (phone) => leftToRight(phone.replaceAll(" ", "\u00A0")));
 }
