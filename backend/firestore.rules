@@ -26,8 +26,11 @@ service cloud.firestore {
         || (camp.status == 'hidden' && isSupervisor());
     }
 
-    function changedFields() {
-      return request.resource.data.diff(resource.data).affectedKeys();
+    // The app raises editCount with each direct write, so that none leaves the document as it was.
+    function changesOnly(fields) {
+      let changed = request.resource.data.diff(resource.data).affectedKeys();
+      return changed.hasOnly(fields.concat(['editCount']))
+        && request.resource.data.get('editCount', 0) is int;
     }
 
     // What cleanLine in the domain package leaves: single spaces, and nothing invisible except
@@ -73,7 +76,7 @@ service cloud.firestore {
       allow update: if isUser(uid)
         && !resource.data.deleting
         && resource.data.get('suspended', null) == null
-        && changedFields().hasOnly(['displayName', 'blockedUsers'])
+        && changesOnly(['displayName', 'blockedUsers'])
         && isDisplayName(request.resource.data.displayName)
         && isOneBlockChange(resource.data.blockedUsers, request.resource.data.blockedUsers);
     }
@@ -102,7 +105,7 @@ service cloud.firestore {
       allow read: if true;
       allow update: if isUser(resource.data.addedBy)
         && isSupervisor()
-        && changedFields().hasOnly(['caption'])
+        && changesOnly(['caption'])
         && isCaption(request.resource.data.caption);
     }
 

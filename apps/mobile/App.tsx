@@ -13,6 +13,7 @@ import { FinderProvider } from "./src/context/FinderContext";
 import { ToastProvider } from "./src/components/feedback/ToastProvider";
 import { useFollowConnection } from "./src/hooks/useConnection";
 import { useKeepDirectoryFresh } from "./src/hooks/useDirectory";
+import { useAdoptGuestHearts } from "./src/hooks/useSavedCamps";
 import { useFollowSignIn } from "./src/hooks/useSession";
 import { useShowBackgroundProblems } from "./src/hooks/useShowBackgroundProblems";
 import { useStartUp } from "./src/hooks/useStartUp";
@@ -65,6 +66,7 @@ function Screens() {
 function BackgroundWork() {
   useShowBackgroundProblems();
   useFollowSignIn();
+  useAdoptGuestHearts();
   useRunUploads();
   useDropSavedForms();
   useKeepDirectoryFresh();

@@ -12,7 +12,7 @@ test("check 9, search normalization: امل finds مخيم الأمل", async ()
   await openApp();
   await tap("المتابعة كزائر");
 
-  await fillIn("ابحث باسم المخيم أو رقمه", "امل");
+  await fillIn("ابحث باسم المخيم أو مكانه أو رقمه", "امل");
 
   await seeInOrder(/^مخيم ال/, ["مخيم الأمل"]);
 });

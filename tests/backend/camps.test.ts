@@ -159,6 +159,35 @@ test("photos, reviews and hiding do not make a camp's details look fresh", async
   expect(await storedCamp(camp)).toMatchObject({ updatedAt: camp.updatedAt });
 });
 
+describe("the time at which a camp was listed", () => {
+  test("is that of its publishing, not of its first draft", async () => {
+    const draft = await draftCamp(owner);
+
+    const { listedAt, updatedAt } = await editCamp(owner, draft, COMPLETE);
+
+    expect(listedAt).toBeGreaterThanOrEqual(updatedAt);
+  });
+
+  test.each([
+    { name: "Another name" },
+    { phone: "0557654321" },
+    { location: { lat: 26, lng: 44 } },
+  ])("moves with the change %j", async (change) => {
+    const camp = await publishedCamp(owner);
+
+    expect((await editCamp(owner, camp, change)).listedAt).toBeGreaterThan(camp.listedAt);
+  });
+
+  test("stays through a new price, a pause and a resume", async () => {
+    const camp = await publishedCamp(owner);
+
+    await editCamp(owner, camp, { priceSar: "900" });
+    await setPaused(owner, camp, true);
+
+    expect((await setPaused(owner, camp, false)).listedAt).toBe(camp.listedAt);
+  });
+});
+
 describe("a paused camp", () => {
   let camp;
 

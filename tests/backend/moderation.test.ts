@@ -56,12 +56,20 @@ describe("a report", () => {
     expect(await outcomeOf(author.reportTarget(complaintAbout(review)))).toBe("ownContent");
   });
 
-  test("replaces the same person's open report", async () => {
-    await owner.direct.reportTarget(complaintAbout(review));
+  test("adds its reason to the same person's open report", async () => {
+    await owner.direct.reportTarget(complaintAbout(review, "Fraud"));
 
-    await owner.reportTarget(complaintAbout(review, "Fraud"));
+    await owner.reportTarget(complaintAbout(review, "Duplicate"));
 
-    expect(await storedIn("reports")).toMatchObject([{ open: true, reason: "Fraud" }]);
+    expect(await storedIn("reports")).toMatchObject([
+      { reason: "Duplicate", otherReasons: ["Fraud"] },
+    ]);
+  });
+
+  test("keeps only one person's last five reasons", async () => {
+    for (const reason of "abcdef") await owner.direct.reportTarget(complaintAbout(review, reason));
+
+    expect(await storedIn("reports")).toMatchObject([{ reason: "f", otherReasons: [..."edcb"] }]);
   });
 
   test("stays open when the review is deleted and written again", async () => {

@@ -119,6 +119,7 @@ describe("a camp's photo", () => {
     const response = await owner.reorderCampPhotos({
       campId: camp.id,
       photoIds: ["d", "x", "b", "d"],
+      revision: 0,
     });
 
     expect(response.photos.map(({ id }) => id)).toEqual(["d", "b", "a", "c"]);
@@ -131,6 +132,7 @@ describe("a camp's photo", () => {
     const response = await owner.reorderCampPhotos({
       campId: camp.id,
       photoIds: ["d", "x", "b", "d"],
+      revision: 0,
     });
 
     const keys = response.photos.map((photo) => photo.storageKey);
@@ -139,8 +141,8 @@ describe("a camp's photo", () => {
   });
 
   describe("that was moved", () => {
-    const moveTo = (photoIds) =>
-      owner.reorderCampPhotos({ campId: camp.id, photoIds, previousIds: ["a", "b", "c"] });
+    const moveTo = (photoIds, revision = 0) =>
+      owner.reorderCampPhotos({ campId: camp.id, photoIds, revision });
 
     beforeEach(async () => {
       for (const id of ["a", "b", "c"]) await owner.direct.reserveCampPhoto(newPhoto(camp, id));
@@ -149,6 +151,12 @@ describe("a camp's photo", () => {
 
     test("accepts the same move again", async () => {
       expect(await outcomeOf(moveTo(["c", "a", "b"]))).toBe("accepted");
+    });
+
+    test("and then moved back refuses the first move when it arrives late", async () => {
+      await moveTo(["a", "b", "c"], 1);
+
+      expect(await outcomeOf(moveTo(["c", "a", "b"]))).toBe("staleRevision");
     });
 
     test("refuses another move that was made from the old order", async () => {

@@ -53,6 +53,7 @@ const READS = [
   ],
   [reviewsApi.fetchFirstRevision, "", () => [campId(), uidOf("otherManager")], ["otherManager"]],
   [moderationApi.countDecisions, "", () => [campId("hidden")], SUPERVISORS],
+  [moderationApi.countSuspensionsWithPhone, "", () => ["+966559999999"], SUPERVISORS],
   [moderationApi.fetchSuspensions, "", () => [SECOND_PAGE], SUPERVISORS],
   ...moderationApi.ALL_QUEUES.map((queue) => [
     moderationApi.countQueue,

@@ -194,8 +194,19 @@ describe.each([
   test("and then hidden again is not unhidden by a late Unhide", async () => {
     await hide(moderator, target);
 
-    await expectRefusal(() => moderator.unhideTarget({ ...targetRefOf(target), decisionCount: 1 }));
+    await expectRefusal(() =>
+      moderator.unhideTarget({ ...targetRefOf(target), revision: 1, decisionCount: 1 }),
+    );
   });
+});
+
+test("a hidden camp is not unhidden with details that the supervisor has not seen", async () => {
+  const moderator = await supervisor();
+  await hide(moderator, camp);
+  await editCamp(owner, camp, { name: "Another owner's name" });
+
+  const seen = { ...targetRefOf(camp), revision: camp.revision, decisionCount: 1 };
+  await expectRefusal(() => moderator.direct.unhideTarget(seen));
 });
 
 describe("an account whose suspension was lifted", () => {

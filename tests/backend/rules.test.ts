@@ -147,6 +147,10 @@ describe("a user's own document", () => {
     },
   );
 
+  test("refuses a count of edits that is not a number", async () => {
+    expect(await mayUpdate(world.people.camper, { editCount: "Any text" })).toBe(false);
+  });
+
   test.each(["a", "ن", "🏕"])("takes a name of the greatest length made of %s", async (letter) => {
     const displayName = letter.repeat(LIMITS.displayNameMax);
 

@@ -16,7 +16,7 @@ export async function openAs(person: Person, handedIn?: HandedIn) {
   return openApp(handedIn);
 }
 
-/** From the list to Welcome, for a person with no unsent work. */
+/** From the list to Welcome, for a person with no unsaved work. */
 export async function signOut() {
   await tap("Profile");
   await tap("Sign out");

@@ -6,8 +6,14 @@ import { setSignal } from "../helpers/device/network";
 import { phone } from "../helpers/device/phone";
 import { leaveAndReturn } from "../helpers/device/appState";
 import { connectClient, PASSWORD } from "../helpers/emulators";
-import { dropRequests, holdResponse, loseResponse, skipSeconds } from "../helpers/interruptions";
-import { openAs, openAsGuest, openCamp, see, seeNo } from "../helpers/steps";
+import {
+  dropRequests,
+  holdResponse,
+  loseResponse,
+  skipSeconds,
+  stall,
+} from "../helpers/interruptions";
+import { openAs, openAsGuest, openCamp, see, seeNo, valueOf } from "../helpers/steps";
 import { camper, manager, overwrite, publishedCamp, storedIn, suspend } from "../helpers/world";
 
 async function submitSignIn(email: string, password = PASSWORD) {
@@ -40,6 +46,25 @@ describe("registering", () => {
     await submitRegistration(` ${email.toUpperCase()} `);
 
     await see("This e-mail is already registered. Sign in instead.");
+  });
+
+  test("the typed e-mail is carried over to Sign in", async () => {
+    await fillIn("E-mail", "known@example.test");
+
+    await tap("Have an account? Sign in");
+
+    await see("Forgot password");
+    expect(await valueOf("E-mail")).toBe("known@example.test");
+  });
+
+  test("Continue as guest gives a guest after a registration was cut halfway", async () => {
+    await stall("createAccount", () => submitRegistration("new@example.test"));
+    await tap("Back");
+
+    await tap("Continue as guest");
+
+    await tap("Profile");
+    await see("Sign in");
   });
 
   test("a short password is refused", async () => {
@@ -101,6 +126,20 @@ describe("registering", () => {
     await see("No camps yet");
     expect(await storedIn("users")).toMatchObject([{ displayName: "A newcomer", role: "camper" }]);
   });
+});
+
+test("a guest's hearts join an account whose registration got no response", async () => {
+  await publishedCamp(await manager());
+  const app = await openAsGuest();
+  await tap("Save Sidra Camp");
+  await tap("Profile");
+  await tap("Register");
+  await loseResponse("createAccount", () => submitRegistration("new@example.test"));
+
+  await app.restart();
+
+  await tap("Saved");
+  await see("Sidra Camp");
 });
 
 describe("signing in", () => {

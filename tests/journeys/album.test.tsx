@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { FlatList } from "react-native";
+import { deleteAlbumPhoto } from "../../apps/mobile/src/api/albumApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
 import { setSignal } from "../helpers/device/network";
@@ -108,6 +109,18 @@ test("a supervisor edits a caption", async () => {
 
   await see("Dunes at dusk");
   expect(await storedIn("albumPhotos")).toMatchObject([{ caption: "Dunes at dusk" }]);
+});
+
+test("a caption for a photo that was deleted elsewhere says that it is gone", async () => {
+  await openAlbumAdmin();
+  await tap("Red dunes");
+  await tap("Edit caption");
+  const [{ id }] = await storedIn("albumPhotos");
+  await deleteAlbumPhoto(curator, id);
+
+  await tap("Save");
+
+  await see("This photo is no longer there.");
 });
 
 test("a supervisor deletes a photo", async () => {

@@ -3,7 +3,7 @@ import { fillIn } from "../helpers/actions";
 import { phone } from "../helpers/device/phone";
 import { holdRequest } from "../helpers/interruptions";
 import { addPhotos } from "../helpers/photoSteps";
-import { openAs, openEditor, see } from "../helpers/steps";
+import { openEditorAs, see } from "../helpers/steps";
 import { deleteCamp, manager, publishedCamp } from "../helpers/world";
 
 let owner, camp;
@@ -11,8 +11,7 @@ let owner, camp;
 beforeEach(async () => {
   owner = await manager();
   camp = await publishedCamp(owner);
-  await openAs(owner);
-  await openEditor();
+  await openEditorAs(owner);
 });
 
 test("an owner is told when the phone cannot store what they type", async () => {

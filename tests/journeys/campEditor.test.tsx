@@ -82,6 +82,14 @@ describe("a new camp", () => {
     expect(await savedCamps()).toMatchObject([{ facilities: ["kitchen", "Camel rides"] }]);
   });
 
+  test("a pasted list of facilities becomes one entry each", async () => {
+    await fillIn("Another facility", "حارس، دفايات, 1,500 m² lawn،");
+
+    expect(await savedCamps()).toMatchObject([
+      { facilities: ["guard", "heaters", "1,500 m² lawn"] },
+    ]);
+  });
+
   test("a feature that was typed but not added is saved too", async () => {
     await fillIn(FEATURE, "Dune view");
 

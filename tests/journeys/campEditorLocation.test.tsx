@@ -1,3 +1,4 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { fillIn, tap } from "../helpers/actions";
@@ -204,6 +205,18 @@ describe("a short link", () => {
     });
   });
 
+  test("Confirm does not take the earlier pin while the link is opening", async () => {
+    await pasteLocation("24.7136, 46.6753");
+    const request = holdRequest("/pin");
+    await fillIn("Paste coordinates or a map link", "https://maps.app.goo.gl/pin");
+    await see("Opening the link…");
+
+    fireEvent.press(screen.getByLabelText("Confirm location"));
+    await request.release();
+
+    await see("25.57000, 47.17000");
+  });
+
   test("a late response does not move a pin that was placed by hand meanwhile", async () => {
     const request = holdRequest("/pin");
     await pasteLocation("https://maps.app.goo.gl/pin");
@@ -215,4 +228,15 @@ describe("a short link", () => {
 
     await see("24.71360, 46.67530");
   });
+});
+
+test("Confirm refuses a mistyped longitude, instead of taking the half-typed one", async () => {
+  await openNewCamp();
+  await pasteLocation("24.7136, 46");
+  await fillIn("Paste coordinates or a map link", "24.7136, 466");
+
+  await tap("Confirm location");
+
+  await screen.findByRole("alert");
+  await see("Confirm location");
 });

@@ -52,7 +52,7 @@ describe("a saved camp", () => {
     const stalled = await stall("saveCamp", saveCampForm);
     await fillIn("Phone", "0552222222");
     await tap("Retry");
-    await see("Your camp is published");
+    await see("Your changes are saved");
 
     await stalled.release();
 
@@ -71,7 +71,7 @@ describe("a saved camp", () => {
 
     await see(/Changed since you began editing: phone \(0551111111\)/);
     await tap("Save");
-    await see("Your camp is published");
+    await see("Your changes are saved");
     expect(await storedIn("camps")).toMatchObject([{ phone: "+966552222222" }]);
   });
 
@@ -111,7 +111,7 @@ describe("a saved camp", () => {
     await see(/Changed since you began editing: price \(900\)/);
     expect(await valueOf("Price (SAR)")).toBe("900");
     await tap("Save");
-    await see("Your camp is published");
+    await see("Your changes are saved");
     expect(await storedIn("camps")).toMatchObject([{ priceSar: 900, description: "Calm" }]);
   });
 
@@ -167,13 +167,22 @@ describe("a saved camp", () => {
     expect(await valueOf("Price (SAR)")).toBe("400");
   });
 
+  test("a deletion whose response was lost finishes once the camp is found gone", async () => {
+    await fillIn("Description", "Calm");
+    await tap("Delete camp");
+
+    await loseResponse("deleteCamp", () => tap("Delete"));
+
+    await see("You have no camps yet");
+  });
+
   test("a stalled deletion that lands late does not destroy a later save", async () => {
     await tap("Delete camp");
     const deletion = await stall("deleteCamp", () => tap("Delete"));
     await tap("Cancel");
     await fillIn("Description", "Calm");
     await tap("Save");
-    await see("Your camp is published");
+    await see("Your changes are saved");
 
     await deletion.release();
 
@@ -192,7 +201,7 @@ describe("a saved camp", () => {
     await fillIn("Password", PASSWORD);
     await tap("Sign in");
     await tap("Save");
-    await see("Your camp is published");
+    await see("Your changes are saved");
     expect(await storedIn("camps")).toMatchObject([{ description: "Calm" }]);
   });
 

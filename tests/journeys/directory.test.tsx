@@ -8,8 +8,10 @@ import { clearEmulators } from "../helpers/emulators";
 import {
   countRequests,
   dropRequests,
+  holdRequest,
   holdResponse,
   reconnectAndExpectRequest,
+  respondWithStatus,
   skipSeconds,
 } from "../helpers/interruptions";
 import {
@@ -50,6 +52,31 @@ describe("refreshing", () => {
 
     await see(/SAR 900/);
     await seeNo("Old Camp");
+  });
+
+  test("on reconnecting, the list does not wait for a read that hangs", async () => {
+    await openWithWholeList();
+    const hanging = holdRequest("directoryIndex");
+    await leaveAndReturn();
+    await hanging.untilHeld();
+    await setSignal("offline");
+
+    await reconnectAndExpectRequest("directoryIndex");
+  });
+
+  test("after a server error, Retry refreshes the list", async () => {
+    const log = jest.spyOn(console, "warn").mockImplementation(() => {});
+    await openWithWholeList();
+    await editCamp(owner, oldCamp, { priceSar: "900" });
+    const outage = respondWithStatus("directoryIndex", 503);
+    await leaveAndReturn();
+    await see("Could not update");
+    outage.stop();
+
+    await tap("Retry");
+
+    await see(/SAR 900/);
+    log.mockRestore();
   });
 
   test("only the page that changed is downloaded", async () => {

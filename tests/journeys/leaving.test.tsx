@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { call } from "../../apps/mobile/src/api/call";
 import { fillIn, signIn, tap } from "../helpers/actions";
 import { leaveAndReturn } from "../helpers/device/appState";
@@ -88,6 +88,7 @@ describe("deleting an account", () => {
     await loseResponse("deleteAccount", deleteAccount);
 
     await see("Your account is deleted.");
+    expect(screen.queryByText(/may still go through/)).toBeNull();
   });
 
   test("a deletion on another phone is noticed on return to the app", async () => {

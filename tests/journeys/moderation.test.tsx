@@ -5,8 +5,8 @@ import { dismissReports, reportTarget } from "../../apps/mobile/src/api/moderati
 import { deleteReview, saveReview } from "../../apps/mobile/src/api/reviewsApi";
 import { colors } from "../../apps/mobile/src/theme";
 import { fillIn, tap } from "../helpers/actions";
-import { countRequests } from "../helpers/interruptions";
-import { openAs, openAsGuest, openCamp, openCampAs, see, seeNo } from "../helpers/steps";
+import { countRequests, dropRequests, stall } from "../helpers/interruptions";
+import { openAs, openAsGuest, openCamp, openCampAs, see, seeNo, valueOf } from "../helpers/steps";
 import {
   camper,
   hide,
@@ -47,6 +47,17 @@ describe("reporting", () => {
     await tap("Report this camp");
 
     await see("Sign in to send a report.");
+  });
+
+  test("a suggested reason replaces another, and keeps what was typed", async () => {
+    await openCampAs(author);
+    await tap("Report this camp");
+    await fillIn("Reason", "He took my deposit");
+
+    await tap("Duplicate");
+    await tap("Fraud");
+
+    expect(await valueOf("Reason")).toBe("Fraud\nHe took my deposit");
   });
 
   test.each(["Fraud", "Duplicate"])("a camper reports a camp as %s", async (reason) => {
@@ -96,6 +107,28 @@ describe("what Moderation shows", () => {
     await openAs(await supervisor());
 
     await seeCountOn("button", "Moderation", 2);
+  });
+
+  test("a report that arrives while Moderation is open shows on returning to its tab", async () => {
+    await openModeration();
+    await see("No reported camps");
+    await tap("Waiting", "tab");
+    await see("No camps are waiting");
+    await report(review, "Rude");
+
+    await tap("Reported", "tab");
+
+    await see("Rude");
+  });
+
+  test("a card shows each reason of a person who reported twice", async () => {
+    await reportTarget(author, targetRefOf(camp), "He took my deposit");
+    await reportTarget(author, targetRefOf(camp), "Duplicate");
+
+    await openModeration();
+
+    await see("He took my deposit");
+    await see("Duplicate");
   });
 
   test("each tab counts what it holds", async () => {
@@ -170,7 +203,7 @@ describe("deciding", () => {
     await fillIn("Reason", "Insults the owner");
     await tap("Hide this review");
 
-    await see("No reports waiting");
+    await see("No reported camps");
     await tap("Back");
     await see("—");
   });
@@ -192,8 +225,19 @@ describe("deciding", () => {
 
     await tap("Dismiss");
 
-    await see("No reports waiting");
+    await see("No reported camps");
     expect(await storedIn("camps")).toMatchObject([{ status: "published", reported: false }]);
+  });
+
+  test("a dismissed card goes even if the queue then fails to reload", async () => {
+    await report(camp, "Closed");
+    await openModeration();
+    await see("Closed");
+    dropRequests(":runQuery");
+
+    await tap("Dismiss");
+
+    await seeNo("Closed");
   });
 
   test("dismissing shows a report that arrived after the card was read, and closes none", async () => {
@@ -218,8 +262,38 @@ describe("deciding", () => {
     await tap("Remove reply");
     await tap("Delete");
 
-    await see("No reports waiting");
+    await see("No reported camps");
     expect(await storedIn("reviews")).toMatchObject([{ status: "visible", reply: null }]);
+  });
+
+  test("a reply that was edited meanwhile is shown, and can then be removed", async () => {
+    await replyTo(owner, review, "Liar");
+    await reportTarget(author, replyRefOf(review), "Offensive");
+    await openModeration();
+    await tap("Remove reply");
+    await replyTo(owner, review, "Thief");
+    await tap("Delete");
+    await see("The reply now reads: Thief");
+
+    await tap("Delete");
+
+    await see("The reply is deleted");
+  });
+
+  test("a stalled Hide does not undo the dismissal that followed it", async () => {
+    await report(camp, "Closed");
+    await openModeration();
+    await tap("Hide");
+    await tap("Fraud");
+    const stalled = await stall("hideTarget", () => tap("Hide this camp"));
+    await tap("Close");
+    await tap("Discard");
+    await tap("Dismiss");
+    await see("The reports are dismissed");
+
+    await stalled.release();
+
+    expect(await storedIn("camps")).toMatchObject([{ status: "published" }]);
   });
 
   test("a supervisor hides a camp from its own page", async () => {
@@ -242,7 +316,7 @@ describe("deciding", () => {
 
     await tap("Unhide");
 
-    await see("Nothing is hidden");
+    await see("No camps are hidden by a supervisor");
     await tap("Back");
     await see("Sidra Camp");
   });

@@ -1,7 +1,15 @@
 import { call } from "../../apps/mobile/src/api/call";
 import { suspendAccount } from "../../apps/mobile/src/api/moderationApi";
 import { tap } from "../helpers/actions";
-import { openAs, openAsGuest, openCampAs, see, seeInOrder, seeNo } from "../helpers/steps";
+import {
+  openAs,
+  openAsGuest,
+  openCampAs,
+  see,
+  seeInOrder,
+  seeNo,
+  startNewCamp,
+} from "../helpers/steps";
 import {
   camper,
   editCamp,
@@ -82,8 +90,19 @@ describe("the New tab", () => {
 
     await see("Same name as another owner's camp");
     await see("Within 100 m of another owner's camp");
-    await see("Older: Sidra Camp · No. 1");
+    await see("Listed earlier: Sidra Camp · No. 1");
     await seeNo("Same phone as another owner's camp");
+  });
+
+  test("an old camp that is edited into a copy is not called the earlier one", async () => {
+    const elsewhere = { phone: "0500000002", location: { lat: 26, lng: 44 } };
+    await publishedCamp(await manager(), { name: "Honest Camp", ...elsewhere });
+    await editCamp(owner, camp, { name: "Honest Camp" });
+
+    await openTab("New");
+
+    await see("Compare with: Honest Camp · No. 1");
+    await seeNo(/^Listed earlier/);
   });
 
   test("flagged camps come before newer ones that are not", async () => {
@@ -124,7 +143,7 @@ describe("suspending", () => {
 
     await suspendForFraud();
 
-    await see("No reports waiting");
+    await see("No reported camps");
     await tap("Back");
     await see("—");
   });
@@ -168,6 +187,33 @@ describe("a suspension", () => {
 
     await see("Deleted account");
     await see("Held numbers: 050 000 0001");
+  });
+
+  test("makes a returning scammer's camp wait, with the reasons on its card", async () => {
+    await publishedCamp(await manager(), { name: "Honest Camp", phone: "0500000002" });
+    await publishedCamp(await manager(), { name: "Honest Camp", phone: "0500000001" });
+
+    await openTab("Waiting");
+
+    await see("Same phone as a suspended account's camp");
+    await see("Same name as another owner's camp");
+  });
+
+  test("keeps an unhidden camp hidden, and Unhide says so", async () => {
+    await hide(camp);
+    await openTab("Hidden");
+
+    await tap("Unhide");
+
+    await see("It stays hidden while the account is suspended.");
+  });
+
+  test("is explained to its owner as soon as they open the editor", async () => {
+    await openAs(owner);
+
+    await startNewCamp();
+
+    await see(/suspended.*Took deposits/);
   });
 
   test("gives the camp back when it is lifted", async () => {

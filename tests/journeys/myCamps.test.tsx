@@ -129,6 +129,7 @@ describe("the options", () => {
     await openMyCamps();
     await choose("Copy camp");
     expect(await valueOf("Camp name")).toBe("");
+    await see("Publish");
 
     await fillIn("Camp name", "Second Camp");
     await tap("Publish");
@@ -163,6 +164,15 @@ describe("pausing", () => {
     await see("Paused");
     await tap("Back");
     await see("No camps yet");
+  });
+
+  test("a paused camp's page tells its owner that it is paused", async () => {
+    await setCampPaused(owner, camp, true);
+    await openMyCamps();
+
+    await choose("View");
+
+    await see("This listing is paused. Only you can see it.");
   });
 
   test("one tap resumes a paused camp", async () => {

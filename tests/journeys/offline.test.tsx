@@ -227,19 +227,22 @@ describe("writes", () => {
     },
   );
 
-  test("a change of name that lands late does not undo a later one", async () => {
+  test.each([
+    ["another name", "Second try"],
+    ["the old name", "A manager"],
+  ])("a change of name that lands late does not undo a later save of %s", async (_, name) => {
     await openAs(owner);
     await tap("Profile");
     await tap("Change name");
     await fillIn("Name", "First try");
     const firstTry = await stall("First try", () => tap("Save"));
-    await fillIn("Name", "Second try");
+    await fillIn("Name", name);
     await tap("Retry");
     await see("Your name is changed");
 
     await firstTry.release();
 
-    expect(await storedIn("users")).toMatchObject([{ displayName: "Second try" }]);
+    expect(await storedIn("users")).toMatchObject([{ displayName: name }]);
   });
 
   test("closing a sheet with typed text asks first, and Keep editing keeps the text", async () => {

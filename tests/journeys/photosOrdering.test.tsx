@@ -2,7 +2,14 @@ import { waitFor } from "@testing-library/react-native";
 import { reorderCampPhotos } from "../../apps/mobile/src/api/photosApi";
 import { plainPhoto } from "../backend/helpers/images";
 import { fillIn, tap } from "../helpers/actions";
-import { holdResponse, loseResponse, stall } from "../helpers/interruptions";
+import { leaveAndReturn } from "../helpers/device/appState";
+import {
+  dropRequests,
+  holdResponse,
+  loseResponse,
+  skipSeconds,
+  stall,
+} from "../helpers/interruptions";
 import {
   addPhotos,
   fillWithPhotos,
@@ -19,7 +26,7 @@ import {
   seeNo,
   startNewCamp,
 } from "../helpers/steps";
-import { manager, photoOf, publishedCamp, storedIn } from "../helpers/world";
+import { manager, photoOf, publishedCamp, setCampPaused, storedIn } from "../helpers/world";
 
 const untilSheetCloses = () => seeNo("Delete photo");
 
@@ -92,12 +99,29 @@ describe("a saved camp", () => {
     const [, , c] = await fillWithPhotos(owner, camp, 3);
     await openEditorAs(owner);
     await tap("Photo 2 of 3 · Uploaded");
-    await reorderCampPhotos(owner, { campId: camp.id, photoIds: [c.id] });
+    await reorderCampPhotos(owner, { campId: camp.id, photoIds: [c.id], revision: 0 });
 
     await tap("Make it the cover");
 
     await see(/has changed/);
     await see("Photo 3 of 3");
+  });
+
+  test("refuses a move while the phone has the camp's new order but not its photos'", async () => {
+    const [, , c] = await fillWithPhotos(owner, camp, 3);
+    await openEditorAs(owner);
+    await seeTile("Photo 2 of 3 · Uploaded");
+    await reorderCampPhotos(owner, { campId: camp.id, photoIds: [c.id], revision: 0 });
+    await setCampPaused(owner, camp, true);
+    dropRequests('"collectionId":"photos"');
+    await skipSeconds(61);
+    await leaveAndReturn();
+    await see(/^This listing is paused/);
+    await tap("Photo 2 of 3 · Uploaded");
+
+    await tap("Make it the cover");
+
+    await see(/has changed/);
   });
 
   describe("that another phone filled while a photo waited", () => {

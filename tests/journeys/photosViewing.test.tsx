@@ -35,7 +35,8 @@ describe("a camp's page", () => {
     const camp = await publishedCamp(owner);
     await fillWithPhotos(owner, camp, 5);
     await unfinishedPhotoOf(owner, camp);
-    await openAsGuest();
+    await openApp({ mediaStore: realMediaStore(owner) });
+    await tap("Continue as guest");
     await openCamp();
   });
 
@@ -49,6 +50,14 @@ describe("a camp's page", () => {
     await tap("Photo 4 of 5");
 
     await see("4 / 5");
+  });
+
+  test("says so in full screen when a photo cannot be loaded", async () => {
+    await tap("Photo 1 of 5");
+
+    await act(async () => imagesOf("key0").forEach(({ props }) => props.onError()));
+
+    await see("This photo could not be loaded. Check your signal.");
   });
 
   test("shows the photo last seen when full screen closes", async () => {

@@ -306,6 +306,18 @@ describe("a review's requests out of order", () => {
   });
 });
 
+test("a first review that cannot be sent fails after 15 seconds", async () => {
+  await openCampAs(author);
+  await writeReview("Slow out here");
+  const read = holdRequest("deletedReviews");
+  await tap("Save");
+  await read.untilHeld();
+
+  await skipSeconds(15);
+
+  await see(/^Could not connect/);
+});
+
 describe("a reply's requests out of order", () => {
   let review;
 
@@ -373,6 +385,17 @@ describe("a reply's requests out of order", () => {
     expect(await storedIn("reviews")).toMatchObject([{ reply: "Come again", replyRevision: 1 }]);
   });
 
+  test("discarding a reply whose save got no response warns that it may still land", async () => {
+    await openCampAs(owner);
+    await writeReply("Go away");
+    await stall("saveReply", () => tap("Save"));
+
+    await tap("Close");
+    await tap("Discard");
+
+    await see(MAY_STILL_LAND);
+  });
+
   test("a reply from another phone is shown before it is replaced", async () => {
     await openCampAs(owner);
     await writeReply("From this phone");
@@ -380,7 +403,7 @@ describe("a reply's requests out of order", () => {
 
     await tap("Save");
 
-    await see("Your reply now reads: From the other phone");
+    await see("The reply now reads: From the other phone");
     await tap("Save");
     await see("From this phone");
   });

@@ -8,7 +8,7 @@ import { phone } from "../helpers/device/phone";
 import { storage } from "../helpers/device/storage";
 import { realMediaStore } from "../helpers/photoSteps";
 import { openAs, openAsGuest, see, seeNo, valueOf } from "../helpers/steps";
-import { camper, editCamp, manager, photoOf, publishedCamp } from "../helpers/world";
+import { camper, editCamp, manager, photoOf, publishedCamp, reviewBy } from "../helpers/world";
 
 let owner, camp;
 
@@ -17,13 +17,13 @@ beforeEach(async () => {
   camp = await publishedCamp(owner, { description: "Behind the red dunes" });
 });
 
-const untilDetailsAreStored = () =>
-  waitFor(() => expect([...storage.values()].join()).toContain("Behind the red dunes"));
+const untilStored = (text: string) =>
+  waitFor(() => expect([...storage.values()].join()).toContain(text));
 
 test("a saved camp is called on its new number after a start with a signal", async () => {
   const app = await openAsGuest();
   await tap("Save Sidra Camp");
-  await untilDetailsAreStored();
+  await untilStored(camp.description);
   await app.restart(() => editCamp(owner, camp, { phone: "0559999999", priceSar: "900" }));
   await see(/SAR 900/);
   await setSignal("offline");
@@ -43,7 +43,7 @@ test("a camp saved with no signal gets its details when the signal is back", asy
 
   await setSignal("online");
 
-  await untilDetailsAreStored();
+  await untilStored(camp.description);
   await app.restart(() => setSignal("offline"));
   await tap(/^Sidra Camp/);
   await see("Behind the red dunes");
@@ -59,6 +59,50 @@ test("saving a camp puts its cover in the disk cache", async () => {
   await tap("Save Sidra Camp");
 
   expect(Image.prefetch).toHaveBeenCalledWith(mediaStore.urlFor(storageKey, "small"), "disk");
+});
+
+test("a saved camp that was never opened shows its reviews offline", async () => {
+  await reviewBy(await camper(), camp, { comment: "A quiet night" });
+  await openAsGuest();
+  await tap("Save Sidra Camp");
+  await untilStored("A quiet night");
+  await setSignal("offline");
+
+  await tap(/^Sidra Camp/);
+
+  await see("A quiet night");
+});
+
+describe("the Saved screen", () => {
+  beforeEach(async () => {
+    await openAsGuest();
+    await tap("Save Sidra Camp");
+    await tap("Saved");
+  });
+
+  test("says when it is offline", async () => {
+    await setSignal("offline");
+
+    await see("Offline");
+  });
+
+  test("lets a second tap put a removed heart back", async () => {
+    await tap(/^Remove Sidra Camp/);
+    await seeNo("Share list");
+
+    await tap("Save Sidra Camp");
+
+    await see("Share list");
+  });
+
+  test("no longer has a camp whose heart was removed on the last visit", async () => {
+    await tap(/^Remove Sidra Camp/);
+    await tap("Back");
+
+    await tap("Saved");
+
+    await see("No saved camps");
+  });
 });
 
 describe("a saved camp that is unpublished", () => {

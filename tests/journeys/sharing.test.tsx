@@ -96,6 +96,9 @@ describe("the shortlist", () => {
 
     await tap("Remove Sidra Camp from saved");
 
+    await tap("Back");
+    await tap("Saved");
+    await see("Share list");
     await seeNo("Sidra Camp");
   });
 });

@@ -35,18 +35,24 @@ export function hideTarget(uid: string, { reason, decisionCount, ...ref }: CallD
 }
 
 /** Undoes a supervisor's hide. A suspension or a held phone number may still hide the target. */
-export function unhideTarget(uid: string, { decisionCount, ...ref }: CallData<"unhideTarget">) {
+export function unhideTarget(
+  uid: string,
+  { revision, decisionCount, ...ref }: CallData<"unhideTarget">,
+) {
   return transact(async (tx) => {
     const { supervisor, target } = await readForDecision(tx, uid, ref);
     const { camp, review } = target;
-    if ((review ?? camp).hiddenBy !== "supervisor") return null;
+    const hidden = review ?? camp;
+    if (hidden.hiddenBy !== "supervisor") return hidden.hiddenBy;
+    requireRevision(hidden.revision, revision);
     await requireDecisionCount(tx, ref.targetId, decisionCount);
 
     const owner = await readOne(tx, users.doc(ownerIdOf(target)));
-    if (review) changeReview(tx, { camp, review }, hiddenIfSuspended(owner));
-    else await unhideCamp(tx, camp, owner);
+    const unhidden = review
+      ? changeReview(tx, { camp, review }, hiddenIfSuspended(owner))
+      : await unhideCamp(tx, camp, owner);
     recordDecision(tx, supervisor, target, "unhide");
-    return null;
+    return unhidden.hiddenBy;
   });
 }
 
@@ -58,6 +64,7 @@ async function unhideCamp(tx: Transaction, camp: Camp, owner: Account | undefine
   const waiting = { hiddenBy: "hold", hiddenReason: null } as const;
   const unhidden = changeCamp(tx, camp, waits ? waiting : hiddenIfSuspended(owner));
   if (owner) updateHiddenCamps(tx, owner, unhidden);
+  return unhidden;
 }
 
 export function approveCamp(uid: string, { campId, revision }: CallData<"approveCamp">) {
@@ -65,13 +72,14 @@ export function approveCamp(uid: string, { campId, revision }: CallData<"approve
     const ref = { targetKind: "camp", targetId: campId } as const;
     const { supervisor, target } = await readForDecision(tx, uid, ref);
     const { camp } = target;
-    if (camp.hiddenBy !== "hold") return null;
+    if (camp.hiddenBy !== "hold") return camp.hiddenBy;
     requireRevision(camp.revision, revision);
 
-    changeCamp(tx, camp, hiddenIfSuspended(await readOne(tx, users.doc(camp.ownerId))));
+    const owner = await readOne(tx, users.doc(camp.ownerId));
+    const approved = changeCamp(tx, camp, hiddenIfSuspended(owner));
     recordApproval(tx, camp);
     recordDecision(tx, supervisor, target, "approve");
-    return null;
+    return approved.hiddenBy;
   });
 }
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { statusOf, type Account, type Camp } from "@mashta/domain";
+import { identityOf, statusOf, type Account, type Camp } from "@mashta/domain";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { clearances, heldPhones, users, type Clearance } from "../collections";
 import { readOne } from "../database";
@@ -60,9 +60,4 @@ export function updateHiddenCamps(tx: Transaction, owner: Account, camp: Camp): 
     hiddenCampPhones[camp.id] = phoneWhenFirstHidden ?? camp.phone;
   }
   tx.update(users.doc(owner.id), { hiddenCampIds, hiddenCampPhones });
-}
-
-/** Changing any of these can turn a camp into a copy of another. */
-function identityOf({ name, phone, lat, lng }: Camp) {
-  return { name, phone, lat, lng };
 }

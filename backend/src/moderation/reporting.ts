@@ -6,6 +6,8 @@ import { camps, reports, reviews } from "../collections";
 import { readAll, readOne, transact } from "../database";
 import { ownerIdOf, readTarget, setReported, type StoredTarget } from "./targets";
 
+const OTHER_REASONS_KEPT = 4;
+
 export function openReportsOn({ targetKind, targetId }: TargetRef) {
   return reports
     .where("targetId", "==", targetId)
@@ -24,10 +26,11 @@ export function reportTarget(uid: string, { reason, ...ref }: CallData<"reportTa
     if (ownerIdOf(target) === uid) throw new Problem("ownContent");
     if (!isShown(target)) throw new Problem(target.review ? "reviewGone" : "campGone");
 
-    // A new report replaces this person's earlier one, unless it only repeats it.
+    // A new reason is added to an open report, so a stalled one cannot replace its correction.
     const id = reportIdFor(ref, uid);
     const earlier = await readOne(tx, reports.doc(id));
-    if (earlier?.open && earlier.reason === reason) return null;
+    const given = earlier?.open ? [earlier.reason, ...earlier.otherReasons] : [];
+    if (given.includes(reason)) return null;
 
     countAgainstDailyLimit(tx, reporter, "reports");
     tx.set(reports.doc(id), {
@@ -36,6 +39,7 @@ export function reportTarget(uid: string, { reason, ...ref }: CallData<"reportTa
       campId: target.camp.id,
       reporterId: uid,
       reason,
+      otherReasons: given.slice(0, OTHER_REASONS_KEPT),
       open: true,
       createdAt: Date.now(),
     });

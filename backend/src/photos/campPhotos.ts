@@ -20,6 +20,7 @@ import {
   newStorageKey,
   reserveKey,
 } from "../media/reservations";
+import { requireRevision } from "../revisions";
 
 export function reserveCampPhoto(
   uid: string,
@@ -68,18 +69,19 @@ export function settleCampPhoto(
 
 export function reorderCampPhotos(
   uid: string,
-  { campId, photoIds, previousIds }: CallData<"reorderCampPhotos">,
+  { campId, photoIds, revision }: CallData<"reorderCampPhotos">,
 ) {
   return transactInTurn(camps.doc(campId), async (tx) => {
     const { camp, photos } = await readOwnPhotos(tx, uid, campId);
-    // A repeat finds the order that it asks for. Any other order comes from a later move.
-    if (!isInOrder(photos, previousIds) && !isInOrder(photos, photoIds)) {
-      throw new Problem("staleRevision");
-    }
-    const reordered = sortedAs(photos, photoIds).map((photo, order) =>
+    const sorted = sortedAs(photos, photoIds);
+    const isRepeat = revision < camp.photoOrderRevision && isDeepStrictEqual(sorted, photos);
+    if (isRepeat) return { camp, photos };
+    requireRevision(camp.photoOrderRevision, revision);
+
+    const reordered = sorted.map((photo, order) =>
       photo.order === order ? photo : storePhoto(tx, { ...photo, order }),
     );
-    return updatePhotoKeys(tx, camp, reordered);
+    return updatePhotoKeys(tx, camp, reordered, { photoOrderRevision: revision + 1 });
   });
 }
 
@@ -125,12 +127,6 @@ function sortedAs(photos: CampPhoto[], photoIds: string[]): CampPhoto[] {
   const positionOf = ({ id }: CampPhoto) =>
     photoIds.includes(id) ? photoIds.indexOf(id) : photoIds.length;
   return photos.toSorted((a, b) => positionOf(a) - positionOf(b));
-}
-
-/** Ignores photos that were added or deleted since `photoIds` was made. */
-function isInOrder(photos: CampPhoto[], photoIds: string[]): boolean {
-  const listed = photos.filter(({ id }) => photoIds.includes(id));
-  return isDeepStrictEqual(listed, sortedAs(listed, photoIds));
 }
 
 function storePhoto(tx: Transaction, photo: CampPhoto): CampPhoto {

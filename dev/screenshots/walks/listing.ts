@@ -34,7 +34,7 @@ async function startANewCamp(phone: Phone) {
   await phone.shoot("keep-for-later");
   await phone.tap(t("leaving.keep"));
   await phone.scrollTo(t("myCamps.unnamed"));
-  await phone.shoot("unsent-camp");
+  await phone.shoot("unsaved-camp");
   await phone.tapText(t("myCamps.unnamed"));
   await discardChanges(phone);
 }

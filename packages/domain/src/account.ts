@@ -28,6 +28,8 @@ export const accountSchema = z.object({
   hiddenCampPhones: z.record(z.string(), z.string()).default({}),
   /** A suspended account can only read, and delete itself. */
   suspended: z.object({ reason: z.string() }).nullable().default(null),
+  /** Raised by each of the user's direct writes. */
+  editCount: z.number().optional(),
   deleting: z.boolean(),
   createdAt: z.number(),
 });

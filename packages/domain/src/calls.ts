@@ -36,6 +36,8 @@ const hideable = targetRefSchema.extend({
   targetKind: targetRefSchema.shape.targetKind.exclude(["reply"]),
 });
 
+/** What hides a target even after it was unhidden or approved, if anything does. */
+const stillHiddenBy = campSchema.shape.hiddenBy;
 const campAndPhotos = z.object({ camp: campSchema, photos: z.array(campPhotoSchema) });
 
 /**
@@ -72,11 +74,8 @@ export const CALLS = {
     input: oneCampPhoto.extend({ uploadState: uploadStateSchema.exclude(["pending"]), storageKey }),
     output: campAndPhotos,
   },
-  /** `previousIds` is the order that the move was made from. */
-  reorderCampPhotos: {
-    input: oneCamp.extend({ photoIds, previousIds: photoIds.default([]) }),
-    output: campAndPhotos,
-  },
+  /** `revision` is the camp's `photoOrderRevision`. */
+  reorderCampPhotos: { input: oneCamp.extend({ photoIds, revision }), output: campAndPhotos },
   deleteCampPhoto: { input: oneCampPhoto, output: campAndPhotos },
 
   reserveAlbumPhoto: { input: oneAlbumPhoto, output: z.object({ storageKey: z.string() }) },
@@ -88,7 +87,8 @@ export const CALLS = {
 
   reportTarget: { input: targetRefSchema.extend({ reason: reasonField }), output: z.null() },
   hideTarget: { input: hideable.extend({ reason: reasonField, decisionCount }), output: z.null() },
-  unhideTarget: { input: hideable.extend({ decisionCount }), output: z.null() },
+  /** `revision` is the one that the supervisor looked at. */
+  unhideTarget: { input: hideable.extend({ revision, decisionCount }), output: stillHiddenBy },
   removeReply: { input: oneReview.extend({ revision }), output: reviewSchema },
   /** `newestSeenAt` is the `createdAt` of the newest report that the supervisor has read. */
   dismissReports: {
@@ -96,7 +96,7 @@ export const CALLS = {
     output: z.null(),
   },
   /** `revision` is the one that the supervisor looked at. */
-  approveCamp: { input: oneCamp.extend({ revision }), output: z.null() },
+  approveCamp: { input: oneCamp.extend({ revision }), output: stillHiddenBy },
   suspendAccount: {
     input: oneUser.extend({ reason: reasonField, decisionCount }),
     output: z.null(),

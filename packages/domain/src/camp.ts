@@ -28,6 +28,8 @@ export const campSchema = z.object({
   photoKeys: z.array(z.string()),
   /** The photos deleted last, so that a stalled request cannot bring one back. */
   deletedPhotoIds: z.array(z.string()).default([]),
+  /** Raised by each move of a photo. A move names the revision that it was made from. */
+  photoOrderRevision: z.int().default(0),
   status: z.enum(["draft", "published", "hidden"]),
   /** Why a hidden camp is hidden. A "hold" waits for a supervisor's approval. */
   hiddenBy: z.enum(["supervisor", "suspension", "hold"]).nullable().default(null),
@@ -41,6 +43,8 @@ export const campSchema = z.object({
   /** How many visible reviews gave one, two, three, four and five stars. */
   starCounts: z.array(z.int()).length(5),
   createdAt: z.number(),
+  /** When it was first published with its present name, phone and pin. Null until then. */
+  listedAt: z.number().nullable().default(null),
   /** When the owner last saved or confirmed the details. */
   updatedAt: z.number(),
   /** Raised by each of the owner's saves. A save names the revision that it was made from. */
@@ -52,6 +56,11 @@ export type Camp = z.infer<typeof campSchema>;
 
 export function spotOf({ lat, lng }: Pick<Camp, "lat" | "lng">): Spot | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Changing any of these can turn a camp into a copy of another. */
+export function identityOf({ name, phone, lat, lng }: Camp) {
+  return { name, phone, lat, lng };
 }
 
 const CONFIRM_AFTER_MS = 90 * 24 * 60 * 60 * 1000;

@@ -29,6 +29,7 @@ export const cardSchema = campSchema
     priceSar: z.number(),
     lat: z.number(),
     lng: z.number(),
+    listedAt: z.number(),
     coverKey: z.string().nullable(),
     searchText: z.string(),
   });
@@ -53,6 +54,7 @@ export function cardOf(camp: Camp): Card | null {
   return cardSchema.parse({
     ...camp,
     facilities: camp.facilities.filter(isFacilityKey),
+    listedAt: camp.listedAt ?? camp.createdAt,
     coverKey: camp.photoKeys[0] ?? null,
     searchText: searchTextOf(camp),
   });

@@ -40,7 +40,8 @@ export const LIMITS = {
 
 /** How long the phone waits for the network before it counts a request as failed. */
 export const DEADLINE_MS = {
-  token: 15_000,
+  /** For the token or the read that a write waits for, while its screen cannot be left. */
+  beforeWrite: 15_000,
   signIn: 30_000,
   read: 60_000,
   call: 30_000,

@@ -17,6 +17,8 @@ export const reportSchema = z.object({
   campId: z.string(),
   reporterId: z.string(),
   reason: z.string(),
+  /** The same person's other reasons since the report was opened, the last to arrive first. */
+  otherReasons: z.array(z.string()).default([]),
   /** True until a supervisor hides or removes the target, or dismisses its reports. */
   open: z.boolean(),
   createdAt: z.number(),

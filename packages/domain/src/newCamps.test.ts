@@ -7,7 +7,7 @@ import { hasLookalikes, newestCamps } from "./newCamps";
 const original = sampleCard({ name: "مخيم الأمل", phone: "+966500000001", lat: 25, lng: 46 });
 
 function newcomer(changes: object) {
-  const unrelated = { campNumber: 2, ownerId: "other", name: "Palm", phone: "+966500000002" };
+  const unrelated = { listedAt: 2, ownerId: "other", name: "Palm", phone: "+966500000002" };
   const [camp] = newestCamps([original, sampleCard({ ...unrelated, lat: 26, ...changes })], 1);
   return camp;
 }
@@ -25,13 +25,13 @@ test("a pin 111 m from another camp is not flagged", () => {
 });
 
 test("an owner's second camp may share everything with their first", () => {
-  expect(hasLookalikes(newcomer({ ...original, campNumber: 2 }))).toBe(false);
+  expect(hasLookalikes(newcomer({ ...original, listedAt: 2 }))).toBe(false);
 });
 
 test("two names of emoji alone are not the same name", () => {
   const cards = [
     sampleCard({ name: "⛺⛺⛺" }),
-    sampleCard({ name: "🔥🔥🔥", campNumber: 2, ownerId: "other" }),
+    sampleCard({ name: "🔥🔥🔥", listedAt: 2, ownerId: "other" }),
   ];
 
   expect(newestCamps(cards, 1)[0].lookalikes.name).toEqual([]);
@@ -41,7 +41,7 @@ test("two names of emoji alone are not the same name", () => {
 const crowdedCards = fc.uniqueArray(
   fc
     .record({
-      campNumber: fc.integer({ min: 1, max: 200 }),
+      listedAt: fc.integer({ min: 1, max: 200 }),
       ownerId: fc.constantFrom("a", "b", "c"),
       nameNormalized: fc.constantFrom("palm", "sidra", "constructor"),
       phone: fc.constantFrom("+966500000001", "+966500000002", "+966500000003"),
@@ -49,12 +49,12 @@ const crowdedCards = fc.uniqueArray(
       lng: fc.integer({ min: -200, max: 200 }).map((step) => 46 + step / 100_000),
     })
     .map((fields) => ({ ...original, ...fields })),
-  { selector: (card) => card.campNumber },
+  { selector: (card) => card.listedAt },
 );
 
 test("the result is that of comparing each of the newest camps with every other camp", () => {
   forAll(crowdedCards, (cards) => {
-    const oldestFirst = [...cards].sort((a, b) => a.campNumber - b.campNumber);
+    const oldestFirst = [...cards].sort((a, b) => a.listedAt - b.listedAt);
     const newestThree = oldestFirst.slice(-3).reverse();
     const expected = newestThree.map((camp) => {
       const others = oldestFirst.filter((card) => card.ownerId !== camp.ownerId);
@@ -73,7 +73,7 @@ test("the result is that of comparing each of the newest camps with every other 
 test("of 20,000 camps, each pin is read a few times and not once per new camp", () => {
   let reads = 0;
   const cards = Array.from({ length: 20_000 }, (_, index) => ({
-    campNumber: index + 1,
+    listedAt: index + 1,
     ownerId: `owner${index}`,
     nameNormalized: `camp ${index}`,
     phone: `+9665${index}`,
@@ -87,4 +87,11 @@ test("of 20,000 camps, each pin is read a few times and not once per new camp", 
   newestCamps(cards, 50);
 
   expect(reads).toBeLessThan(3 * cards.length);
+});
+
+test("an old camp that was listed again with new details counts as the newest", () => {
+  const edited = sampleCard({ name: "Edited", campNumber: 1, listedAt: 30 });
+  const added = sampleCard({ name: "Added", campNumber: 2, listedAt: 20 });
+
+  expect(namesOf(newestCamps([edited, added], 1))).toEqual(["Edited"]);
 });

@@ -8,26 +8,33 @@ const BANDS_PER_DEGREE = 1_000;
 export const LIKENESSES = ["phone", "name", "pin"] as const;
 export type Likeness = (typeof LIKENESSES)[number];
 
-/** `lookalikes` are other owners' camps with the same phone, name or pin, the oldest first. */
-export type NewCamp = Card & { lookalikes: Record<Likeness, Card[]> };
+/** Other owners' camps with the same phone, name or pin, in the order that they were listed. */
+export type Lookalikes = Record<Likeness, Card[]>;
+export type NewCamp = Card & { lookalikes: Lookalikes };
 
-const phoneOf = (card: Card) => card.phone;
-const nameOf = (card: Card) => card.nameNormalized;
-const bandOf = (card: Card) => Math.floor(card.lat * BANDS_PER_DEGREE);
-const bandsAround = (card: Card) => [bandOf(card) - 1, bandOf(card), bandOf(card) + 1];
+type Comparable = Pick<Card, "ownerId" | "phone" | "nameNormalized" | "lat" | "lng">;
 
-export function hasLookalikes({ lookalikes }: NewCamp): boolean {
+const phoneOf = (camp: Comparable) => camp.phone;
+const nameOf = (camp: Comparable) => camp.nameNormalized;
+const bandOf = (camp: Comparable) => Math.floor(camp.lat * BANDS_PER_DEGREE);
+const bandsAround = (camp: Comparable) => [bandOf(camp) - 1, bandOf(camp), bandOf(camp) + 1];
+
+export function hasLookalikes({ lookalikes }: { lookalikes: Lookalikes }): boolean {
   return LIKENESSES.some((likeness) => lookalikes[likeness].length > 0);
 }
 
-/** The `count` newest camps, each compared with the whole list. */
+/** The `count` camps listed last. An old camp with a new name, phone or pin is among them. */
 export function newestCamps(cards: Card[], count: number): NewCamp[] {
-  const camps = newest(cards, count);
+  return withLookalikes(listedLast(cards, count), cards);
+}
+
+/** Compares each of these camps with the whole list. */
+export function withLookalikes<Item extends Comparable>(camps: Item[], cards: Card[]) {
   const withPhone = lookUpBy(cards, phoneOf, camps.map(phoneOf));
   const withName = lookUpBy(cards, nameOf, camps.map(nameOf));
   const inBand = lookUpBy(cards, bandOf, camps.flatMap(bandsAround));
 
-  function near(camp: Card) {
+  function near(camp: Comparable) {
     const candidates = bandsAround(camp).flatMap(inBand);
     return candidates.filter((card) => distanceKm(camp, card) <= SAME_PIN_KM);
   }
@@ -36,7 +43,7 @@ export function newestCamps(cards: Card[], count: number): NewCamp[] {
     const ofOtherOwners = (matches: Card[]) =>
       matches
         .filter((card) => card.ownerId !== camp.ownerId)
-        .sort((a, b) => a.campNumber - b.campNumber);
+        .sort((a, b) => a.listedAt - b.listedAt);
     const lookalikes = {
       phone: ofOtherOwners(withPhone(camp.phone)),
       // A name of emoji alone normalizes to nothing, and is no evidence of copying.
@@ -47,13 +54,14 @@ export function newestCamps(cards: Card[], count: number): NewCamp[] {
   });
 }
 
-/** Sorting the numbers alone is many times quicker on a phone than sorting all the cards. */
-function newest(cards: Card[], count: number): Card[] {
-  const numbers = new Int32Array(cards.map((card) => card.campNumber)).sort();
-  const lowest = numbers[numbers.length - count] ?? 0;
+/** Sorting the times alone is many times quicker on a phone than sorting all the cards. */
+function listedLast(cards: Card[], count: number): Card[] {
+  const times = new Float64Array(cards.map((card) => card.listedAt)).sort();
+  const earliest = times[times.length - count] ?? 0;
   return cards
-    .filter((card) => card.campNumber >= lowest)
-    .sort((a, b) => b.campNumber - a.campNumber);
+    .filter((card) => card.listedAt >= earliest)
+    .sort((a, b) => b.listedAt - a.listedAt)
+    .slice(0, count);
 }
 
 /** Goes through the cards once. Returns a function that gives those with one of the wanted keys. */

@@ -33,6 +33,8 @@ export function sampleCamp(changes: Partial<Camp> = {}): Camp {
     updatedAt: 0,
     revision: 1,
     changeCount: 0,
+    photoOrderRevision: 0,
+    listedAt: 0,
     ...changes,
   };
 }

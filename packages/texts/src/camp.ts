@@ -38,6 +38,7 @@ export const en = {
     gone: "This camp is not listed now",
     goneHint: "It may be listed again later. Until then, Mashta has other camps.",
     draftNotice: "This camp is a draft. Only you can see it.",
+    pausedNotice: "This listing is paused. Only you can see it.",
   },
   saved: {
     title: "Saved",
@@ -109,6 +110,7 @@ export const ar: InArabic<typeof en> = {
     gone: "هذا المخيم غير معروض حاليًا",
     goneHint: "قد يُعرض لاحقًا، وفي مشتى مخيمات غيره.",
     draftNotice: "هذا المخيم مسودة، ولا يراه غيرك.",
+    pausedNotice: "هذا الإعلان متوقف مؤقتًا، ولا يراه غيرك.",
   },
   saved: {
     title: "المفضلة",

@@ -60,7 +60,7 @@ export const en = {
 
 export const ar: InArabic<typeof en> = {
   list: {
-    search: "ابحث باسم المخيم أو رقمه",
+    search: "ابحث باسم المخيم أو مكانه أو رقمه",
     searchHint: "اسم المخيم أو مكانه أو رقمه",
     clearSearch: "مسح البحث",
     count_zero: "لا مخيمات",

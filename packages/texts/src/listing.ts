@@ -20,7 +20,7 @@ export const en = {
     deleting: "Deleting this camp was interrupted.",
     finishDeleting: "Finish deleting",
     unnamed: "Camp with no name yet",
-    unsent: "Not sent yet. It is only on this phone.",
+    notSent: "Not sent yet. It is only on this phone.",
     tapToFinish: "Tap to continue",
     unsavedChanges: "Has unsaved changes",
     optionsFor: "Options for {{name}}",
@@ -126,6 +126,7 @@ export const en = {
     goneHint: "It has been deleted, perhaps from another phone.",
     reuseDetails: "Use these details for a new camp",
     saved: {
+      changes: "Your changes are saved",
       draft: "Saved as a draft",
       published: "Your camp is published",
       paused: "Saved. The listing is still paused.",
@@ -176,7 +177,7 @@ export const ar: InArabic<typeof en> = {
     deleting: "لم يكتمل حذف هذا المخيم.",
     finishDeleting: "إكمال الحذف",
     unnamed: "مخيم بدون اسم",
-    unsent: "لم يُرسل بعد، وهو في جوالك فقط.",
+    notSent: "لم يُرسل بعد، وهو في جوالك فقط.",
     tapToFinish: "اضغط لتكمله",
     unsavedChanges: "فيه تعديلات لم تُحفظ",
     optionsFor: "خيارات {{name}}",
@@ -275,6 +276,7 @@ export const ar: InArabic<typeof en> = {
     goneHint: "تم حذفه، ربما من جوال آخر.",
     reuseDetails: "استخدام البيانات لمخيم جديد",
     saved: {
+      changes: "تم حفظ التعديلات",
       draft: "تم الحفظ كمسودة",
       published: "تم نشر مخيمك",
       paused: "تم الحفظ، وما زال الإعلان متوقفًا.",

@@ -3,11 +3,13 @@ import type { InArabic } from "./inArabic";
 export const en = {
   photos: {
     title: "Photos",
+    firstHint: "The first photo that you add is the cover.",
     hint: "The first photo is the cover. Tap a photo to move or delete it.",
     applyAtOnce: "Photo changes apply at once, without Save.",
     camera: "Camera",
     library: "Library",
     numbered: "Photo {{number}} of {{total}}",
+    couldNotLoad: "This photo could not be loaded. Check your signal.",
     all: "All photos",
     count_one: "1 photo",
     count_other: "{{count}} photos",
@@ -67,11 +69,13 @@ export const en = {
 export const ar: InArabic<typeof en> = {
   photos: {
     title: "الصور",
+    firstHint: "أول صورة تضيفها هي الغلاف.",
     hint: "الصورة الأولى هي الغلاف. اضغط على صورة لنقلها أو حذفها.",
     applyAtOnce: "تعديلات الصور تُطبّق فورًا بدون الضغط على حفظ.",
     camera: "الكاميرا",
     library: "الصور",
     numbered: "الصورة {{number}} من {{total}}",
+    couldNotLoad: "تعذّر تحميل الصورة. تأكد من الشبكة.",
     all: "كل الصور",
     count_zero: "لا توجد صور",
     count_one: "صورة واحدة",

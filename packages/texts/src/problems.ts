@@ -93,7 +93,7 @@ export const ar: InArabic<typeof en> = {
     emailInvalid: "اكتب بريدًا إلكترونيًا صحيحًا، مثل name@example.com",
     passwordRequired: "اكتب كلمة المرور.",
     passwordLength: "اختر كلمة مرور من {{passwordMin}} أحرف إلى {{passwordMax}} حرفًا.",
-    displayNameLength: "اكتب اسمًا من {{displayNameMin}} إلى {{displayNameMax}} حرفًا.",
+    displayNameLength: "اكتب اسمًا عدد حروفه بين {{displayNameMin}} و{{displayNameMax}}.",
     campNameLength: "اكتب اسمًا للمخيم من {{campNameMin}} أحرف إلى {{campNameMax}} حرفًا.",
     priceInvalid: "اكتب سعرًا واحدًا بالريال، بخانتين عشريتين على الأكثر، مثل 350 أو 350.50.",
     priceAmbiguous: "هذا السعر يُقرأ بطريقتين. اكتبه مثل 1500 أو 12.50.",
@@ -134,7 +134,8 @@ export const ar: InArabic<typeof en> = {
     accountGone: "هذا الحساب محذوف.",
     campGone: "هذا المخيم غير معروض حاليًا.",
     reviewGone: "هذا التقييم لم يعد موجودًا.",
-    reviewExists: "سبق أن قيّمت هذا المخيم. انشره مرة أخرى ليحل هذا التقييم محل السابق.",
+    reviewExists:
+      "سبق أن قيّمت هذا المخيم. اضغط «نشر التقييم» مرة أخرى ليحل هذا التقييم محل السابق.",
     staleRevision: "تغيّرت البيانات بعد أن فتحتها. راجعها ثم حاول مرة أخرى.",
     photoGone: "هذه الصورة لم تعد موجودة.",
 

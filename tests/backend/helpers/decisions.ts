@@ -1,8 +1,8 @@
-import { targetRefOf, type Target } from "@mashta/domain";
-import { storedIn } from "./database";
+import { isReview, targetRefOf, type Target } from "@mashta/domain";
+import { storedCamp, storedIn, storedReview } from "./database";
 import type { Person } from "./people";
 
-// These name the count of decisions that is stored now, as a supervisor's phone would.
+// These act from what is stored now, as a supervisor's phone that is up to date would.
 
 async function decisionCountOf(id: string) {
   return (await storedIn("decisions")).filter(({ targetId }) => targetId === id).length;
@@ -15,7 +15,9 @@ export async function hide(supervisor: Person, target: Target, reason = "Abusive
 
 export async function unhide(supervisor: Person, target: Target) {
   const decisionCount = await decisionCountOf(target.id);
-  return supervisor.direct.unhideTarget({ ...targetRefOf(target), decisionCount });
+  const latest = await (isReview(target) ? storedReview(target) : storedCamp(target));
+  const revision = latest?.revision ?? 0;
+  return supervisor.direct.unhideTarget({ ...targetRefOf(target), revision, decisionCount });
 }
 
 export async function suspend(supervisor: Person, { uid }: { uid: string }, reason = "Fraud") {

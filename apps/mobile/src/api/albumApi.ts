@@ -17,7 +17,8 @@ export function addAlbumPhoto(firebase: FirebaseHandles, input: CallInput<"addAl
 }
 
 export function changeCaption(firebase: FirebaseHandles, photoId: string, caption: string) {
-  return writeField(firebase, doc(firebase.db, "albumPhotos", photoId), "caption", caption);
+  const photo = doc(firebase.db, "albumPhotos", photoId);
+  return writeField(firebase, photo, "caption", caption, "photoGone");
 }
 
 export function deleteAlbumPhoto(firebase: FirebaseHandles, photoId: string) {

@@ -1,8 +1,10 @@
+import { Problem, type ProblemCode } from "@mashta/domain";
 import {
   documentId,
   getCount,
   getDoc,
   getDocs,
+  increment,
   limit,
   orderBy,
   query,
@@ -61,11 +63,14 @@ export async function writeField(
   reference: DocumentReference,
   field: string | FieldPath,
   value: unknown,
+  whenGone: ProblemCode = "accountGone",
 ) {
   await freshToken(auth);
   async function write(transaction: Transaction) {
-    await request("token", () => transaction.get(reference));
-    transaction.update(reference, field, value);
+    const snapshot = await request("beforeWrite", () => transaction.get(reference));
+    if (!snapshot.exists()) throw new Problem(whenGone);
+    // Firestore ignores a write that changes nothing, so a stalled earlier one would still land.
+    transaction.update(reference, field, value, "editCount", increment(1));
   }
   await request("call", () => runTransaction(db, write, { maxAttempts: 1 }));
 }

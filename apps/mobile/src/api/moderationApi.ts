@@ -3,6 +3,7 @@ import {
   reportSchema,
   reviewSchema,
   suspensionSchema,
+  targetRefOf,
   type CallInput,
   type Camp,
   type Report,
@@ -13,6 +14,7 @@ import {
 import { collection, orderBy, query, where } from "firebase/firestore/lite";
 import chunk from "lodash/chunk";
 import type { FirebaseHandles } from "../services/firebase";
+import { request } from "../services/network";
 import { call } from "./call";
 import { readAll, readCount, readPage, type Cursor, type Page } from "./documents";
 
@@ -97,6 +99,10 @@ export function fetchSuspensions(firebase: FirebaseHandles, after: Cursor | null
   return readPage(documentsIn(firebase, "suspensions"), suspensionSchema, after);
 }
 
+export function countSuspensionsWithPhone({ db }: FirebaseHandles, phone: string) {
+  return readCount(query(collection(db, "suspensions"), where("phones", "array-contains", phone)));
+}
+
 export async function describeAccounts(firebase: FirebaseHandles, userIds: string[]) {
   const calls = chunk(userIds, ACCOUNTS_PER_CALL).map((some) =>
     call(firebase, "describeAccounts", { userIds: some }),
@@ -113,7 +119,8 @@ export type HideableRef = Pick<CallInput<"hideTarget">, "targetKind" | "targetId
 
 /** A decision names this count, so that the server can refuse it if it arrives after a later one. */
 export function countDecisions({ db }: FirebaseHandles, targetId: string) {
-  return readCount(query(collection(db, "decisions"), where("targetId", "==", targetId)));
+  const decisions = query(collection(db, "decisions"), where("targetId", "==", targetId));
+  return request("beforeWrite", () => readCount(decisions));
 }
 
 export async function hideTarget(firebase: FirebaseHandles, target: HideableRef, reason: string) {
@@ -121,9 +128,10 @@ export async function hideTarget(firebase: FirebaseHandles, target: HideableRef,
   return call(firebase, "hideTarget", { ...target, reason, decisionCount });
 }
 
-export async function unhideTarget(firebase: FirebaseHandles, target: HideableRef) {
-  const decisionCount = await countDecisions(firebase, target.targetId);
-  return call(firebase, "unhideTarget", { ...target, decisionCount });
+export async function unhideTarget(firebase: FirebaseHandles, target: Target) {
+  const { id, revision } = target;
+  const decisionCount = await countDecisions(firebase, id);
+  return call(firebase, "unhideTarget", { ...targetRefOf(target), revision, decisionCount });
 }
 
 export function removeReply(firebase: FirebaseHandles, review: Review) {

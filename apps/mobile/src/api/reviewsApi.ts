@@ -1,6 +1,7 @@
 import { deletedReviewSchema, reviewSchema, type Review, type ReviewForm } from "@mashta/domain";
 import { collection, doc, query, where } from "firebase/firestore/lite";
 import type { FirebaseHandles } from "../services/firebase";
+import { request } from "../services/network";
 import { call } from "./call";
 import { readAll, readOne, readPage, type Cursor } from "./documents";
 
@@ -38,7 +39,7 @@ export async function fetchOwnReview(firebase: FirebaseHandles, campId: string, 
 /** The revision that a new review is made from: 0, unless the author has deleted one before. */
 export async function fetchFirstRevision(firebase: FirebaseHandles, campId: string, uid: string) {
   const tombstones = byAuthor(firebase, "deletedReviews", campId, uid);
-  const [tombstone] = await readAll(tombstones, deletedReviewSchema);
+  const [tombstone] = await request("beforeWrite", () => readAll(tombstones, deletedReviewSchema));
   return tombstone?.revision ?? 0;
 }
 

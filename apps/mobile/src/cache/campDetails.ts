@@ -1,6 +1,7 @@
 import type { Camp, Card } from "@mashta/domain";
 import { queryOptions, type QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { fetchCamp } from "../api/campsApi";
+import { fetchNewestReviews } from "../api/reviewsApi";
 import type { FirebaseHandles } from "../services/firebase";
 import { allCards, isComplete, type Directory } from "./directory";
 import { keys } from "./queryKeys";
@@ -11,6 +12,13 @@ const RECENT_CAMPS = 50;
 /** Its data is null when the camp is gone. */
 export function campQuery(firebase: FirebaseHandles, campId: string) {
   return queryOptions({ queryKey: keys.camp(campId), queryFn: () => fetchCamp(firebase, campId) });
+}
+
+export function newestReviewsQuery(firebase: FirebaseHandles, campId: string) {
+  return queryOptions({
+    queryKey: keys.newestReviews(campId),
+    queryFn: () => fetchNewestReviews(firebase, campId),
+  });
 }
 
 /** A camp's details, and every other query about it, such as its reviews. */

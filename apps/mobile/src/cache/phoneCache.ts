@@ -41,6 +41,7 @@ export async function openPhoneCache(
     }
   });
 
+  // An upgrade with no signal must keep the saved camps' phone numbers.
   for (const { camp, fetchedAt } of savedCamps.version1Camps) {
     if (camp) queryClient.setQueryData(keys.camp(camp.id), camp, { updatedAt: fetchedAt });
   }

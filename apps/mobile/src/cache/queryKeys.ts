@@ -28,4 +28,5 @@ export const keys = {
   campPhotos: (campId: string) => key<CampPhoto[]>(PRIVATE, "photos", campId),
   idToken: (uid: string | null) => key<string>(PRIVATE, "idToken", uid),
   moderation: [PRIVATE, "moderation"],
+  allQueues: [PRIVATE, "moderation", "queue"],
 };

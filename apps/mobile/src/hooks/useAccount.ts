@@ -6,7 +6,7 @@ import { finishAccount } from "../api/registration";
 import { patchQuery, replaceQuery } from "../cache/patchQuery";
 import { keys, PRIVATE } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
-import { usePhoneCache, useServices, useStores } from "../context/appContexts";
+import { usePhoneCache, useServices } from "../context/appContexts";
 import { useUid } from "./useSession";
 
 /** Its data is undefined for a guest, and null for a sign-in whose account was never finished. */
@@ -43,7 +43,6 @@ export function useIsSupervisor(): boolean {
 export function useAccountActions() {
   const { firebase } = useServices();
   const { queryClient } = usePhoneCache();
-  const { savedCamps } = useStores();
   const show = (account: Account) => replaceQuery(queryClient, keys.account(account.id), account);
   const patch = (uid: string, change: (account: Account) => Partial<Account>) =>
     patchQuery(
@@ -56,7 +55,6 @@ export function useAccountActions() {
     finish: async (wanted: NewAccount) => {
       const account = await finishAccount(firebase, wanted);
       show(account);
-      savedCamps.moveFromGuestTo(account.id);
       return account;
     },
 

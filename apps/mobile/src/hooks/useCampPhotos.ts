@@ -1,9 +1,11 @@
+import { Problem } from "@mashta/domain";
 import { useQuery } from "@tanstack/react-query";
+import isEqual from "lodash/isEqual";
 import { useEffect } from "react";
 import * as photosApi from "../api/photosApi";
 import { keys } from "../cache/queryKeys";
 import { usePhoneCache, useServices, useStores, useUploader } from "../context/appContexts";
-import { campTiles, isNotLoaded, movedTiles, type PhotoTile } from "../uploads/photoTiles";
+import { campTiles, movedTiles, type PhotoTile } from "../uploads/photoTiles";
 import { showChangedPhotos } from "../uploads/photoUpdates";
 import { useOwnCamps } from "./useOwnCamps";
 import { useQueuedTiles } from "./useUploads";
@@ -29,7 +31,10 @@ export function useCampPhotos(campId: string) {
   const tiles = campTiles({ photoKeys: camp?.photoKeys ?? [], stored: query.data ?? [], queued });
 
   // After a change on another phone, either the camp or its photos can be the older of the two.
-  const isOutOfDate = query.data !== undefined && tiles.some(isNotLoaded);
+  const uploadedKeys = tiles
+    .filter(({ state }) => state === "uploaded")
+    .map((tile) => tile.storageKey);
+  const isOutOfDate = camp && query.data && !isEqual(uploadedKeys, camp.photoKeys);
   useEffect(() => {
     if (!isOutOfDate) return;
     void cache.queryClient.invalidateQueries({ queryKey: keys.campPhotos(campId) });
@@ -39,13 +44,14 @@ export function useCampPhotos(campId: string) {
   async function move(photoId: string, index: number) {
     const moved = movedTiles(tiles, photoId, index);
     if (!camp) return uploadQueue.reorder(idsOf(moved));
+    if (isOutOfDate) throw new Problem("staleRevision");
 
     // The server can order only the photos that it knows of.
     await uploader.reserveAll(campId);
     const response = await photosApi.reorderCampPhotos(firebase, {
       campId,
       photoIds: idsOf(moved.filter(takesPosition)),
-      previousIds: idsOf(tiles.filter(takesPosition)),
+      revision: camp.photoOrderRevision,
     });
     showChangedPhotos(cache, response);
   }

@@ -1,12 +1,4 @@
-import {
-  campIdOf,
-  isCampIdOf,
-  isReview,
-  type Camp,
-  type Report,
-  type Target,
-  type TargetRef,
-} from "@mashta/domain";
+import { campIdOf, isCampIdOf, isReview, type Target } from "@mashta/domain";
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -41,6 +33,7 @@ export function useQueueSizes(queues: readonly Queue[]) {
     queries: queues.map((queue) => ({
       queryKey: [...keys.moderation, "size", queue],
       queryFn: () => moderationApi.countQueue(firebase, queue),
+      staleTime: 0,
       meta: MEMORY_ONLY,
     })),
   });
@@ -55,7 +48,7 @@ export function useModerationCount(): number {
 
 export function useQueue(queue: TargetQueue) {
   const { firebase } = useServices();
-  const items = pagedQuery([...keys.moderation, queue], (after) =>
+  const items = pagedQuery([...keys.allQueues, queue], (after) =>
     moderationApi.fetchQueue(firebase, queue, after),
   );
   return useInfiniteQuery({ ...items, ...NEVER_REUSED });
@@ -67,6 +60,17 @@ export function useSuspensions() {
     moderationApi.fetchSuspensions(firebase, after),
   );
   return useInfiniteQuery({ ...suspensions, ...NEVER_REUSED });
+}
+
+/** It does not know the numbers that were only on a suspended account's drafts. */
+export function useIsPhoneHeld(phone: string) {
+  const { firebase } = useServices();
+  return useQuery({
+    queryKey: [...keys.moderation, "heldPhone", phone],
+    queryFn: () => moderationApi.countSuspensionsWithPhone(firebase, phone),
+    select: (count) => count > 0,
+    ...NEVER_REUSED,
+  });
 }
 
 /** What a supervisor may know of these accounts, by id. Deleted accounts are left out. */
@@ -99,35 +103,4 @@ export function useRefreshModeration() {
   const refreshDirectory = useRefreshDirectory();
   return () =>
     Promise.all([queryClient.invalidateQueries({ queryKey: keys.moderation }), refreshDirectory()]);
-}
-
-export function useModerationActions() {
-  const { firebase } = useServices();
-  const queryClient = useQueryClient();
-  const refreshModeration = useRefreshModeration();
-
-  async function decide(decision: Promise<unknown>) {
-    try {
-      await decision;
-    } finally {
-      // A decision with no response may have arrived, and a suspension may be half done.
-      void refreshModeration();
-      void queryClient.invalidateQueries({ queryKey: keys.allCamps });
-      void queryClient.invalidateQueries({ queryKey: keys.allReviews });
-    }
-  }
-
-  return {
-    report: (target: TargetRef, reason: string) =>
-      moderationApi.reportTarget(firebase, target, reason),
-    hide: (target: HideableRef, reason: string) =>
-      decide(moderationApi.hideTarget(firebase, target, reason)),
-    unhide: (target: HideableRef) => decide(moderationApi.unhideTarget(firebase, target)),
-    dismiss: (target: TargetRef, seen: Report[]) =>
-      decide(moderationApi.dismissReports(firebase, target, seen)),
-    approve: (camp: Camp) => decide(moderationApi.approveCamp(firebase, camp)),
-    suspend: (userId: string, reason: string) =>
-      decide(moderationApi.suspendAccount(firebase, userId, reason)),
-    lift: (userId: string) => decide(moderationApi.liftSuspension(firebase, userId)),
-  };
 }

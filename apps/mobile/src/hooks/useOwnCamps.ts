@@ -59,7 +59,16 @@ export function useCampActions() {
     }
   }
 
+  /** Removes what the phone holds of a camp that its owner has deleted. */
+  function forget(campId: string) {
+    showDeletedCamp(cache, uid, campId);
+    uploadQueue.dropCamp(campId);
+    unsavedForms.drop(campId);
+  }
+
   return {
+    forget,
+
     save: (input: CallInput<"saveCamp">) =>
       settle(
         input.campId,
@@ -87,9 +96,7 @@ export function useCampActions() {
         const latest = await fetchCamp(firebase, campId);
         if (latest) await ownCampsApi.deleteCamp(firebase, campId, latest.revision);
       }
-      showDeletedCamp(cache, uid, campId);
-      uploadQueue.dropCamp(campId);
-      unsavedForms.drop(campId);
+      forget(campId);
     },
   };
 }

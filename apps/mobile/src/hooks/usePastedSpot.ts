@@ -15,24 +15,31 @@ export type PastedSpot = ReturnType<typeof usePastedSpot>;
 export function usePastedSpot(onFound: (spot: Spot) => void) {
   const [text, setText] = useState("");
   const [problem, setProblem] = useState<ProblemCode>();
+  const [isUnresolved, setIsUnresolved] = useState(false);
   const following = useMutation({ mutationFn: fetchShortLinkSpot });
 
   function replaceText(typed: string) {
     setText(typed);
+    setIsUnresolved(typed.trim() !== "");
     setProblem(undefined);
     // After a reset, a late response for the old text calls nothing.
     following.reset();
   }
 
+  function accept(spot: Spot) {
+    setIsUnresolved(false);
+    onFound(spot);
+  }
+
   function find(typed: string) {
     replaceText(typed);
     const found = pastedCampSpot(typed);
-    if (found.spot) return onFound(found.spot);
+    if (found.spot) return accept(found.spot);
 
     const link = followableLinkIn(typed);
     if (!link) return setProblem(found.problem);
     following.mutate(link, {
-      onSuccess: (spot) => onFound(spot),
+      onSuccess: accept,
       onError: (error) => setProblem(problemOf(error)),
     });
   }
@@ -47,6 +54,8 @@ export function usePastedSpot(onFound: (spot: Spot) => void) {
   return {
     text,
     problem,
+    /** True while the field holds text that has given no spot. */
+    isUnresolved,
     isFollowingLink: following.isPending,
     type,
     submit: () => find(text),

@@ -1,6 +1,7 @@
 import type { KnownCamp, Review } from "@mashta/domain";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { fetchNewestReviews, fetchReviews, REVIEWS_ON_CAMP_PAGE } from "../api/reviewsApi";
+import { fetchReviews, REVIEWS_ON_CAMP_PAGE } from "../api/reviewsApi";
+import { newestReviewsQuery } from "../cache/campDetails";
 import { keys } from "../cache/queryKeys";
 import { MEMORY_ONLY } from "../cache/queryPersistence";
 import { useServices } from "../context/appContexts";
@@ -14,8 +15,7 @@ export function useNewestReviews(camp: KnownCamp) {
   const { firebase } = useServices();
   const hasReviews = camp.ratingCount > 0;
   const query = useQuery({
-    queryKey: keys.newestReviews(camp.id),
-    queryFn: () => fetchNewestReviews(firebase, camp.id),
+    ...newestReviewsQuery(firebase, camp.id),
     enabled: hasReviews,
   });
   const { ownHidden, visible, hasBlocked } = useAsSeenByReader(camp, hasReviews ? query.data : []);

@@ -80,6 +80,7 @@ export function useSessionActions() {
     signIn: async (credentials: Credentials, signal: AbortSignal) => {
       const uid = await authApi.signIn(firebase, credentials, signal);
       startSession(stores, uid);
+      // Waiting for the account to load would leave Saved empty on a weak signal.
       stores.savedCamps.moveFromGuestTo(uid);
     },
 
@@ -89,7 +90,6 @@ export function useSessionActions() {
         settleSignIn(firebase, stores, { isWanted: !signal.aborted }),
       );
       if (stores.session.getState().uid !== account.id) throw new Problem("signInRequired");
-      stores.savedCamps.moveFromGuestTo(account.id);
       replaceQuery(queryClient, keys.account(account.id), account);
       return account;
     },

@@ -1,28 +1,51 @@
+import { mayHaveLanded } from "@mashta/domain";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { useSheet } from "../context/SheetContext";
 import { useToast } from "../context/ToastContext";
 
 export type SheetAction<Input = void> = {
   action: (input: Input) => unknown;
+  /** True once the phone has read that the action's work is done, though no response said so. */
+  hasLanded?: boolean;
   doneMessage?: string;
   onDone?: () => void;
 };
 
 /** Runs what a sheet is for. Success closes the sheet; until then it stays open, as it was. */
 export function useSheetAction<Input = void>(options: SheetAction<Input> & { hasText?: boolean }) {
-  const { action, doneMessage, onDone, hasText } = options;
+  const { action, hasLanded, doneMessage, onDone, hasText } = options;
+  const { t } = useTranslation();
   const sheet = useSheet();
   const toast = useToast();
+  const isOutcomeUnknown = useRef(false);
+
+  function finish() {
+    isOutcomeUnknown.current = false;
+    sheet.close();
+    if (doneMessage) toast(doneMessage);
+    onDone?.();
+  }
+
   const mutation = useMutation({
     mutationFn: async (input: Input) => await action(input),
-    onSuccess() {
-      sheet.close();
-      if (doneMessage) toast(doneMessage);
-      onDone?.();
+    onSuccess: finish,
+    onError(error) {
+      if (mayHaveLanded(error)) isOutcomeUnknown.current = true;
     },
   });
   const { isPending, error } = mutation;
+
+  const finishLate = useEffectEvent(finish);
+  useEffect(() => {
+    if (error && hasLanded) finishLate();
+  }, [error, hasLanded]);
+
+  const warnOnClosing = useEffectEvent(() => {
+    if (isOutcomeUnknown.current && !hasLanded) toast(t("leaving.notCancelled"), "warning");
+  });
+  useEffect(() => () => warnOnClosing(), []);
 
   useEffect(() => {
     if (isPending) sheet.setAtStake("outcome");

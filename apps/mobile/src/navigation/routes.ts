@@ -17,8 +17,8 @@ type AfterSignIn = { returnsBack: boolean };
 
 export type Routes = {
   Welcome: undefined;
-  SignIn: AfterSignIn;
-  Register: AfterSignIn & { role?: NewAccount["role"] };
+  SignIn: AfterSignIn & { email?: string };
+  Register: AfterSignIn & { email?: string; role?: NewAccount["role"] };
   ForgotPassword: { email: string };
   FinishAccount: AfterSignIn | undefined;
   CampList: undefined;

@@ -12,7 +12,7 @@ import { Heading, Text } from "../components/controls/Text";
 import { Page } from "../components/layout/Screen";
 import { useRoom } from "../components/layout/useRoom";
 import { useChangeLanguage, useLanguage } from "../hooks/useLanguage";
-import { useSessionEndedBy } from "../hooks/useSession";
+import { useSessionActions, useSessionEndedBy, useUid } from "../hooks/useSession";
 import { LANGUAGE_NAMES } from "../i18n/languageNames";
 import { useEnterApp } from "../navigation/useEnterApp";
 import { colors, corners, spacing } from "../theme";
@@ -22,7 +22,6 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const otherLanguage = useLanguage().language === "ar" ? "en" : "ar";
   const changeLanguage = useChangeLanguage();
-  const enterApp = useEnterApp();
   const endedBy = useSessionEndedBy();
   const needsExplaining = endedBy === "expiry" || endedBy === "deletion";
   const insets = useSafeAreaInsets();
@@ -70,7 +69,7 @@ export function WelcomeScreen() {
               {t("welcome.pitch")}
             </Text>
           )}
-          <Button label={t("welcome.guest")} onPress={enterApp} />
+          <GuestButton />
           <SignInButtons />
           <Button
             look="plain"
@@ -82,6 +81,20 @@ export function WelcomeScreen() {
       </ScrollView>
     </Page>
   );
+}
+
+function GuestButton() {
+  const { t } = useTranslation();
+  const uid = useUid();
+  const { signOut } = useSessionActions();
+  const enterApp = useEnterApp();
+
+  function enterAsGuest() {
+    // A registration that was cut halfway has signed the person in.
+    if (uid !== null) void signOut();
+    enterApp();
+  }
+  return <Button label={t("welcome.guest")} onPress={enterAsGuest} />;
 }
 
 const styles = StyleSheet.create({

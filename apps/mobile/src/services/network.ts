@@ -13,14 +13,25 @@ export async function request<Result>(
   // A write that gets no response may still have arrived, so it is not simply "offline".
   const noResponse = kind === "call" || kind === "upload" ? "timedOut" : "offline";
   try {
-    return await pTimeout(send(), {
+    const response = pTimeout(send(), {
       milliseconds: DEADLINE_MS[kind],
       message: new Problem(noResponse),
     });
+    return await (kind === "read" ? whileOnline(response) : response);
   } catch (cause) {
     if (cause instanceof Problem) throw cause;
     throw new Problem(problemBehind(cause, noResponse), { cause });
   }
+}
+
+/** A read that hangs on a lost connection would hold up the one that follows a reconnect. */
+function whileOnline<Result>(response: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) reject(new Problem("offline"));
+    });
+    void response.then(resolve, reject).finally(unsubscribe);
+  });
 }
 
 /**
@@ -28,7 +39,7 @@ export async function request<Result>(
  * send it long after the person was told that it had failed.
  */
 export function freshToken(auth: Auth): Promise<string> {
-  return request("token", async () => (await signedInUser(auth)).getIdToken());
+  return request("beforeWrite", async () => (await signedInUser(auth)).getIdToken());
 }
 
 export async function signedInUser(auth: Auth): Promise<User> {

@@ -53,7 +53,7 @@ export async function openSavedCamps(workOwner: string | null, photoFolder: Phot
   return {
     store,
     of,
-    /** These move to the cache, so that an upgrade with no signal keeps their phone numbers. */
+    /** Empty, except at the start that migrates them. */
     version1Camps,
     add: (uid: string | null, { id, name }: SavedCamp) =>
       set(uid, uniqBy([{ id, name }, ...of(uid)], "id")),
@@ -70,6 +70,7 @@ export async function openSavedCamps(workOwner: string | null, photoFolder: Phot
     },
 
     moveFromGuestTo(uid: string) {
+      if (of(null).length === 0) return;
       set(uid, uniqBy([...of(null), ...of(uid)], "id"));
       set(null, []);
     },

@@ -39,15 +39,19 @@ export function typedFormOf(camp: Camp): TypedForm {
   return { ...BLANK_TYPED_FORM, ...campFormOf(camp) };
 }
 
-export function withTag(tags: string[], next: string): string[] {
-  return cleanLine(next) === "" ? tags : [...tags, next];
+/** A line break or a comma, but not the comma in "1,500". */
+const TAG_SEPARATOR = /\n|[,،](?![\d٠-٩]{3})/;
+
+/** Owners often type or paste several tags at once. */
+export function withTypedTags(tags: string[], typed: string): string[] {
+  return [...tags, ...typed.split(TAG_SEPARATOR).filter((tag) => cleanLine(tag) !== "")];
 }
 
 /** What a save sends. A tag that was typed but not added goes too. */
 export function formToSave({ nextFacility, nextFeature, ...form }: TypedForm): CampForm {
   return {
     ...form,
-    facilities: withTag(form.facilities, nextFacility),
-    features: withTag(form.features, nextFeature),
+    facilities: withTypedTags(form.facilities, nextFacility),
+    features: withTypedTags(form.features, nextFeature),
   };
 }

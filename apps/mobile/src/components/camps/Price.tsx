@@ -16,7 +16,7 @@ export function DayPrice({ camp, day }: { camp: PricedCamp; day: PriceDay }) {
 export function BothPrices({ camp }: { camp: PricedCamp }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.lines}>
+    <View style={styles.withinCard}>
       {priceLabels(t, camp).map((price) => (
         <PriceLine key={price.days} price={price} />
       ))}
@@ -27,8 +27,8 @@ export function BothPrices({ camp }: { camp: PricedCamp }) {
 /** On a narrow card, the days wrap under the amount. */
 function PriceLine({ price }: { price: PriceLabel }) {
   return (
-    <Wrap>
-      <Text variant="strong" color="primary">
+    <Wrap style={styles.withinCard}>
+      <Text variant="strong" color="primary" style={styles.withinCard}>
         {price.amount} <Caption>{price.unit}</Caption>
       </Text>
       {price.days !== null && <Caption>{price.days}</Caption>}
@@ -37,5 +37,5 @@ function PriceLine({ price }: { price: PriceLabel }) {
 }
 
 const styles = StyleSheet.create({
-  lines: { maxWidth: "100%" },
+  withinCard: { maxWidth: "100%" },
 });

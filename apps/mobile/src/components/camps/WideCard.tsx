@@ -9,14 +9,18 @@ import { useRoom } from "../layout/useRoom";
 type WideCardProps = PropsWithChildren<{
   coverKey: string | null | undefined;
   isPrivate?: boolean;
+  /** True where the facts are prices, which need the photo's room on a narrow phone. */
+  hasLongFacts?: boolean;
   onPress: () => void;
   /** Goes under the card's pressable part, so it can hold buttons. */
   footer?: ReactNode;
 }>;
 
 /** A card with a square photo at its start and facts beside it. */
-export function WideCard({ coverKey, isPrivate, onPress, footer, children }: WideCardProps) {
-  const side = useRoom().isCramped ? 64 : 104;
+export function WideCard(props: WideCardProps) {
+  const { coverKey, isPrivate, hasLongFacts, onPress, footer, children } = props;
+  const { isNarrow, isCramped } = useRoom();
+  const side = isCramped || (isNarrow && hasLongFacts) ? 64 : 104;
   return (
     <Panel gap={spacing.sm} style={styles.card}>
       <Touchable onPress={onPress} style={styles.body}>

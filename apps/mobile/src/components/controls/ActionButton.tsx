@@ -4,14 +4,14 @@ import { FailureNotice } from "../feedback/FailureNotice";
 import { Row } from "../layout/containers";
 import { Button } from "./Button";
 
-type ActionButtonProps = OneTapAction & {
+type ActionButtonProps<Result> = OneTapAction<Result> & {
   label: string;
   /** Another button, which shares the row and comes first. */
   beside?: ReactNode;
 };
 
 /** A button that writes at one tap, and shows a failure under itself. */
-export function ActionButton({ label, beside, ...action }: ActionButtonProps) {
+export function ActionButton<Result>({ label, beside, ...action }: ActionButtonProps<Result>) {
   const { run, isPending, error } = useOneTapAction(action);
   return (
     <>

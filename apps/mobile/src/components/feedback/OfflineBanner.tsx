@@ -5,8 +5,9 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsOnline } from "../../hooks/useConnection";
 import { timeAgo } from "@mashta/texts";
 import { colors, spacing } from "../../theme";
+import { Chip } from "../controls/Chip";
 import { Icon } from "../controls/Icon";
-import { Wrap } from "../layout/containers";
+import { Row, Wrap } from "../layout/containers";
 import { useIsReadSlow, useReadProblem, type ReadStatus } from "../../hooks/useReadStatus";
 import { Caption, Text } from "../controls/Text";
 
@@ -15,11 +16,10 @@ export function OfflineBanner({ query }: { query: ReadStatus }) {
   const isOnline = useIsOnline();
   const problem = useReadProblem(query);
   const isSlow = useIsReadSlow(query);
-  const updatedAt = query.dataUpdatedAt;
 
-  if (!isOnline || problem === "offline") return <Banner state="banner" updatedAt={updatedAt} />;
-  if (problem) return <Banner state="failed" updatedAt={updatedAt} />;
-  return isSlow ? <Banner state="weak" updatedAt={updatedAt} /> : null;
+  if (!isOnline || problem === "offline") return <Banner state="banner" query={query} />;
+  if (problem) return <Banner state="failed" query={query} />;
+  return isSlow ? <Banner state="weak" query={query} /> : null;
 }
 
 const ICONS = {
@@ -28,8 +28,9 @@ const ICONS = {
   weak: "cellular-outline",
 } as const;
 
-function Banner({ state, updatedAt }: { state: keyof typeof ICONS; updatedAt: number }) {
+function Banner({ state, query }: { state: keyof typeof ICONS; query: ReadStatus }) {
   const { t } = useTranslation();
+  const updatedAt = query.dataUpdatedAt;
   const [now, setNow] = useState(Date.now);
   useAnnouncement(t(`offline.${state}`));
 
@@ -39,19 +40,25 @@ function Banner({ state, updatedAt }: { state: keyof typeof ICONS; updatedAt: nu
   }, []);
 
   return (
-    <Wrap style={styles.banner}>
+    <Row style={styles.banner}>
       <Icon name={ICONS[state]} size={18} color="warning" />
-      <Text variant="chip" color="warning">
-        {t(`offline.${state}`)}
-      </Text>
-      {updatedAt > 0 && (
-        <Caption color="warning">{t("offline.age", { ago: timeAgo(t, updatedAt, now) })}</Caption>
+      <Wrap style={styles.words}>
+        <Text variant="chip" color="warning">
+          {t(`offline.${state}`)}
+        </Text>
+        {updatedAt > 0 && (
+          <Caption color="warning">{t("offline.age", { ago: timeAgo(t, updatedAt, now) })}</Caption>
+        )}
+      </Wrap>
+      {state === "failed" && updatedAt > 0 && (
+        <Chip label={t("common.retry")} onPress={() => void query.refetch()} />
       )}
-    </Wrap>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  words: { flex: 1 },
   banner: {
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,

@@ -2,13 +2,15 @@ import {
   isReview,
   replyRefOf,
   targetRefOf,
+  type Camp,
   type Report,
   type Review,
   type Target,
 } from "@mashta/domain";
 import { useTranslation } from "react-i18next";
 import { useSheet } from "../../context/SheetContext";
-import { useModerationActions, type HideableRef } from "../../hooks/useModeration";
+import type { HideableRef } from "../../hooks/useModeration";
+import { useModerationActions } from "../../hooks/useModerationActions";
 import { ActionButton } from "../controls/ActionButton";
 import { Button } from "../controls/Button";
 import { DeleteReplySheet } from "../reviews/ReplySheets";
@@ -68,18 +70,22 @@ export function ApproveOrUnhide({ target }: { target: Target }) {
   const { approve, unhide } = useModerationActions();
   if (target.hiddenBy === "suspension") return null;
 
+  const stillHidden = (hiddenBy: Camp["hiddenBy"]) =>
+    hiddenBy && t(`moderation.stillHiddenBy.${hiddenBy}`);
   return !isReview(target) && target.hiddenBy === "hold" ? (
     <ActionButton
       label={t("moderation.approve")}
       action={() => approve(target)}
       doneMessage={t("moderation.approvedDone")}
+      warningFor={stillHidden}
       beside={<HideButton {...targetRefOf(target)} />}
     />
   ) : (
     <ActionButton
       label={t("moderation.unhide")}
-      action={() => unhide(targetRefOf(target))}
+      action={() => unhide(target)}
       doneMessage={t("moderation.unhiddenDone")}
+      warningFor={stillHidden}
     />
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { useLanguage } from "../../hooks/useLanguage";
 import { colors, sizes, spacing } from "../../theme";
+import { Icon } from "../controls/Icon";
 import { IconButton } from "../controls/IconButton";
 import { FailureNotice } from "../feedback/FailureNotice";
 import type { Paging } from "../lists/ShowMore";
@@ -84,13 +85,27 @@ function FittedPhoto(photo: { storageKey: string; isPrivate?: boolean }) {
     <View style={size}>
       <LargePhoto
         {...photo}
+        whenFailed={<PhotoNotLoaded />}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       />
     </View>
   );
 }
 
+function PhotoNotLoaded() {
+  const { t } = useTranslation();
+  return (
+    <Column style={styles.notLoaded}>
+      <Icon name="cloud-offline-outline" size={32} color="inverse" />
+      <Text color="inverse" isCentred>
+        {t("photos.couldNotLoad")}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
+  notLoaded: { flex: 1, alignItems: "center", justifyContent: "center", padding: spacing.gutter },
   top: { position: "absolute", start: 0, end: 0, padding: spacing.gap, pointerEvents: "box-none" },
   bar: { justifyContent: "space-between", pointerEvents: "box-none" },
   caption: {

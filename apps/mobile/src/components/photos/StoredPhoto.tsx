@@ -1,6 +1,6 @@
 import type { PhotoSize } from "@mashta/domain";
 import { Image, type ImageProps } from "expo-image";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { useRetryWhile } from "../../hooks/useRetryWhile";
@@ -9,6 +9,8 @@ type StoredPhotoProps = Pick<ImageProps, "onLoad"> & {
   storageKey: string;
   /** True for a photo of a camp that is not published. */
   isPrivate?: boolean;
+  /** Shown in the photo's place while it cannot be loaded. */
+  whenFailed?: ReactNode;
 };
 
 type SizedPhotoProps = StoredPhotoProps & { size: PhotoSize };
@@ -20,10 +22,11 @@ function SizedPhoto(props: SizedPhotoProps) {
 }
 
 function PhotoAttempt(props: SizedPhotoProps & { onRetry: () => void }) {
-  const { storageKey, size, isPrivate = false, onLoad, onRetry } = props;
+  const { storageKey, size, isPrivate = false, whenFailed, onLoad, onRetry } = props;
   const source = usePhotoSource(storageKey, size, isPrivate);
   const [hasFailed, setHasFailed] = useState(false);
   useRetryWhile(hasFailed, onRetry);
+  if (hasFailed && whenFailed) return whenFailed;
 
   return (
     <Image
@@ -45,10 +48,10 @@ export function SmallPhoto(props: StoredPhotoProps) {
 }
 
 /** The small size lies beneath: it comes sooner, and with no signal may be all that the phone has. */
-export function LargePhoto(props: StoredPhotoProps) {
+export function LargePhoto({ whenFailed, ...props }: StoredPhotoProps) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <SizedPhoto size="small" {...props} />
+      <SizedPhoto size="small" whenFailed={whenFailed} {...props} />
       <SizedPhoto size="large" {...props} />
     </View>
   );

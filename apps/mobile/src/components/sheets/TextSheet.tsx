@@ -25,12 +25,20 @@ type TextSheetProps = SheetAction<string> & {
 
 /** A sheet that asks for one piece of text, and hands it to `action` once it passes `rule`. */
 export function TextSheet(props: TextSheetProps) {
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
     resolver: zodResolver(z.object({ text: props.rule })),
     defaultValues: { text: props.initialText ?? "" },
   });
   const attempt = useSheetAction({ ...props, hasText: formState.isDirty });
   const submit = handleSubmit(({ text }) => attempt.run(text));
+
+  /** A suggestion takes the place of another, and goes before anything that was typed. */
+  function suggest(suggestion: string) {
+    const lines = getValues("text").split("\n");
+    const typed = lines.filter((line) => !props.suggestions?.includes(line));
+    const text = [suggestion, ...typed].join("\n").trim();
+    setValue("text", text, { shouldValidate: true, shouldDirty: true });
+  }
 
   return (
     <SheetBody
@@ -48,11 +56,7 @@ export function TextSheet(props: TextSheetProps) {
       {props.suggestions && (
         <Wrap>
           {props.suggestions.map((text) => (
-            <Chip
-              key={text}
-              label={text}
-              onPress={() => setValue("text", text, { shouldValidate: true, shouldDirty: true })}
-            />
+            <Chip key={text} label={text} onPress={() => suggest(text)} />
           ))}
         </Wrap>
       )}

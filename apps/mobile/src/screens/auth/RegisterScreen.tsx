@@ -34,12 +34,12 @@ const FIELD_AT_FAULT: Partial<Record<ProblemCode, "email" | "password">> = {
 
 export function RegisterScreen({ navigation, route }: ScreenProps<"Register">) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm<Registration>({
+  const { control, handleSubmit, getValues, setError } = useForm<Registration>({
     resolver: zodResolver(registrationSchema),
     defaultValues: {
       role: route.params.role ?? "camper",
       displayName: "",
-      email: "",
+      email: route.params.email ?? "",
       password: "",
     },
   });
@@ -63,7 +63,9 @@ export function RegisterScreen({ navigation, route }: ScreenProps<"Register">) {
         <Button
           look="plain"
           label={t("auth.toSignIn")}
-          onPress={() => navigation.replace("SignIn", route.params)}
+          onPress={() =>
+            navigation.replace("SignIn", { ...route.params, email: getValues("email") })
+          }
         />
       }
     >

@@ -16,7 +16,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: "", password: "" },
+    defaultValues: { email: route.params.email ?? "", password: "" },
   });
   const { signIn } = useSessionActions();
   const leaveSignal = useLeaveSignal();
@@ -31,7 +31,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
         <Button
           look="plain"
           label={t("auth.toRegister")}
-          onPress={() => navigation.replace("Register", route.params)}
+          onPress={() =>
+            navigation.replace("Register", { ...route.params, email: getValues("email") })
+          }
         />
       }
     >
@@ -41,6 +43,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       <Button
         look="plain"
         label={t("auth.forgot")}
+        isDisabled={signingIn.isPending}
         onPress={() => navigation.navigate("ForgotPassword", { email: getValues("email") })}
       />
     </AuthPage>

@@ -17,7 +17,10 @@ import { sizes } from "../../theme";
 export function StatusNotice({ camp }: { camp: Camp }) {
   const { t } = useTranslation();
   const mayDecide = useMayDecide(camp);
-  if (camp.status === "draft") return <Notice tone="warning" message={t("camp.draftNotice")} />;
+  if (camp.status === "draft") {
+    const message = t(camp.paused ? "camp.pausedNotice" : "camp.draftNotice");
+    return <Notice tone="warning" message={message} />;
+  }
   return (
     <>
       <HiddenNotice target={camp} />

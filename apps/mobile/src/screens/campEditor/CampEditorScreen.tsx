@@ -45,7 +45,8 @@ function CampEditor({ params }: { params: Routes["CampEditor"] }) {
 
   function save(parsed: ParsedCampForm) {
     saving.start(parsed, (saved) => {
-      toast(t(`editor.saved.${shownStatus(saved)}`));
+      const staysPublished = camp?.status === "published" && saved.status === "published";
+      toast(t(staysPublished ? "editor.saved.changes" : `editor.saved.${shownStatus(saved)}`));
       leave();
     });
   }

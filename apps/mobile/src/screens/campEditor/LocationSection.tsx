@@ -56,6 +56,9 @@ export function LocationSection({ form, picked }: LocationSectionProps) {
         onPress={() => navigation.navigate("MapPicker", { pin })}
       />
       <FormField
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.address}
         control={control}
         name="addressText"
         label={t("editor.address")}
@@ -95,5 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.input,
     backgroundColor: colors.sand,
   },
+  address: { minHeight: 76 },
   offer: { marginTop: -spacing.sm },
 });

@@ -26,7 +26,7 @@ export const PhotosSection = memo(function PhotosSection({ campId }: { campId: s
         <Caption>{leftToRight(`${tiles.length} / ${LIMITS.photosPerCamp}`)}</Caption>
       </Row>
       <Column gap={0}>
-        <Caption>{t("photos.hint")}</Caption>
+        <Caption>{t(tiles.length > 0 ? "photos.hint" : "photos.firstHint")}</Caption>
         {camp && <Caption color="text">{t("photos.applyAtOnce")}</Caption>}
       </Column>
       {!query.data && <FailureNotice error={query.error} onRetry={query.refetch} />}

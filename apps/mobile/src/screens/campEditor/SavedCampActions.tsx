@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/controls/Button";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
 import { useToast } from "../../context/ToastContext";
-import { useCampActions } from "../../hooks/useOwnCamps";
+import { DeleteCampSheet } from "./DeleteCampSheet";
 import type { EditedCamp } from "./useEditedCamp";
 
 type SavedCampActionsProps = { edited: EditedCamp; hasChanges: boolean; onDeleted: () => void };
@@ -15,7 +14,6 @@ export function SavedCampActions({ edited, hasChanges, onDeleted }: SavedCampAct
   const navigation = useNavigation();
   const sheet = useSheet();
   const toast = useToast();
-  const actions = useCampActions();
 
   function view() {
     navigation.navigate("CampDetail", { campId });
@@ -23,17 +21,7 @@ export function SavedCampActions({ edited, hasChanges, onDeleted }: SavedCampAct
   }
 
   const confirmDeleting = () =>
-    sheet.open(
-      <ConfirmSheet
-        isDestructive
-        title={t("editor.deleteQuestion")}
-        hint={t("editor.deleteHint")}
-        confirmLabel={t("common.delete")}
-        action={() => actions.delete(campId, revision)}
-        doneMessage={t("editor.deleted")}
-        onDone={onDeleted}
-      />,
-    );
+    sheet.open(<DeleteCampSheet campId={campId} revision={revision} onDeleted={onDeleted} />);
 
   return (
     <>

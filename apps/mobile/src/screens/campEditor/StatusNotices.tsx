@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { shownStatus } from "../../components/camps/CampStatusTag";
 import { Notice } from "../../components/feedback/Notice";
 import { HiddenNotice } from "../../components/moderation/HiddenNotice";
+import { SuspendedNotice } from "../../components/moderation/SuspendedNotice";
 import { PublishChecklist } from "./PublishChecklist";
 import type { EditedCamp } from "./useEditedCamp";
 import type { Publishing } from "./usePublishing";
@@ -20,6 +21,7 @@ export function StatusNotices({ edited: { camp, isNew }, work, publishing }: Sta
 
   return (
     <>
+      <SuspendedNotice />
       {(isNew || status === "draft") && <PublishChecklist {...publishing} />}
       {status === "published" && publishing.mayWait && (
         <Notice tone="warning" message={t("editor.changesMayWait")} />

@@ -5,7 +5,7 @@ import { Chip } from "../../components/controls/Chip";
 import { IconButton } from "../../components/controls/IconButton";
 import { TextField } from "../../components/forms/TextField";
 import { Wrap } from "../../components/layout/containers";
-import { withTag } from "../../stores/typedCampForm";
+import { withTypedTags } from "../../stores/typedCampForm";
 import type { EditorForm } from "./useCampForm";
 
 const TEXT_FIELDS = { facilities: "nextFacility", features: "nextFeature" } as const;
@@ -26,7 +26,7 @@ export function TagsField({ control, name, label, placeholder, isShownElsewhere 
     name: TEXT_FIELDS[name],
   }).field;
   const chips = tags.filter((tag) => !isShownElsewhere?.(tag));
-  const withText = campFormSchema.shape[name].safeParse(withTag(tags, text));
+  const withText = campFormSchema.shape[name].safeParse(withTypedTags(tags, text));
   const issue = withText.error?.issues[0];
 
   function add() {

@@ -16,7 +16,8 @@ export function usePublishing(camp: Camp | undefined, { control }: EditorForm) {
 
   function buttonLabel() {
     if (camp?.status === "hidden" || camp?.paused) return t("common.save");
-    if (missing.length > 0) return t("editor.saveDraft");
+    // Nothing is saved without a name, so a missing name alone does not make a draft.
+    if (missing.some((requirement) => requirement !== "name")) return t("editor.saveDraft");
     return t(isPublished || mayWait ? "common.save" : "editor.publish");
   }
 

@@ -72,7 +72,13 @@ export function MapPickerScreen({ navigation, route }: ScreenProps<"MapPicker">)
           <Caption aria-live="polite">{aboutPin}</Caption>
         </Fill>
       </Row>
-      <Button label={t("picker.confirm")} isDisabled={!pin} onPress={confirm} />
+      <Button
+        label={t("picker.confirm")}
+        isDisabled={!pin}
+        isBusy={pasted.isFollowingLink}
+        // Otherwise an earlier pin would be taken for the spot that the field names.
+        onPress={pasted.isUnresolved ? pasted.submit : confirm}
+      />
     </>
   );
   return (

@@ -19,8 +19,11 @@ export function CampFacts({ camp }: { camp: Camp | Card }) {
   const navigation = useNavigation();
   const chevron = useLanguage().isRtl ? "chevron-back" : "chevron-forward";
   const isCard = "coverKey" in camp;
+  const added = timeAgo(t, camp.createdAt);
+  const listed = isCard ? timeAgo(t, camp.listedAt) : added;
   const dates = joinFacts(
-    t("moderation.added", { ago: timeAgo(t, camp.createdAt) }),
+    t("moderation.added", { ago: added }),
+    listed !== added && t("moderation.listed", { ago: listed }),
     !isCard && t("moderation.updated", { ago: timeAgo(t, camp.updatedAt) }),
   );
 

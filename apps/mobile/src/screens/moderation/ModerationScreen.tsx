@@ -35,10 +35,10 @@ export function ModerationScreen() {
   return (
     <Screen title={t("moderation.title")}>
       <ModerationTabs chosen={tab} counts={counts} onChoose={setTab} />
-      {tab === "reported" && <QueueList tab={tab} queues={REPORTED_QUEUES} sizeOf={sizeOf} />}
-      {tab === "waiting" && <QueueList tab={tab} queues={["waitingCamps"]} sizeOf={sizeOf} />}
+      {tab === "reported" && <QueueList queues={REPORTED_QUEUES} />}
+      {tab === "waiting" && <QueueList queues={["waitingCamps"]} />}
       {tab === "new" && <NewCampList newCamps={newCamps} />}
-      {tab === "hidden" && <QueueList tab={tab} queues={HIDDEN_QUEUES} sizeOf={sizeOf} />}
+      {tab === "hidden" && <QueueList queues={HIDDEN_QUEUES} />}
       {tab === "suspended" && <SuspensionList />}
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useCard } from "../../hooks/useDirectory";
 import { useMayDecide, type QueueItem } from "../../hooks/useModeration";
 import { CampFacts } from "./CampFacts";
 import { Reasons } from "./Reasons";
+import { WaitingCampFlags } from "./WaitingCampFlags";
 
 type QueueCardProps = QueueItem & {
   isAboutReply: boolean;
@@ -41,7 +42,11 @@ export function QueueCard({ target, reports, isAboutReply, writerId, accounts }:
       ) : (
         <>
           <CampFacts camp={target} />
-          {target.hiddenBy !== "hold" && <HiddenNotice target={target} />}
+          {target.hiddenBy === "hold" ? (
+            <WaitingCampFlags camp={target} />
+          ) : (
+            <HiddenNotice target={target} />
+          )}
         </>
       )}
       {writerId !== undefined && (

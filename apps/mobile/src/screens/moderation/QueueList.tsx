@@ -10,20 +10,18 @@ import { useCards } from "../../hooks/useDirectory";
 import {
   useAccountSummaries,
   useQueue,
+  useQueueSizes,
   useRefreshModeration,
   type TargetQueue,
 } from "../../hooks/useModeration";
 import { QueueCard } from "./QueueCard";
 
-type QueueListProps = {
-  tab: "reported" | "waiting" | "hidden";
-  queues: readonly [TargetQueue, ...TargetQueue[]];
-  sizeOf: (queue: TargetQueue) => number;
-};
+type QueueListProps = { queues: readonly [TargetQueue, ...TargetQueue[]] };
 
 /** A tab's camps, reviews or replies. Until one is chosen, it shows the first that has any. */
-export function QueueList({ tab, queues, sizeOf }: QueueListProps) {
+export function QueueList({ queues }: QueueListProps) {
   const { t } = useTranslation();
+  const sizeOf = useQueueSizes(queues);
   const [chosen, setChosen] = useState<TargetQueue>();
   const queue = chosen ?? queues.find((each) => sizeOf(each) > 0) ?? queues[0];
   const query = useQueue(queue);
@@ -52,7 +50,7 @@ export function QueueList({ tab, queues, sizeOf }: QueueListProps) {
       refresh={refresh}
       itemHeight={240}
       header={
-        tab === "waiting" ? (
+        queue === "waitingCamps" ? (
           <Caption>{t("moderation.waitingHint")}</Caption>
         ) : (
           <RadioChips values={queues} chosen={queue} labelOf={labelOf} onChoose={setChosen} />
@@ -61,7 +59,7 @@ export function QueueList({ tab, queues, sizeOf }: QueueListProps) {
       empty={
         <EmptyState
           icon="shield-checkmark-outline"
-          title={t(`moderation.empty.${tab}`)}
+          title={t(`moderation.empty.${queue}`)}
           hint={t("moderation.emptyHint")}
         />
       }

@@ -1,6 +1,6 @@
 import { cleanLine, type Report } from "@mashta/domain";
 import { joinFacts, timeAgo, withPhonesInOrder } from "@mashta/texts";
-import uniqBy from "lodash/uniqBy";
+import uniq from "lodash/uniq";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Caption, Text } from "../../components/controls/Text";
@@ -10,10 +10,16 @@ import { WarningBox } from "./WarningBox";
 /** Every reason on a line of its own, newest first. One that several people gave is counted. */
 export function Reasons({ reports }: { reports: Report[] }) {
   const { t } = useTranslation();
+  const given = reports.flatMap(({ reason, otherReasons }) => [reason, ...otherReasons]);
 
-  function countAndAge({ reason, createdAt }: Report) {
-    const count = reports.filter((report) => report.reason === reason).length;
-    return joinFacts(count > 1 && t("moderation.reports", { count }), timeAgo(t, createdAt));
+  function countAndAge(reason: string) {
+    const count = given.filter((each) => each === reason).length;
+    // Only a report's latest reason has a date.
+    const dated = reports.find((report) => report.reason === reason);
+    return joinFacts(
+      count > 1 && t("moderation.reports", { count }),
+      dated !== undefined && timeAgo(t, dated.createdAt),
+    );
   }
 
   return (
@@ -21,12 +27,12 @@ export function Reasons({ reports }: { reports: Report[] }) {
       <Text variant="label" color="warning">
         {t("moderation.reports", { count: reports.length })}
       </Text>
-      {uniqBy(reports, "reason").map((report) => (
-        <Wrap key={report.id} style={styles.line}>
+      {uniq(given).map((reason) => (
+        <Wrap key={reason} style={styles.line}>
           <Caption color="text" style={styles.reason}>
-            {withPhonesInOrder(cleanLine(report.reason))}
+            {withPhonesInOrder(cleanLine(reason))}
           </Caption>
-          <Caption color="warning">{countAndAge(report)}</Caption>
+          <Caption color="warning">{countAndAge(reason)}</Caption>
         </Wrap>
       ))}
     </WarningBox>

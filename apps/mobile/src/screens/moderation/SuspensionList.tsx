@@ -11,11 +11,8 @@ import { Fill, Panel, Row } from "../../components/layout/containers";
 import { QueryList } from "../../components/lists/QueryList";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../context/SheetContext";
-import {
-  useModerationActions,
-  useRefreshModeration,
-  useSuspensions,
-} from "../../hooks/useModeration";
+import { useRefreshModeration, useSuspensions } from "../../hooks/useModeration";
+import { useModerationActions } from "../../hooks/useModerationActions";
 import { Fact } from "./Fact";
 
 export function SuspensionList() {

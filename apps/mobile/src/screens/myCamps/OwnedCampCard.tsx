@@ -14,6 +14,7 @@ import { OwnedCampFooter } from "./OwnedCampFooter";
 export function OwnedCampCard({ camp, onPress }: { camp: Camp; onPress: () => void }) {
   return (
     <WideCard
+      hasLongFacts
       coverKey={camp.photoKeys[0]}
       isPrivate={camp.status !== "published"}
       onPress={onPress}

@@ -9,14 +9,18 @@ export function UnsavedCampCard({ campId, onPress }: { campId: string; onPress: 
   const { t } = useTranslation();
   const unsaved = useUnsavedForm(campId);
   const name = cleanLine(unsaved?.changes.name ?? unsaved?.original?.name ?? "");
-  const wasSent = unsaved?.sentRevision !== undefined;
+
+  function status() {
+    if (unsaved?.sentRevision !== undefined) return t("editor.outcomeUnknown");
+    return t(unsaved?.isNew ? "myCamps.notSent" : "myCamps.unsavedChanges");
+  }
 
   return (
-    <WideCard coverKey={null} onPress={onPress}>
+    <WideCard hasLongFacts coverKey={null} onPress={onPress}>
       <Text variant="strong" numberOfLines={2}>
         {name || t("myCamps.unnamed")}
       </Text>
-      <Caption color="warning">{t(wasSent ? "editor.outcomeUnknown" : "myCamps.unsent")}</Caption>
+      <Caption color="warning">{status()}</Caption>
       <Caption>{t("myCamps.tapToFinish")}</Caption>
     </WideCard>
   );

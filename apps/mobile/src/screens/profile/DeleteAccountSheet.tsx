@@ -5,13 +5,14 @@ import { useTranslation } from "react-i18next";
 import { PasswordField } from "../../components/forms/FormField";
 import { SheetBody } from "../../components/sheets/SheetBody";
 import { SubmitButton } from "../../components/forms/SubmitButton";
-import { useSessionActions } from "../../hooks/useSession";
+import { useSessionActions, useSessionEndedBy } from "../../hooks/useSession";
 import { useSheetAction } from "../../hooks/useSheetAction";
 
 export function DeleteAccountSheet() {
   const { t } = useTranslation();
   const { deleteAccount } = useSessionActions();
-  const deleting = useSheetAction({ action: deleteAccount });
+  const hasLanded = useSessionEndedBy() === "deletion";
+  const deleting = useSheetAction({ action: deleteAccount, hasLanded });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: "" },

@@ -1,10 +1,10 @@
-import { isolated } from "@mashta/texts";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Column, Panel } from "../../components/layout/containers";
 import { Notice } from "../../components/feedback/Notice";
 import { NotLoaded } from "../../components/feedback/NotLoaded";
 import { Page, usePagePadding } from "../../components/layout/Screen";
+import { SuspendedNotice } from "../../components/moderation/SuspendedNotice";
 import { useAccount } from "../../hooks/useAccount";
 import { useUid } from "../../hooks/useSession";
 import { spacing } from "../../theme";
@@ -37,12 +37,7 @@ export function ProfileScreen() {
             <NotLoaded query={accountQuery} skeleton={{ rows: 1, height: 96 }} />
           )}
           {account?.deleting && <Notice tone="error" message={t("profile.deleting")} />}
-          {account?.suspended && (
-            <Notice
-              tone="error"
-              message={t("profile.suspended", { reason: isolated(account.suspended.reason) })}
-            />
-          )}
+          <SuspendedNotice />
           <Shortcuts role={account?.role} />
           {account && !account.deleting && !account.suspended && <AccountMenu account={account} />}
           <AppMenu />

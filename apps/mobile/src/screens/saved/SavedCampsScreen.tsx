@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/controls/Button";
 import { Caption } from "../../components/controls/Text";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { OfflineBanner } from "../../components/feedback/OfflineBanner";
 import { Screen } from "../../components/layout/Screen";
 import { ItemList } from "../../components/lists/ItemList";
+import { useDirectory } from "../../hooks/useDirectory";
 import { useShortlist } from "../../hooks/useSavedCamps";
 import { useShareShortlist } from "../../hooks/useShare";
 import type { ScreenProps } from "../../navigation/routes";
@@ -11,9 +13,10 @@ import { ShortlistRow } from "./ShortlistRow";
 
 export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {
   const { t } = useTranslation();
+  const directory = useDirectory();
   const shortlist = useShortlist();
   const shareShortlist = useShareShortlist();
-  const cards = shortlist.map((entry) => entry.card).filter((card) => card !== undefined);
+  const cards = shortlist.flatMap(({ card, isSaved }) => (card && isSaved ? card : []));
   const hasCards = cards.length > 0;
 
   const shareButton = (
@@ -26,6 +29,7 @@ export function SavedCampsScreen({ navigation }: ScreenProps<"SavedCamps">) {
 
   return (
     <Screen title={t("saved.title")} footer={hasCards && shareButton}>
+      <OfflineBanner query={directory} />
       <ItemList
         items={shortlist}
         renderItem={(entry) => <ShortlistRow entry={entry} />}
