@@ -21,8 +21,8 @@ export function StatusNotices({ edited: { camp, isNew }, work, publishing }: Sta
 
   return (
     <>
-      <SuspendedNotice />
       {(isNew || status === "draft") && <PublishChecklist {...publishing} />}
+      {camp?.hiddenBy !== "suspension" && <SuspendedNotice />}
       {status === "published" && publishing.mayWait && (
         <Notice tone="warning" message={t("editor.changesMayWait")} />
       )}
