@@ -223,37 +223,40 @@ test("Sign in to review returns to the camp, also by way of Register", async () 
   await see("Write review");
 });
 
-test("somebody who leaves a slow sign-in and continues as a guest stays a guest", async () => {
-  const app = await openApp();
-  await tap("Sign in");
-  const { email } = await camper();
-  const lastStep = holdResponse("accounts:lookup");
-  await submitSignIn(email);
-  await lastStep.untilArrived();
-  await tap("Back");
-  await tap("Continue as guest");
+describe("somebody who goes back and continues as a guest stays a guest", () => {
+  async function leaveDuring(lastStep) {
+    await lastStep.untilArrived();
+    await tap("Back");
+    await tap("Continue as guest");
+    await lastStep.release();
+  }
 
-  await lastStep.release();
+  test("after a slow sign-in", async () => {
+    const app = await openApp();
+    await tap("Sign in");
+    const { email } = await camper();
+    const lastStep = holdResponse("accounts:lookup");
+    await submitSignIn(email);
 
-  await app.restart();
-  await tap("Profile");
-  await see("Guest");
-});
+    await leaveDuring(lastStep);
 
-test("somebody who leaves a slow registration and continues as a guest stays a guest", async () => {
-  const app = await openApp();
-  await tap("Register");
-  const lastStep = holdResponse("createAccount");
-  await submitRegistration("new@example.test");
-  await lastStep.untilArrived();
-  await tap("Back");
-  await tap("Continue as guest");
+    await app.restart();
+    await tap("Profile");
+    await see("Guest");
+  });
 
-  await lastStep.release();
+  test("after a slow registration", async () => {
+    const app = await openApp();
+    await tap("Register");
+    const lastStep = holdResponse("createAccount");
+    await submitRegistration("new@example.test");
 
-  await app.restart();
-  await tap("Profile");
-  await see("Guest");
+    await leaveDuring(lastStep);
+
+    await app.restart();
+    await tap("Profile");
+    await see("Guest");
+  });
 });
 
 test("a guest's hearts reach their account when the e-mail is corrected before Retry", async () => {

@@ -5,7 +5,6 @@ import { changeCamp } from "../camps/campStore";
 import { reports, users } from "../collections";
 import { DOCUMENTS_PER_COMMIT, readAll, readOne, transact } from "../database";
 import { clearReply } from "../reviews/replies";
-import { readReview } from "../reviews/reviewAccess";
 import { changeReview } from "../reviews/reviewStore";
 import { requireRevision } from "../revisions";
 import { recordDecision, requireDecisionCount } from "./decisionLog";
@@ -85,10 +84,11 @@ export function approveCamp(uid: string, { campId, revision }: CallData<"approve
 
 export function removeReply(uid: string, { reviewId, revision }: CallData<"removeReply">) {
   const ref = { targetKind: "reply", targetId: reviewId } as const;
-  return closeReportsAndDecide(uid, ref, async (tx, supervisor, target) => {
-    const found = await readReview(tx, supervisor, reviewId);
-    if (found.review.reply !== null) recordDecision(tx, supervisor, target, "removeReply");
-    return clearReply(tx, found, revision);
+  return closeReportsAndDecide(uid, ref, (tx, supervisor, target) => {
+    const { camp, review } = target;
+    if (!review) throw new Problem("reviewGone");
+    if (review.reply !== null) recordDecision(tx, supervisor, target, "removeReply");
+    return clearReply(tx, { camp, review }, revision);
   });
 }
 

@@ -1,4 +1,4 @@
-import { mailLink } from "@mashta/domain";
+import { APP_LINK, mailLink } from "@mashta/domain";
 import type { Page, PageContext } from "./page";
 
 type Section = { title: string; body: string; link?: { href: string; label: string } };
@@ -20,7 +20,7 @@ const NOT_LISTED_TEMPLATE = `
   <span class="icon-tile">{{> pinIcon}}</span>
   <h1>{{title}}</h1>
   <p class="quiet">{{description}}</p>
-  <a class="button" href="mashta://">{{openInApp}}</a>
+  <a class="button" href="${APP_LINK}">{{openInApp}}</a>
 </article>`;
 
 export function termsPage({ t }: PageContext): Page {

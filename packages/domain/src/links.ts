@@ -29,9 +29,12 @@ export function geoLink(destination: Spot): string {
   return `geo:${pair(destination)}?q=${pair(destination)}`;
 }
 
+/** Opens the app. Every link into it starts with this. */
+export const APP_LINK = "mashta://";
+
 /** Opens a camp in the app. */
 export function campAppLink(campId: string): string {
-  return `mashta://camp/${encodeURIComponent(campId)}`;
+  return `${APP_LINK}camp/${encodeURIComponent(campId)}`;
 }
 
 /** A camp's web page. It goes by number, which keeps the link short enough to post or retype. */

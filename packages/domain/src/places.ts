@@ -32,12 +32,11 @@ export function allNamesOf(place: Place): string[] {
   return [place.ar, place.en, ...(OTHER_NAMES[place.en] ?? [])];
 }
 
-const SPELLINGS = PLACES.map((place) => ({
-  place,
-  keys: allNamesOf(place).map(spellingKey),
-  regionKeys: [place.regionAr, place.regionAr.replace("المنطقة", ""), place.regionEn].map(
-    spellingKey,
-  ),
+const SPELLINGS = PLACES.map((place) => ({ place, keys: allNamesOf(place).map(spellingKey) }));
+const REGION_NAMES = new Map(PLACES.map((place) => [place.regionAr, place.regionEn]));
+const REGIONS = [...REGION_NAMES].map(([ar, en]) => ({
+  places: PLACES.filter((place) => place.regionAr === ar),
+  keys: [ar, ar.replace("المنطقة", ""), en].map(spellingKey),
 }));
 const PLACE_BY_ARABIC_NAME = new Map(PLACES.map((place) => [place.ar, place]));
 
@@ -62,18 +61,15 @@ export function placesMeantBy(text: string): Place[] {
   if (city) return PLACES.filter((place) => distanceKm(city, place) <= LIMITS.cityRadiusKm);
 
   const wanted = spellingKey(text);
-  return SPELLINGS.filter(({ regionKeys }) => regionKeys.includes(wanted)).map(
-    ({ place }) => place,
-  );
+  return REGIONS.find(({ keys }) => keys.includes(wanted))?.places ?? [];
 }
 
 /** The places with `query` in their name, or else in their region's. A blank one gives them all. */
 export function placesMatching(query: string): Place[] {
   const wanted = spellingKey(query);
-  const hasWanted = (key: string) => key.includes(wanted);
-  const byName = SPELLINGS.filter(({ keys }) => keys.some(hasWanted));
-  const byRegion = SPELLINGS.filter(({ regionKeys }) => regionKeys.some(hasWanted));
-  return (byName.length > 0 ? byName : byRegion).map(({ place }) => place);
+  const matches = ({ keys }: { keys: string[] }) => keys.some((key) => key.includes(wanted));
+  const byName = SPELLINGS.filter(matches).map(({ place }) => place);
+  return byName.length > 0 ? byName : REGIONS.filter(matches).flatMap(({ places }) => places);
 }
 
 export function nearestPlace(spot: Spot, places = PLACES): Place {

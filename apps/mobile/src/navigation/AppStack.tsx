@@ -1,3 +1,4 @@
+import { APP_LINK } from "@mashta/domain";
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
@@ -33,7 +34,7 @@ import type { Routes } from "./routes";
 const Stack = createNativeStackNavigator<Routes>();
 
 const LINKING: LinkingOptions<Routes> = {
-  prefixes: ["mashta://"],
+  prefixes: [APP_LINK],
   config: { initialRouteName: "CampList", screens: { CampDetail: "camp/:campId" } },
 };
 
